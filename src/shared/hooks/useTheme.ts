@@ -1,0 +1,9 @@
+import {createContext, useContext} from 'react';
+
+import {LIGHT_THEME, type Theme} from '../constants/theme';
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
