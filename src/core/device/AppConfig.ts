@@ -1,0 +1,5 @@
+export interface AppConfig {
+  /** Origin of the Outgate server, with no trailing slash. */
+  serverUrl: string;
+  appVersion: string;
+}
