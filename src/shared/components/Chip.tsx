@@ -1,38 +1,50 @@
+import type {LucideIcon} from 'lucide-react-native';
 import {Pressable, View} from 'react-native';
 
-import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '../constants/theme';
+import {MIN_TOUCH_TARGET, OPACITY, RADIUS, SPACING} from '../constants/theme';
 import {createStylesHook} from '../hooks/createStylesHook';
+import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 
 interface ChipProps {
   label: string;
+  /** Makes the chip a radio button, unless it has a `trailingIcon`. */
   isSelected?: boolean;
+  /** Marks a chip that opens a menu or removes a filter. */
+  trailingIcon?: LucideIcon;
   onPress: () => void;
 }
 
-export function Chip({label, isSelected, onPress}: ChipProps) {
+export function Chip({label, isSelected, trailingIcon: TrailingIcon, onPress}: ChipProps) {
   const styles = useStyles();
+  const {colors} = useTheme();
+  const color = isSelected ? colors.onPrimary : colors.text;
+  const isRadio = isSelected !== undefined && !TrailingIcon;
 
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
-      onPress={onPress}
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isRadio ? isSelected : undefined}
+      onPress={() => onPress()}
       style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <AppText variant="captionStrong" style={isSelected && styles.selectedLabel}>
+        <AppText variant="captionStrong" numberOfLines={1} style={[styles.label, {color}]}>
           {label}
         </AppText>
+        {TrailingIcon && <TrailingIcon size={14} color={color} />}
       </View>
     </Pressable>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  touchTarget: {minHeight: MIN_TOUCH_TARGET, justifyContent: 'center'},
-  pressed: {opacity: 0.7},
+  touchTarget: {minHeight: MIN_TOUCH_TARGET, maxWidth: 288, justifyContent: 'center'},
+  pressed: {opacity: OPACITY.pressed},
   pill: {
-    paddingHorizontal: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
@@ -40,5 +52,5 @@ const useStyles = createStylesHook(({colors}) => ({
     backgroundColor: colors.card,
   },
   selectedPill: {borderColor: colors.primary, backgroundColor: colors.primary},
-  selectedLabel: {color: colors.onPrimary},
+  label: {flexShrink: 1, fontWeight: '500'},
 }));

@@ -18,6 +18,9 @@ export interface Theme {
     primary: string;
     onPrimary: string;
     highlight: string;
+    dangerFill: string;
+    successFill: string;
+    backdrop: string;
   };
   tones: Record<Tone, ToneColors>;
 }
@@ -33,6 +36,9 @@ export const LIGHT_THEME: Theme = {
     primary: '#2563EB',
     onPrimary: '#FFFFFF',
     highlight: '#FDE68A',
+    dangerFill: '#DC2626',
+    successFill: '#10B981',
+    backdrop: 'rgba(17, 24, 39, 0.45)',
   },
   tones: {
     neutral: {foreground: '#5B6472', background: '#F3F4F6'},
@@ -55,6 +61,9 @@ export const DARK_THEME: Theme = {
     primary: '#2563EB',
     onPrimary: '#FFFFFF',
     highlight: '#6B5312',
+    dangerFill: '#DC2626',
+    successFill: '#10B981',
+    backdrop: 'rgba(0, 0, 0, 0.65)',
   },
   tones: {
     neutral: {foreground: '#9CA8BA', background: '#0B1220'},
@@ -82,3 +91,13 @@ export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 export const RADIUS = {tile: 12, card: 16, bubble: 18, largeCard: 20, pill: 999} as const;
 
 export const MIN_TOUCH_TARGET = 44;
+
+export const SHADOWS = {
+  card: '0 1px 2px rgba(17, 24, 39, 0.06)',
+  floating: '0 6px 16px rgba(17, 24, 39, 0.22)',
+} as const;
+
+export const OPACITY = {pressed: 0.7, disabled: 0.45} as const;
+
+/** `maxFontSizeMultiplier` for text in a bar or badge whose size cannot follow the text size. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;

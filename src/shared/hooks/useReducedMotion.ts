@@ -1,0 +1,21 @@
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+export function useReducedMotion(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
+      if (isEnabled) {
+        setIsMotionReduced(true);
+      }
+    });
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isMotionReduced;
+}
