@@ -27,3 +27,58 @@ input,
 textarea {
   outline: none;
 }
+
+.system-notifications {
+  position: fixed;
+  z-index: 10000;
+  top: 8px;
+  right: 8px;
+  width: min(100% - 16px, 374px);
+}
+
+.system-notifications button {
+  display: grid;
+  gap: 2px;
+  width: 100%;
+  padding: 10px 14px;
+  border: 0;
+  border-radius: 16px;
+  background: #1f2937;
+  box-shadow: 0 8px 24px rgb(0 0 0 / 30%);
+  color: #fff;
+  font-size: 14px;
+  text-align: left;
+  cursor: pointer;
+}
+
+.system-notifications button[data-kind='escalation'] {
+  background: #b91c1c;
+}
+
+.system-notifications button > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.pdf-viewer {
+  position: relative;
+  flex: 1 1 0;
+  width: 100%;
+  overflow-y: auto;
+}
+
+.pdf-page + .pdf-page {
+  margin-top: 10px;
+}
+
+/* Lets the last page scroll to the top of the viewer. */
+.pdf-page:last-child {
+  min-height: 100%;
+}
+
+.pdf-page canvas {
+  display: block;
+  width: 100%;
+  background: #fff;
+}

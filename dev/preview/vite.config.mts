@@ -8,6 +8,7 @@ const MODULE_TYPES = {'.js': 'jsx'} as const;
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   plugins: [react()],
+  envPrefix: 'OUTGATE_SERVER_URL',
   define: {
     __DEV__: mode === 'development',
     global: 'globalThis',
