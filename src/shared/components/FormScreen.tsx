@@ -8,6 +8,9 @@ import {useContentPadding} from '../hooks/useContentPadding';
 import {BottomActionBar} from './BottomActionBar';
 import {Screen, type ScreenProps} from './Screen';
 
+/** Space under the focused field for a submit button that follows it in the content. */
+const INLINE_BUTTON_CLEARANCE = 112;
+
 /** A scrolling screen whose focused field and `footer` stay above the keyboard. */
 export function FormScreen({footer, children, ...screenProps}: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -34,9 +37,6 @@ export function FormScreen({footer, children, ...screenProps}: ScreenProps) {
     </Screen>
   );
 }
-
-/** Space under the focused field for a submit button that follows it in the content. */
-const INLINE_BUTTON_CLEARANCE = 112;
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingTop: SPACING.lg},

@@ -1,5 +1,5 @@
 const CONTAINER_NUMBER_PATTERN = /^([A-Z]{4})(\d{6})(\d)$/;
-const LANE_SEPARATOR_PATTERN = /\s*(?:->|→)\s*|\s+(?:[-–—]|to)\s+/i;
+const LANE_SEPARATOR_PATTERN = /\s*(?:->|[→–—])\s*|\s+(?:-|to)\s+/i;
 
 /** "MSKU 123456 5". A value that is not in ISO 6346 form is returned unchanged. */
 export function formatContainerNumber(container: string): string {
@@ -8,7 +8,7 @@ export function formatContainerNumber(container: string): string {
 }
 
 /**
- * "Newark → Port" for "Newark-Port". An unspaced dash separates stops only when it is the lane's
+ * "Newark → Port" for "Newark-Port". An unspaced hyphen separates stops only when it is the lane's
  * single separator: "Wilkes-Barre-Newark" is ambiguous and is returned unchanged.
  */
 export function formatLane(lane: string): string {
@@ -16,6 +16,6 @@ export function formatLane(lane: string): string {
   if (stops.length > 1) {
     return stops.join(' → ');
   }
-  const endpoints = lane.split(/[-–—]/).map(endpoint => endpoint.trim());
+  const endpoints = lane.split('-').map(endpoint => endpoint.trim());
   return endpoints.length === 2 && endpoints.every(Boolean) ? endpoints.join(' → ') : lane;
 }

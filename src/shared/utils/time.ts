@@ -25,10 +25,11 @@ export function formatClockTime(time: TimeInput): string {
   return moment(time).format('h:mm A');
 }
 
-/** "Dec 18", or "Dec 18, 2025" in another year. */
+/** "Dec 18", or "Dec 18, 2025" in another year and at least six months away. */
 export function formatDate(time: TimeInput, now = Date.now()): string {
   const date = moment(time);
-  return date.format(date.isSame(now, 'year') ? 'MMM D' : 'MMM D, YYYY');
+  const isYearImplied = date.isSame(now, 'year') || Math.abs(date.diff(now, 'months')) < 6;
+  return date.format(isYearImplied ? 'MMM D' : 'MMM D, YYYY');
 }
 
 /** "Today", "Tomorrow", "Yesterday", "Thursday" in the past week, otherwise "Dec 18". */

@@ -1,0 +1,6 @@
+import {useOverlayActions} from './useOverlayActions';
+
+/** Returns `showMenu({title, options})`. */
+export function useOptionMenu() {
+  return useOverlayActions().showMenu;
+}
