@@ -14,6 +14,7 @@ module.exports = {
         },
       },
     ],
+    ['transform-inline-environment-variables', {include: ['OUTGATE_SERVER_URL']}],
     // react-native-worklets requires its plugin to be last.
     'react-native-worklets/plugin',
   ],

@@ -1,7 +1,7 @@
 import type {DeviceServices} from '@core/device/DeviceServices';
 import {FakePushService} from '@dev/fakes/FakePushService';
 
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 import {authSession} from './services/authSession';
 import {crypto} from './services/crypto';
 import {filePicker} from './services/filePicker';

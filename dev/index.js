@@ -1,0 +1,22 @@
+import '../src/core/native/configureExpoEnvironment';
+
+import {AppRegistry, DevSettings, NativeModules} from 'react-native';
+
+import {name as appName, version as appVersion} from '../app.json';
+import {App} from '../src/App';
+import {createNativeServices} from '../src/core/native/createNativeServices';
+import {FakePushService} from './fakes/FakePushService';
+
+// The API runs on the machine that served this bundle.
+const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
+const serverUrl = `http://${metroHost}:8000`;
+
+function createPushService(source) {
+  const pushService = new FakePushService(source);
+  DevSettings.addMenuItem('Send test alert', () => pushService.emitTestAlert());
+  return pushService;
+}
+
+const services = {...createNativeServices({serverUrl, appVersion}), createPushService};
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,69 @@
+import {
+  AndroidImportance,
+  AndroidStyle,
+  type AndroidChannel,
+  type Notification,
+} from '@notifee/react-native';
+import {randomUUID} from 'expo-crypto';
+import {Platform} from 'react-native';
+
+import {LIGHT_THEME} from '@shared/constants/theme';
+
+import type {PushMessage} from '../device/PushService';
+
+export function getAndroidChannel(kind: PushMessage['kind']): AndroidChannel {
+  switch (kind) {
+    case 'escalation':
+      return {
+        id: 'escalations',
+        name: 'Escalations',
+        sound: 'default',
+        importance: AndroidImportance.HIGH,
+      };
+    case 'message':
+      return {id: 'messages', name: 'Messages', sound: 'default'};
+    default:
+      return {id: 'alerts', name: 'Mentions and alerts', sound: 'default'};
+  }
+}
+
+/** On Android, notifee parses the title and body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text;
+}
+
+export function buildIdPrefix(conversationId: string): string {
+  return `${conversationId}:`;
+}
+
+export function buildNotification(message: PushMessage): Notification {
+  const {kind, deepLinkUrl} = message;
+  const conversationId = message.conversationId ?? '';
+  const body = escapeText(message.body);
+  const displayId = randomUUID();
+
+  return {
+    // Android drops an app's notifications past about 50, escalations included, so an ordinary
+    // message replaces the previous one of its conversation.
+    id: buildIdPrefix(conversationId) + (kind === 'message' ? 'message' : displayId),
+    title: escapeText(message.title),
+    body,
+    data: {displayId, deepLinkUrl},
+    android: {
+      channelId: getAndroidChannel(kind).id,
+      smallIcon: 'ic_notification',
+      color: LIGHT_THEME.colors.primary,
+      showTimestamp: true,
+      // A press opens the app only with this action.
+      pressAction: {id: 'default'},
+      ...(body ? {style: {type: AndroidStyle.BIGTEXT, text: body}} : {}),
+    },
+    ios: {
+      sound: 'default',
+      threadId: conversationId,
+      interruptionLevel: kind === 'escalation' ? 'timeSensitive' : 'active',
+    },
+  };
+}
