@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0B1220</color>
+</resources>

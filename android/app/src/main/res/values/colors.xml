@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#F3F4F6</color>
+    <color name="primary">#2563EB</color>
+</resources>
