@@ -1,6 +1,6 @@
 import type {BottomTabBarProps, BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 import {useState} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Pressable, useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 
 import {AppText} from '@shared/components/AppText';
 import {CountBadge} from '@shared/components/CountBadge';
@@ -29,6 +29,14 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
       ? Math.min(LABEL_FONT_SIZE * fontScale, tabWidth * MAX_LABEL_SIZE_RATIO)
       : LABEL_FONT_SIZE;
 
+  function handleLayout(event: LayoutChangeEvent) {
+    // A bar that is hidden under a stack screen can report a width of 0.
+    const {width} = event.nativeEvent.layout;
+    if (width > 0) {
+      setBarWidth(width);
+    }
+  }
+
   function selectTab(index: number) {
     const route = state.routes[index];
     const event = navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
@@ -38,16 +46,7 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
   }
 
   return (
-    <View
-      role="tablist"
-      style={styles.bar}
-      onLayout={event => {
-        // A bar that is hidden under a stack screen can report a width of 0.
-        const {width} = event.nativeEvent.layout;
-        if (width > 0) {
-          setBarWidth(width);
-        }
-      }}>
+    <View role="tablist" style={styles.bar} onLayout={handleLayout}>
       {tabWidth > 0 && <ActiveTabIndicator activeIndex={state.index} tabWidth={tabWidth} />}
       {state.routes.map((route, index) => {
         const {title = route.name, tabBarIcon, tabBarBadge} = descriptors[route.key].options;

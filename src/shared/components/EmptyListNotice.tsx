@@ -16,6 +16,7 @@ interface EmptyListNoticeProps {
   children?: ReactNode;
 }
 
+/** Render it in a `ScrollScreen` or as a `ListEmptyComponent`, so that large text can scroll. */
 export function EmptyListNotice({
   icon: Icon,
   tone = 'info',
@@ -50,7 +51,8 @@ const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.xxl,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xxl,
   },
   tile: {
     width: 96,
