@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
