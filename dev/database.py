@@ -1,0 +1,70 @@
+"""Creates, migrates and drops development and test databases.
+
+Usage: python -m dev.database create|drop, with DATABASE_URL set.
+"""
+
+import os
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from uuid import uuid4
+
+from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/outgate"
+DEFAULT_REDIS_URL = "redis://localhost:6379/0"
+SERVER_DIRECTORY = Path(__file__).parent.parent / "server"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def get_redis_url() -> str:
+    return os.environ.get("REDIS_URL", DEFAULT_REDIS_URL)
+
+
+def create_database(database_url: str) -> None:
+    """Create the database if it does not exist, and migrate it."""
+    name = make_url(database_url).database
+    with _connect_to_server(database_url) as connection:
+        lookup = text("SELECT 1 FROM pg_database WHERE datname = :name")
+        if not connection.scalar(lookup, {"name": name}):
+            connection.execute(
+                text(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
+            )
+    subprocess.run(
+        [sys.executable, "-m", "alembic", "upgrade", "head"],
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, "DATABASE_URL": database_url},
+        check=True,
+    )
+
+
+def drop_database(database_url: str) -> None:
+    name = make_url(database_url).database
+    with _connect_to_server(database_url) as connection:
+        connection.execute(text(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)'))
+
+
+@contextmanager
+def open_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new migrated database on DATABASE_URL's server."""
+    url = make_url(get_database_url()).set(database=f"outgate_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    try:
+        create_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+def _connect_to_server(database_url: str) -> Connection:
+    server_url = make_url(database_url).set(database="postgres")
+    return create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()
+
+
+if __name__ == "__main__":
+    {"create": create_database, "drop": drop_database}[sys.argv[1]](get_database_url())

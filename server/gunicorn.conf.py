@@ -1,0 +1,9 @@
+"""gunicorn reads this file from its working directory."""
+
+wsgi_app = "outgate.wsgi:app"
+worker_class = "gevent"
+worker_connections = 5000
+# Preloading imports psycopg before gevent patches the standard library, which serializes queries.
+preload_app = False
+# Sockets stay open until they are closed, and the app reconnects by itself.
+graceful_timeout = 5

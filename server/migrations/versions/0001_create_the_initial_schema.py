@@ -1,0 +1,413 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_name", sa.Text(), nullable=False),
+        sa.Column("arguments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_enqueue_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(op.f("ix_jobs_next_enqueue_at"), "jobs", ["next_enqueue_at"], unique=False)
+    op.create_table(
+        "orgs",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orgs")),
+    )
+    op.create_table(
+        "customers",
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_customers_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_customers")),
+    )
+    op.create_table(
+        "loads",
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("container", sa.Text(), nullable=False),
+        sa.Column("lane", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "moving",
+                "stuck",
+                "delivered",
+                "cancelled",
+                name="loadstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at_risk", sa.Boolean(), nullable=False),
+        sa.Column("eta", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("needs_user_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("stuck_reason", sa.Text(), nullable=True),
+        sa.Column("last_free_day", sa.Date(), nullable=True),
+        sa.Column("empty_return_deadline", sa.Date(), nullable=True),
+        sa.Column("dispatcher_id", sa.Text(), nullable=True),
+        sa.Column("driver_id", sa.Text(), nullable=True),
+        sa.Column("appointment_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("out_gate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("in_gate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_loads_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_loads")),
+    )
+    op.create_table(
+        "operators",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "domain",
+            sa.Enum(
+                "command",
+                "billing",
+                "payables",
+                "collections",
+                name="operatordomain",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_operators_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
+        sa.UniqueConstraint("org_id", "domain", name=op.f("uq_operators_org_id_domain")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "dispatcher",
+                "driver",
+                "billing",
+                "customer_service",
+                "admin",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_users_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(op.f("ix_users_org_id"), "users", ["org_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("channel", "dm", name="conversationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "visibility",
+            sa.Enum("public", "private", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("folded_name", sa.Text(), nullable=True),
+        sa.Column(
+            "link_type",
+            sa.Enum(
+                "none",
+                "team",
+                "customer",
+                "lane",
+                "load",
+                name="linktype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("link_id", sa.Text(), nullable=True),
+        sa.Column("participant_hash", sa.Text(), nullable=True),
+        sa.Column("operator_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_conversations_created_by")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_conversations_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "org_id", "participant_hash", name=op.f("uq_conversations_org_id_participant_hash")
+        ),
+    )
+    op.create_index(
+        "uq_conversations_load_channel",
+        "conversations",
+        ["org_id", "link_id"],
+        unique=True,
+        postgresql_where=sa.text("visibility = 'public' AND link_type = 'load'"),
+    )
+    op.create_index(
+        "uq_conversations_public_name",
+        "conversations",
+        ["org_id", "folded_name"],
+        unique=True,
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_memberships_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Text(), nullable=False),
+        sa.Column(
+            "author_kind",
+            sa.Enum("user", "operator", name="authorkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("mention_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["parent_id"], ["messages.id"], name=op.f("fk_messages_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_messages_author_id_client_id")),
+        sa.UniqueConstraint(
+            "conversation_id", "revision", name=op.f("uq_messages_conversation_id_revision")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_sequence"),
+        "messages",
+        ["conversation_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_parent_id_sequence"),
+        "messages",
+        ["parent_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_table(
+        "notify_prefs",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column(
+            "level",
+            sa.Enum("all", "mentions", "muted", name="notifylevel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_notify_prefs_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notify_prefs_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_notify_prefs")),
+    )
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "pod",
+                "invoice",
+                "rate_con",
+                "bol",
+                "other",
+                name="filekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("uploaded_by", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_files_message_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_files_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+        sa.UniqueConstraint(
+            "uploaded_by", "client_id", name=op.f("uq_files_uploaded_by_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_files_message_id"), "files", ["message_id"], unique=False)
+    op.create_index(op.f("ix_files_org_id_load_id"), "files", ["org_id", "load_id"], unique=False)
+    op.create_table(
+        "operator_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator_id", sa.Text(), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "done",
+                "failed",
+                "needs_approval",
+                name="actionresult",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_operator_actions_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["operators.id"], name=op.f("fk_operator_actions_operator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"], ["users.id"], name=op.f("fk_operator_actions_requested_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_actions")),
+    )
+    op.create_index(
+        op.f("ix_operator_actions_load_id"), "operator_actions", ["load_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_operator_actions_message_id"), "operator_actions", ["message_id"], unique=False
+    )
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "thumbs_up",
+                "check_mark",
+                "eyes",
+                "thanks",
+                "heart",
+                "laugh",
+                name="reactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_reactions_message_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reactions_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "user_id", "kind", name=op.f("pk_reactions")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("reactions")
+    op.drop_index(op.f("ix_operator_actions_message_id"), table_name="operator_actions")
+    op.drop_index(op.f("ix_operator_actions_load_id"), table_name="operator_actions")
+    op.drop_table("operator_actions")
+    op.drop_index(op.f("ix_files_org_id_load_id"), table_name="files")
+    op.drop_index(op.f("ix_files_message_id"), table_name="files")
+    op.drop_table("files")
+    op.drop_table("notify_prefs")
+    op.drop_index(
+        op.f("ix_messages_parent_id_sequence"),
+        table_name="messages",
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_conversation_id_sequence"),
+        table_name="messages",
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(
+        "uq_conversations_public_name",
+        table_name="conversations",
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
+    op.drop_index(
+        "uq_conversations_load_channel",
+        table_name="conversations",
+        postgresql_where=sa.text("visibility = 'public' AND link_type = 'load'"),
+    )
+    op.drop_table("conversations")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_org_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("operators")
+    op.drop_table("loads")
+    op.drop_table("customers")
+    op.drop_table("orgs")
+    op.drop_index(op.f("ix_jobs_next_enqueue_at"), table_name="jobs")
+    op.drop_table("jobs")

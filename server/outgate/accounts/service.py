@@ -1,0 +1,24 @@
+"""Queries on an org's users."""
+
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import select
+
+from outgate.accounts.models import User
+from outgate.extensions import db
+from outgate.paging import PageQuery
+
+
+def list_users(org_id: str, query: PageQuery) -> Sequence[User]:
+    """Inactive users are included, because their messages still show their names."""
+    statement = select(User).where(User.org_id == org_id).order_by(User.id).limit(query.row_limit)
+    if query.cursor:
+        statement = statement.where(User.id > query.cursor)
+    return db.session.scalars(statement).all()
+
+
+def filter_active_user_ids(org_id: str, candidate_ids: Collection[str]) -> set[str]:
+    statement = select(User.id).where(
+        User.org_id == org_id, User.active, User.id.in_(candidate_ids)
+    )
+    return set(db.session.scalars(statement))

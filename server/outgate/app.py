@@ -1,0 +1,65 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from socketio import Manager
+
+# These modules register their socket handlers and Celery tasks on import.
+import outgate.conversations.events
+import outgate.jobs.tasks
+import outgate.messages.events
+import outgate.realtime.events  # noqa: F401
+from outgate import extension_setup, health
+from outgate.accounts import routes as account_routes
+from outgate.accounts.authentication import authenticate_request
+from outgate.config import Settings
+from outgate.conversations import routes as conversation_routes
+from outgate.errors import ApiError, handle_api_error, handle_http_error
+from outgate.messages import routes as message_routes
+from outgate.operators import routes as operator_routes
+from outgate.realtime.publish import create_redis_manager
+from outgate.transaction import commit_successful_request
+from outgate.url_converters import IdentifierConverter
+
+MAX_REQUEST_BYTES = 1024 * 1024
+
+BLUEPRINTS = [
+    account_routes.blueprint,
+    conversation_routes.blueprint,
+    health.blueprint,
+    message_routes.blueprint,
+    operator_routes.blueprint,
+]
+
+
+def create_api() -> APIFlask:
+    """Create the application with its routes only, which is enough to generate OpenAPI."""
+    app = APIFlask("outgate", title="Outgate API", version="1.0.0", enable_openapi=False)
+    app.url_map.converters["identifier"] = IdentifierConverter
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app
+
+
+def create_app(settings: Settings | None = None, socket_manager: Manager | None = None) -> APIFlask:
+    """Create the application. By default it publishes socket events and receives none."""
+    settings = settings or Settings()
+    socket_manager = socket_manager or create_redis_manager(settings, write_only=True)
+
+    app = create_api()
+    app.config.update(
+        SETTINGS=settings,
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+    )
+    app.register_error_handler(ApiError, handle_api_error)
+    app.error_processor(handle_http_error)
+    app.before_request(authenticate_request)
+    app.after_request(commit_successful_request)
+
+    extension_setup.configure_database(app, settings)
+    extension_setup.configure_tokens(app, settings)
+    extension_setup.configure_cors(app, settings)
+    extension_setup.configure_rate_limits(app, settings)
+    extension_setup.configure_sockets(app, settings, socket_manager)
+    extension_setup.configure_celery(app, settings)
+    return app

@@ -1,0 +1,144 @@
+"""Reads conversations with one user's unread counts and previews, in one statement."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, func, select
+
+from outgate.conversations.access import Reader, is_readable_by
+from outgate.conversations.models import (
+    Conversation,
+    Membership,
+    NotifyLevel,
+    NotifyPref,
+    Visibility,
+)
+from outgate.conversations.schemas import (
+    ConversationListQuery,
+    ConversationSchema,
+    ConversationVersionSchema,
+)
+from outgate.errors import NotFoundError
+from outgate.extensions import db
+from outgate.files.models import FileRecord
+from outgate.messages.models import Message
+from outgate.text import fold_text
+
+MAX_UNREAD_COUNT = 100
+MAX_PREVIEW_LENGTH = 160
+
+_IS_TIMELINE_MESSAGE = and_(
+    Message.conversation_id == Conversation.id, Message.parent_id.is_(None), ~Message.deleted
+)
+
+
+def get_conversation_summary(reader: Reader, conversation_id: UUID) -> ConversationSchema:
+    statement = _select_summaries(reader).where(Conversation.id == conversation_id)
+    row = db.session.execute(statement).one_or_none()
+    if row is None:
+        raise NotFoundError(f"conversation_id={conversation_id} was not found")
+    return ConversationSchema.model_validate(row)
+
+
+def list_conversation_summaries(
+    reader: Reader, query: ConversationListQuery
+) -> list[ConversationSchema]:
+    """Order by id, because an order by activity would change between pages."""
+    statement = _select_summaries(reader).order_by(Conversation.id).limit(query.row_limit)
+    if query.scope == "joined":
+        statement = statement.where(Membership.user_id.is_not(None))
+    if query.scope == "public":
+        statement = statement.where(Conversation.visibility == Visibility.PUBLIC)
+    if name := fold_text(query.name):
+        statement = statement.where(Conversation.folded_name.contains(name, autoescape=True))
+    if query.cursor:
+        statement = statement.where(Conversation.id > query.cursor)
+    return [ConversationSchema.model_validate(row) for row in db.session.execute(statement)]
+
+
+def list_joined_versions(reader: Reader) -> list[ConversationVersionSchema]:
+    statement = _select_versions(reader).where(Membership.user_id.is_not(None))
+    return [ConversationVersionSchema.model_validate(row) for row in db.session.execute(statement)]
+
+
+def _select_versions(reader: Reader) -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            Conversation.id,
+            Conversation.revision,
+            func.coalesce(Membership.last_read_sequence, 0).label("last_read_sequence"),
+            func.coalesce(NotifyPref.level, NotifyLevel.ALL).label("notify_level"),
+        )
+        .outerjoin(
+            Membership,
+            and_(Membership.conversation_id == Conversation.id, Membership.user_id == reader.id),
+        )
+        .outerjoin(
+            NotifyPref,
+            and_(NotifyPref.conversation_id == Conversation.id, NotifyPref.user_id == reader.id),
+        )
+        .where(is_readable_by(reader))
+    )
+
+
+def _select_summaries(reader: Reader) -> Select[*tuple[Any, ...]]:
+    return _select_versions(reader).add_columns(
+        Conversation.org_id,
+        Conversation.kind,
+        Conversation.visibility,
+        Conversation.name,
+        Conversation.link_type,
+        Conversation.link_id,
+        Conversation.archived,
+        Conversation.created_by,
+        Conversation.created_at,
+        func.array_cat(_select_user_ids(), Conversation.operator_ids).label("member_ids"),
+        _count_unread(reader).label("unread_count"),
+        _count_unread(reader, Message.mention_ids.contains([reader.id])).label("mention_count"),
+        _select_last_message().label("last_message"),
+    )
+
+
+def _select_user_ids() -> ScalarSelect[Any]:
+    return (
+        select(func.array_agg(Membership.user_id))
+        .where(Membership.conversation_id == Conversation.id)
+        .correlate(Conversation)
+        .scalar_subquery()
+    )
+
+
+def _count_unread(reader: Reader, *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    unread_messages = (
+        select(Message.id)
+        .where(
+            _IS_TIMELINE_MESSAGE,
+            Message.sequence > Membership.last_read_sequence,
+            Message.author_id != reader.id,
+            *conditions,
+        )
+        .correlate(Conversation, Membership)
+        .limit(MAX_UNREAD_COUNT)
+    )
+    return select(func.count()).select_from(unread_messages.subquery()).scalar_subquery()
+
+
+def _select_last_message() -> ScalarSelect[Any]:
+    file_name = select(func.min(FileRecord.name)).where(FileRecord.message_id == Message.id)
+    preview = (
+        select(
+            Message.id,
+            Message.author_id,
+            Message.author_kind,
+            func.left(Message.body, MAX_PREVIEW_LENGTH).label("body"),
+            file_name.scalar_subquery().label("file_name"),
+            Message.sequence,
+            Message.created_at,
+        )
+        .where(_IS_TIMELINE_MESSAGE)
+        .correlate(Conversation)
+        .order_by(Message.sequence.desc())
+        .limit(1)
+        .subquery()
+    )
+    return select(func.to_json(preview.table_valued())).scalar_subquery()

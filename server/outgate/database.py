@@ -1,0 +1,44 @@
+"""The declarative base and the column types that all models share."""
+
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+
+CONSTRAINT_NAMES = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def list_enum_values(enum_type: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_type]
+
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreatedAt = Annotated[datetime, mapped_column(default=get_utc_now)]
+OrgId = Annotated[str, mapped_column(ForeignKey("orgs.id"))]
+
+
+class Model(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=CONSTRAINT_NAMES),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            list[str]: ARRAY(Text),
+            dict[str, Any]: JSONB,
+            # Stored as text, so a new member needs no migration.
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
+        },
+    )

@@ -1,0 +1,116 @@
+"""Errors that reach a client as `{error: {code, message}}`."""
+
+from enum import StrEnum, auto
+from http import HTTPStatus
+from typing import Any
+
+from apiflask import HTTPError
+from pydantic import BaseModel
+
+
+class ErrorCode(StrEnum):
+    """The app maps each code to a sentence for the user."""
+
+    INTERNAL_ERROR = auto()
+    INVALID_CHARACTER = auto()
+    INVALID_REQUEST = auto()
+    NOT_FOUND = auto()
+    RATE_LIMITED = auto()
+    REQUEST_TOO_LARGE = auto()
+    SERVICE_UNAVAILABLE = auto()
+
+    ACCOUNT_INACTIVE = auto()
+    INVALID_CREDENTIALS = auto()
+    INVALID_TOKEN = auto()
+
+    CHANNEL_ARCHIVED = auto()
+    CHANNEL_MANAGER_REQUIRED = auto()
+    CHANNEL_NAME_TAKEN = auto()
+    DM_SIZE_INVALID = auto()
+    LOAD_CHANNEL_EXISTS = auto()
+    OFFICE_ROLE_REQUIRED = auto()
+    UNKNOWN_LINK = auto()
+    UNKNOWN_MEMBER = auto()
+
+    AUTHOR_REQUIRED = auto()
+    BODY_EMPTY = auto()
+    BODY_TOO_LONG = auto()
+    MESSAGE_DELETED = auto()
+    NESTED_REPLY = auto()
+
+
+class ErrorDetailSchema(BaseModel):
+    code: ErrorCode
+    message: str
+
+
+class ErrorResponseSchema(BaseModel):
+    error: ErrorDetailSchema
+
+
+class ApiError(Exception):
+    status: HTTPStatus
+
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.detail = ErrorDetailSchema(code=code, message=message)
+
+
+class UnauthorizedError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+
+
+class ForbiddenError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(ApiError):
+    """Also raised for a record that the user cannot read, so that its existence stays hidden."""
+
+    status = HTTPStatus.NOT_FOUND
+
+    def __init__(self, message: str) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, message)
+
+
+class ConflictError(ApiError):
+    status = HTTPStatus.CONFLICT
+
+
+class InvalidRequestError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class RateLimitError(ApiError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class UnavailableError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+ErrorResponse = tuple[dict[str, Any], int]
+
+CODES_BY_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
+    HTTPStatus.TOO_MANY_REQUESTS: ErrorCode.RATE_LIMITED,
+    HTTPStatus.INTERNAL_SERVER_ERROR: ErrorCode.INTERNAL_ERROR,
+}
+
+
+def handle_api_error(error: ApiError) -> ErrorResponse:
+    return ErrorResponseSchema(error=error.detail).model_dump(), error.status
+
+
+def handle_http_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
+    """Format an error raised by Flask, Werkzeug or request validation."""
+    code = CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+    message = f"{error.message}: {error.detail}" if error.detail else str(error.message)
+    body = ErrorResponseSchema(error=ErrorDetailSchema(code=code, message=message))
+    return body.model_dump(), error.status_code, error.headers
+
+
+def handle_invalid_token(*_token_details: object) -> ErrorResponse:
+    message = "The bearer token is missing, invalid, expired or revoked"
+    return handle_api_error(UnauthorizedError(ErrorCode.INVALID_TOKEN, message))

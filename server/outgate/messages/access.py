@@ -1,0 +1,27 @@
+"""Loads one message on behalf of a reader."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from outgate.conversations.access import Reader, is_readable_by, lock_conversation
+from outgate.conversations.models import Conversation
+from outgate.errors import NotFoundError
+from outgate.extensions import db
+from outgate.messages.models import Message
+
+
+def get_readable_message(reader: Reader, message_id: UUID) -> Message:
+    message = db.session.scalar(
+        select(Message).join(Conversation).where(Message.id == message_id, is_readable_by(reader))
+    )
+    if message is None:
+        raise NotFoundError(f"message_id={message_id} was not found")
+    return message
+
+
+def lock_message(message: Message) -> Conversation:
+    """Lock the message's conversation, then reload the message. Call it before any change."""
+    conversation = lock_conversation(message.conversation_id)
+    db.session.get_one(Message, message.id, populate_existing=True)
+    return conversation

@@ -1,0 +1,97 @@
+"""Stores and publishes new messages."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from outgate.conversations.access import Reader, get_readable_conversation
+from outgate.conversations.audience import list_reader_rooms
+from outgate.conversations.members import join_if_public
+from outgate.conversations.models import Conversation, LinkType
+from outgate.conversations.service import validate_link
+from outgate.errors import ConflictError, ErrorCode, InvalidRequestError, NotFoundError
+from outgate.extensions import db
+from outgate.messages.mentions import resolve_mention_ids
+from outgate.messages.models import AuthorKind, Message
+from outgate.messages.schemas import MessageSchema, MessageSendRequest
+from outgate.messages.service import record_message_change, require_content
+from outgate.realtime.publish import publish_event
+
+
+def send_user_message(
+    user: Reader, request: MessageSendRequest, parent_id: UUID | None = None
+) -> Message:
+    """Post a user's message. A repeated `client_id` returns the stored message."""
+    conversation = get_readable_conversation(user, request.conversation_id, lock=True)
+    if stored_message := _find_stored_message(user, request):
+        return stored_message
+    if conversation.archived:
+        raise ConflictError(
+            ErrorCode.CHANNEL_ARCHIVED, f"conversation_id={conversation.id} is archived"
+        )
+    if request.load_id:
+        validate_link(user.org_id, LinkType.LOAD, request.load_id)
+
+    message = Message(
+        author_id=user.id,
+        author_kind=AuthorKind.USER,
+        client_id=request.client_id,
+        body=request.body,
+        parent_id=parent_id,
+        mention_ids=resolve_mention_ids(conversation, request.body, request.mention_ids),
+        load_id=request.load_id,
+        # Initialized collections save one lazy-load query each during serialization.
+        files=[],
+        operator_actions=[],
+        reactions=[],
+    )
+    require_content(message)
+    join_if_public(user, conversation)
+    return post_message(conversation, message)
+
+
+def post_message(conversation: Conversation, message: Message) -> Message:
+    """Append a new message from any author to a locked conversation, and publish it."""
+    parent = _get_thread_parent(conversation, message.parent_id) if message.parent_id else None
+
+    conversation.revision += 1
+    message.conversation_id = conversation.id
+    message.sequence = message.revision = conversation.revision
+    message.load_id = message.load_id or (parent.load_id if parent else conversation.load_id)
+    db.session.add(message)
+    db.session.flush()
+
+    payload = MessageSchema.model_validate(message)
+    rooms = list_reader_rooms(conversation)
+    publish_event("message:new", payload, rooms)
+    if message.author_kind == AuthorKind.OPERATOR:
+        publish_event("operator:reply", payload, rooms)
+
+    if parent:
+        parent.reply_count += 1
+        parent.last_reply_at = message.created_at
+        record_message_change(conversation, parent)
+    return message
+
+
+def _find_stored_message(user: Reader, request: MessageSendRequest) -> Message | None:
+    message = db.session.scalar(
+        select(Message).where(Message.author_id == user.id, Message.client_id == request.client_id)
+    )
+    if message and message.conversation_id != request.conversation_id:
+        raise InvalidRequestError(
+            ErrorCode.INVALID_REQUEST,
+            f"client_id={request.client_id} was used in another conversation",
+        )
+    return message
+
+
+def _get_thread_parent(conversation: Conversation, parent_id: UUID) -> Message:
+    parent = db.session.get(Message, parent_id, populate_existing=True)
+    if parent is None or parent.conversation_id != conversation.id:
+        raise NotFoundError(f"parent_id={parent_id} was not found")
+    if parent.parent_id is not None:
+        raise InvalidRequestError(
+            ErrorCode.NESTED_REPLY, f"parent_id={parent_id} is a reply and cannot be a parent"
+        )
+    return parent

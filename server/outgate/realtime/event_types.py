@@ -1,0 +1,36 @@
+"""The socket events and their payloads, as published in openapi.json."""
+
+from pydantic import BaseModel, Field
+
+from outgate.conversations.schemas import (
+    ConversationChangeSchema,
+    ReadMarkRequest,
+    ReadPositionSchema,
+)
+from outgate.messages.schemas import (
+    MessageAckSchema,
+    MessageSchema,
+    MessageSendRequest,
+    ThreadReplyRequest,
+)
+from outgate.realtime.schemas import EventErrorSchema
+
+
+class ClientEventsSchema(BaseModel):
+    """Events that the app emits, by name."""
+
+    message_send: MessageSendRequest = Field(alias="message:send")
+    thread_reply: ThreadReplyRequest = Field(alias="thread:reply")
+    read_mark: ReadMarkRequest = Field(alias="read:mark")
+
+
+class ServerEventsSchema(BaseModel):
+    """Events that the server emits, by name."""
+
+    message_ack: MessageAckSchema | EventErrorSchema = Field(alias="message:ack")
+    message_new: MessageSchema = Field(alias="message:new")
+    message_update: MessageSchema = Field(alias="message:update")
+    operator_reply: MessageSchema = Field(alias="operator:reply")
+    conversation_update: ConversationChangeSchema = Field(alias="conversation:update")
+    read_update: ReadPositionSchema = Field(alias="read:update")
+    event_error: EventErrorSchema = Field(alias="event:error")

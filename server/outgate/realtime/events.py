@@ -1,0 +1,44 @@
+"""Authenticates sockets and puts them in their rooms."""
+
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from flask_socketio import join_room
+from jwt import PyJWTError
+from pydantic import BaseModel
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy.exc import SQLAlchemyError
+
+from outgate.accounts.sessions import find_session_user, get_session_id
+from outgate.conversations.access import Identity
+from outgate.errors import ErrorCode
+from outgate.extensions import socketio
+from outgate.realtime.connections import Connection, connections_by_socket_id, get_socket_id
+from outgate.realtime.publish import get_org_room, get_user_room
+
+
+class SocketAuth(BaseModel):
+    token: str
+
+
+@socketio.on("connect")
+def accept_connection(auth: object = None) -> None:
+    try:
+        session_id = get_session_id(decode_token(SocketAuth.model_validate(auth).token))
+        user = find_session_user(session_id)
+    except (ValueError, PyJWTError, JWTExtendedException) as error:
+        raise SocketRefusedError(ErrorCode.INVALID_TOKEN) from error
+    except SQLAlchemyError as error:
+        # Any other exception leaves the client waiting for an answer, so it would never retry.
+        raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
+    if user is None:
+        raise SocketRefusedError(ErrorCode.INVALID_TOKEN)
+
+    connection = Connection(get_socket_id(), session_id, Identity(user.id, user.org_id))
+    join_room(get_user_room(user.id))
+    join_room(get_org_room(user.org_id))
+    connections_by_socket_id[connection.socket_id] = connection
+
+
+@socketio.on("disconnect")
+def remove_connection(_reason: object = None) -> None:
+    connections_by_socket_id.pop(get_socket_id(), None)

@@ -1,0 +1,76 @@
+"""The wrapper around every socket event handler."""
+
+import logging
+from collections.abc import Callable
+from functools import partial
+from typing import TypeVar
+
+from pydantic import ValidationError
+
+from outgate.errors import ApiError, ErrorCode, ErrorDetailSchema, InvalidRequestError
+from outgate.extensions import socketio
+from outgate.realtime.connections import Connection, connections_by_socket_id, get_socket_id
+from outgate.realtime.publish import emit_to_socket
+from outgate.realtime.schemas import EventErrorSchema
+from outgate.schemas import UNSTORABLE_CHARACTER, InputSchema, OutputSchema
+from outgate.transaction import commit_transaction, roll_back_transaction, run_after_commit
+
+logger = logging.getLogger(__name__)
+
+Payload = TypeVar("Payload", bound=InputSchema)
+EventHandler = Callable[[Connection, Payload], OutputSchema | None]
+
+
+def register_event_handler(
+    event_name: str, payload_type: type[Payload], *, response_event: str = "event:error"
+) -> Callable[[EventHandler[Payload]], EventHandler[Payload]]:
+    """Validate an event's payload and run its handler in one transaction.
+
+    The sender receives the handler's return value, or its error, as `response_event`. That
+    response precedes every other side effect and does not depend on Redis.
+    """
+
+    def decorate_handler(handler: EventHandler[Payload]) -> EventHandler[Payload]:
+        @socketio.on(event_name)
+        def handle_event(data: object = None, *_extra_arguments: object) -> None:
+            connection = connections_by_socket_id[get_socket_id()]
+            send_response = partial(emit_to_socket, response_event, socket_id=connection.socket_id)
+            try:
+                response = handler(connection, _parse_payload(payload_type, data))
+                if response is not None:
+                    run_after_commit(partial(send_response, response), prepend=True)
+                commit_transaction()
+            except Exception as error:
+                roll_back_transaction()
+                send_response(_build_error_response(event_name, data, error))
+
+        return handler
+
+    return decorate_handler
+
+
+def _parse_payload(payload_type: type[Payload], data: object) -> Payload:
+    try:
+        return payload_type.model_validate(data)
+    except ValidationError as error:
+        first_error = error.errors()[0]
+        field_path = ".".join(map(str, first_error["loc"])) or "payload"
+        message = f"{field_path}: {first_error['msg']}"
+        raise InvalidRequestError(ErrorCode.INVALID_REQUEST, message) from error
+
+
+def _build_error_response(event_name: str, data: object, error: Exception) -> EventErrorSchema:
+    if isinstance(error, ApiError):
+        detail = error.detail
+    else:
+        logger.error("Handler of event=%s failed", event_name, exc_info=error)
+        detail = ErrorDetailSchema(code=ErrorCode.INTERNAL_ERROR, message="Internal Server Error")
+    return EventErrorSchema(event=event_name, client_id=_find_client_id(data), error=detail)
+
+
+def _find_client_id(data: object) -> str | None:
+    match data:
+        case {"clientId": str(client_id)} if not UNSTORABLE_CHARACTER.search(client_id):
+            return client_id
+        case _:
+            return None

@@ -1,0 +1,42 @@
+"""One transaction per HTTP request, socket event or task.
+
+Services do not commit. They register side effects with `run_after_commit`, so that no client or
+worker learns of a change that is then rolled back.
+"""
+
+import logging
+from collections.abc import Callable
+
+from flask import Response
+
+from outgate.extensions import db
+
+logger = logging.getLogger(__name__)
+
+CALLBACKS_KEY = "after_commit_callbacks"
+
+
+def run_after_commit(callback: Callable[[], object], *, prepend: bool = False) -> None:
+    callbacks = db.session.info.setdefault(CALLBACKS_KEY, [])
+    callbacks.insert(0 if prepend else len(callbacks), callback)
+
+
+def commit_transaction() -> None:
+    db.session.commit()
+    for callback in db.session.info.pop(CALLBACKS_KEY, []):
+        try:
+            callback()
+        except Exception:
+            # The data is durable. Revision sync and job rows recover a lost event or task.
+            logger.exception("After-commit callback failed")
+
+
+def roll_back_transaction() -> None:
+    db.session.rollback()
+    db.session.info.pop(CALLBACKS_KEY, None)
+
+
+def commit_successful_request(response: Response) -> Response:
+    if response.status_code < 400:
+        commit_transaction()
+    return response
