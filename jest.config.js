@@ -19,5 +19,11 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  // The clock follows real time, but a test can advance it, and no timer outlives its test.
+  fakeTimers: {
+    enableGlobally: true,
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  },
   testTimeout: 60_000,
 };

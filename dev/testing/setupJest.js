@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterEach, jest */
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
@@ -9,3 +9,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(() => jest.clearAllTimers());

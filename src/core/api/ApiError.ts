@@ -1,0 +1,9 @@
+import type {ErrorCode} from './generated';
+
+export type ApiErrorCode = ErrorCode | 'timeout' | 'unreachable';
+
+/** The error of every failed request. It is plain data, so that the store can hold it. */
+export interface ApiError {
+  code: ApiErrorCode;
+  message: string;
+}

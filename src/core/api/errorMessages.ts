@@ -1,0 +1,44 @@
+import type {ApiErrorCode} from './ApiError';
+
+const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  timeout: 'Outgate is taking too long to answer. Try again.',
+  unreachable: 'Can’t reach Outgate. Check your connection and try again.',
+
+  internal_error: 'Something went wrong on our side. Try again.',
+  invalid_character: 'The text has a hidden character that can’t be sent. Retype any pasted part.',
+  invalid_request: 'That didn’t go through. Check what you entered and try again.',
+  not_found: 'This is no longer available, or you don’t have access to it.',
+  rate_limited: 'Too many tries in a row. Wait a minute and try again.',
+  request_too_large: 'That’s too large to send.',
+  service_unavailable: 'Outgate is unavailable right now. Try again in a moment.',
+
+  account_inactive: 'Your carrier account is not active',
+  invalid_credentials: 'That email and password don’t match. Try again.',
+  invalid_token: 'You were signed out. Sign in again to continue.',
+
+  channel_archived: 'This channel is archived, so nobody can post in it.',
+  channel_manager_required: 'Only the channel’s creator or an admin can do that.',
+  channel_name_taken: 'A public channel already has that name.',
+  dm_size_invalid: 'A direct message can include 1 to 8 others. For more, create a channel.',
+  load_channel_exists: 'That load already has a public channel.',
+  office_role_required: 'Only office staff can do that.',
+  unknown_link: 'That load or customer is no longer on your carrier’s platform.',
+  unknown_member: 'Someone you picked no longer has an active account.',
+
+  author_required: 'You can only change your own messages.',
+  body_empty: 'Type a message first.',
+  body_too_long: 'A message can have up to 4,000 characters.',
+  message_deleted: 'That message was deleted.',
+  nested_reply: 'A reply can’t have its own thread. Reply to the first message instead.',
+};
+
+/** Returns the code of an `ApiError`, and `internal_error` for any other value. */
+export function getErrorCode(error: unknown): ApiErrorCode {
+  const code = (error as {code?: string} | null | undefined)?.code ?? '';
+  return Object.hasOwn(ERROR_MESSAGES, code) ? (code as ApiErrorCode) : 'internal_error';
+}
+
+/** Returns the sentence that the user sees for `error`. */
+export function getErrorMessage(error: unknown): string {
+  return ERROR_MESSAGES[getErrorCode(error)];
+}

@@ -1,0 +1,476 @@
+import {baseApi as api} from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
+      query: () => ({url: `/auth/logout`, method: 'POST'}),
+    }),
+    renewSession: build.mutation<RenewSessionApiResponse, RenewSessionApiArg>({
+      query: () => ({url: `/auth/renew`, method: 'POST'}),
+    }),
+    listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+      query: queryArg => ({
+        url: `/conversations`,
+        params: {
+          limit: queryArg.limit,
+          scope: queryArg.scope,
+          name: queryArg.name,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createConversation: build.mutation<CreateConversationApiResponse, CreateConversationApiArg>({
+      query: queryArg => ({
+        url: `/conversations`,
+        method: 'POST',
+        body: queryArg.conversationCreateRequest,
+      }),
+    }),
+    listConversationVersions: build.query<
+      ListConversationVersionsApiResponse,
+      ListConversationVersionsApiArg
+    >({
+      query: () => ({url: `/conversations/versions`}),
+    }),
+    getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+      }),
+    }),
+    updateChannel: build.mutation<UpdateChannelApiResponse, UpdateChannelApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        method: 'PATCH',
+        body: queryArg.channelUpdateRequest,
+      }),
+    }),
+    listMessageChanges: build.query<ListMessageChangesApiResponse, ListMessageChangesApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/changes`,
+        params: {
+          limit: queryArg.limit,
+          afterRevision: queryArg.afterRevision,
+        },
+      }),
+    }),
+    addMembers: build.mutation<AddMembersApiResponse, AddMembersApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/members`,
+        method: 'POST',
+        body: queryArg.membersAddRequest,
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/members/${encodeURIComponent(String(queryArg.memberId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          direction: queryArg.direction,
+        },
+      }),
+    }),
+    setNotifyPref: build.mutation<SetNotifyPrefApiResponse, SetNotifyPrefApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/notify-pref`,
+        method: 'PUT',
+        body: queryArg.notifyPrefRequest,
+      }),
+    }),
+    listReadPositions: build.query<ListReadPositionsApiResponse, ListReadPositionsApiArg>({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read-positions`,
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({url: `/health`}),
+    }),
+    deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    getMessage: build.query<GetMessageApiResponse, GetMessageApiArg>({
+      query: queryArg => ({url: `/messages/${encodeURIComponent(String(queryArg.messageId))}`}),
+    }),
+    editMessage: build.mutation<EditMessageApiResponse, EditMessageApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+        method: 'PATCH',
+        body: queryArg.messageEditRequest,
+      }),
+    }),
+    setReaction: build.mutation<SetReactionApiResponse, SetReactionApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/reactions`,
+        method: 'PUT',
+        body: queryArg.reactionRequest,
+      }),
+    }),
+    listReplies: build.query<ListRepliesApiResponse, ListRepliesApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/replies`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          direction: queryArg.direction,
+        },
+      }),
+    }),
+    listOperators: build.query<ListOperatorsApiResponse, ListOperatorsApiArg>({
+      query: () => ({url: `/operators`}),
+    }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: queryArg => ({
+        url: `/users`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export {injectedRtkApi as api};
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = void;
+export type RenewSessionApiResponse = /** status 200 Successful response */ Session;
+export type RenewSessionApiArg = void;
+export type ListConversationsApiResponse = /** status 200 Successful response */ ConversationPage;
+export type ListConversationsApiArg = {
+  limit?: number;
+  scope?: 'readable' | 'joined' | 'public';
+  name?: string;
+  cursor?: string | null;
+};
+export type CreateConversationApiResponse = /** status 200 Successful response */ Conversation;
+export type CreateConversationApiArg = {
+  conversationCreateRequest: ConversationCreateRequest;
+};
+export type ListConversationVersionsApiResponse =
+  /** status 200 Successful response */ ConversationVersionPage;
+export type ListConversationVersionsApiArg = void;
+export type GetConversationApiResponse = /** status 200 Successful response */ Conversation;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type UpdateChannelApiResponse = /** status 200 Successful response */ Conversation;
+export type UpdateChannelApiArg = {
+  conversationId: string;
+  channelUpdateRequest: ChannelUpdateRequest;
+};
+export type ListMessageChangesApiResponse = /** status 200 Successful response */ MessageChanges;
+export type ListMessageChangesApiArg = {
+  conversationId: string;
+  limit?: number;
+  afterRevision: number;
+};
+export type AddMembersApiResponse = /** status 200 Successful response */ Conversation;
+export type AddMembersApiArg = {
+  conversationId: string;
+  membersAddRequest: MembersAddRequest;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  conversationId: string;
+  memberId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Successful response */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  limit?: number;
+  cursor?: number | null;
+  direction?: 'older' | 'newer';
+};
+export type SetNotifyPrefApiResponse = /** status 200 Successful response */ NotifyPref;
+export type SetNotifyPrefApiArg = {
+  conversationId: string;
+  notifyPrefRequest: NotifyPrefRequest;
+};
+export type ListReadPositionsApiResponse = /** status 200 Successful response */ ReadPositionPage;
+export type ListReadPositionsApiArg = {
+  conversationId: string;
+};
+export type GetHealthApiResponse = /** status 200 Successful response */ Health;
+export type GetHealthApiArg = void;
+export type DeleteMessageApiResponse = /** status 200 Successful response */ Message;
+export type DeleteMessageApiArg = {
+  messageId: string;
+};
+export type GetMessageApiResponse = /** status 200 Successful response */ Message;
+export type GetMessageApiArg = {
+  messageId: string;
+};
+export type EditMessageApiResponse = /** status 200 Successful response */ Message;
+export type EditMessageApiArg = {
+  messageId: string;
+  messageEditRequest: MessageEditRequest;
+};
+export type SetReactionApiResponse = /** status 200 Successful response */ Message;
+export type SetReactionApiArg = {
+  messageId: string;
+  reactionRequest: ReactionRequest;
+};
+export type ListRepliesApiResponse = /** status 200 Successful response */ MessagePage;
+export type ListRepliesApiArg = {
+  messageId: string;
+  limit?: number;
+  cursor?: number | null;
+  direction?: 'older' | 'newer';
+};
+export type ListOperatorsApiResponse = /** status 200 Successful response */ OperatorPage;
+export type ListOperatorsApiArg = void;
+export type ListUsersApiResponse = /** status 200 Successful response */ UserPage;
+export type ListUsersApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type ErrorCode =
+  | 'internal_error'
+  | 'invalid_character'
+  | 'invalid_request'
+  | 'not_found'
+  | 'rate_limited'
+  | 'request_too_large'
+  | 'service_unavailable'
+  | 'account_inactive'
+  | 'invalid_credentials'
+  | 'invalid_token'
+  | 'channel_archived'
+  | 'channel_manager_required'
+  | 'channel_name_taken'
+  | 'dm_size_invalid'
+  | 'load_channel_exists'
+  | 'office_role_required'
+  | 'unknown_link'
+  | 'unknown_member'
+  | 'author_required'
+  | 'body_empty'
+  | 'body_too_long'
+  | 'message_deleted'
+  | 'nested_reply';
+export type ErrorDetail = {
+  code: ErrorCode;
+  message: string;
+};
+export type ErrorResponse = {
+  error: ErrorDetail;
+};
+export type Org = {
+  id: string;
+  name: string;
+  timeZone: string;
+};
+export type Role = 'dispatcher' | 'driver' | 'billing' | 'customer_service' | 'admin';
+export type User = {
+  active: boolean;
+  displayName: string;
+  email: string;
+  id: string;
+  orgId: string;
+  role: Role;
+};
+export type Session = {
+  org: Org;
+  token: string;
+  user: User;
+};
+export type ConversationKind = 'channel' | 'dm';
+export type AuthorKind = 'user' | 'operator';
+export type MessagePreview = {
+  authorId: string;
+  authorKind: AuthorKind;
+  body: string;
+  createdAt: string;
+  fileName: string | null;
+  id: string;
+  sequence: number;
+};
+export type LinkType = 'none' | 'team' | 'customer' | 'lane' | 'load';
+export type NotifyLevel = 'all' | 'mentions' | 'muted';
+export type Visibility = 'public' | 'private';
+export type Conversation = {
+  archived: boolean;
+  createdAt: string;
+  createdBy: string | null;
+  id: string;
+  kind: ConversationKind;
+  lastMessage: MessagePreview | null;
+  lastReadSequence: number;
+  linkId: string | null;
+  linkType: LinkType;
+  memberIds: string[];
+  mentionCount: number;
+  name: string | null;
+  notifyLevel: NotifyLevel;
+  orgId: string;
+  revision: number;
+  unreadCount: number;
+  visibility: Visibility;
+};
+export type ConversationPage = {
+  items: Conversation[];
+  nextCursor: string | null;
+};
+export type ConversationCreateRequest = {
+  kind: ConversationKind;
+  linkId?: string | null;
+  linkType?: LinkType;
+  memberIds?: string[];
+  name?: string | null;
+  visibility?: Visibility;
+};
+export type ConversationVersion = {
+  id: string;
+  lastReadSequence: number;
+  notifyLevel: NotifyLevel;
+  revision: number;
+};
+export type ConversationVersionPage = {
+  items: ConversationVersion[];
+  nextCursor: string | null;
+};
+export type ChannelUpdateRequest = {
+  archived?: boolean | null;
+  name?: string | null;
+};
+export type FileKind = 'pod' | 'invoice' | 'rate_con' | 'bol' | 'other';
+export type FileRecord = {
+  createdAt: string;
+  id: string;
+  kind: FileKind;
+  loadId: string | null;
+  messageId: string | null;
+  mime: string;
+  name: string;
+  orgId: string;
+  sizeBytes: number;
+  storageKey: string;
+  uploadedBy: string;
+};
+export type ActionResult = 'done' | 'failed' | 'needs_approval';
+export type OperatorAction = {
+  createdAt: string;
+  id: string;
+  loadId: string | null;
+  messageId: string;
+  operatorId: string;
+  requestedBy: string;
+  result: ActionResult;
+  summary: string;
+};
+export type ReactionKind = 'thumbs_up' | 'check_mark' | 'eyes' | 'thanks' | 'heart' | 'laugh';
+export type Reaction = {
+  kind: ReactionKind;
+  userId: string;
+};
+export type Message = {
+  authorId: string;
+  authorKind: AuthorKind;
+  body: string;
+  clientId: string;
+  conversationId: string;
+  createdAt: string;
+  deleted: boolean;
+  editedAt: string | null;
+  fileIds: string[];
+  files: FileRecord[];
+  id: string;
+  lastReplyAt: string | null;
+  loadId: string | null;
+  mentionIds: string[];
+  operatorActions: OperatorAction[];
+  parentId: string | null;
+  reactions: Reaction[];
+  replyCount: number;
+  revision: number;
+  sequence: number;
+};
+export type MessageChanges = {
+  hasMore: boolean;
+  items: Message[];
+  revision: number;
+};
+export type MembersAddRequest = {
+  memberIds: string[];
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+  /** The items reflect every change up to this one */
+  revision: number;
+};
+export type NotifyPref = {
+  conversationId: string;
+  level: NotifyLevel;
+  userId: string;
+};
+export type NotifyPrefRequest = {
+  level: NotifyLevel;
+};
+export type ReadPosition = {
+  conversationId: string;
+  lastReadSequence: number;
+  userId: string;
+};
+export type ReadPositionPage = {
+  items: ReadPosition[];
+  nextCursor: string | null;
+};
+export type Health = {
+  status: string;
+};
+export type MessageEditRequest = {
+  body: string;
+  mentionIds?: string[];
+};
+export type ReactionRequest = {
+  kind: ReactionKind;
+  selected: boolean;
+};
+export type OperatorDomain = 'command' | 'billing' | 'payables' | 'collections';
+export type Operator = {
+  domain: OperatorDomain;
+  enabled: boolean;
+  id: string;
+  name: string;
+  orgId: string;
+};
+export type OperatorPage = {
+  items: Operator[];
+  nextCursor: string | null;
+};
+export type UserPage = {
+  items: User[];
+  nextCursor: string | null;
+};
+export const {
+  useRevokeSessionMutation,
+  useRenewSessionMutation,
+  useListConversationsQuery,
+  useCreateConversationMutation,
+  useListConversationVersionsQuery,
+  useGetConversationQuery,
+  useUpdateChannelMutation,
+  useListMessageChangesQuery,
+  useAddMembersMutation,
+  useRemoveMemberMutation,
+  useListMessagesQuery,
+  useSetNotifyPrefMutation,
+  useListReadPositionsQuery,
+  useGetHealthQuery,
+  useDeleteMessageMutation,
+  useGetMessageQuery,
+  useEditMessageMutation,
+  useSetReactionMutation,
+  useListRepliesQuery,
+  useListOperatorsQuery,
+  useListUsersQuery,
+} = injectedRtkApi;

@@ -1,0 +1,16 @@
+import {combineReducers} from '@reduxjs/toolkit';
+
+import {api} from '@core/api/generated';
+import type {KeyValueStorage} from '@core/device/KeyValueStorage';
+import {connectionSlice} from '@core/realtime/connectionSlice';
+import {AUTH_PERSISTENCE, authReducer} from '@features/auth';
+
+import {persistSlice} from './persistSlice';
+
+export function createRootReducer(storage: KeyValueStorage) {
+  return combineReducers({
+    api: api.reducer,
+    auth: persistSlice(storage, authReducer, AUTH_PERSISTENCE),
+    connection: connectionSlice.reducer,
+  });
+}

@@ -1,0 +1,9 @@
+import {registerAuthListeners} from '@features/auth';
+
+import {registerConnectionListeners} from './connectionListeners';
+import type {StartListening} from './types';
+
+export function registerListeners(startListening: StartListening): void {
+  registerAuthListeners(startListening);
+  registerConnectionListeners(startListening);
+}
