@@ -1,4 +1,10 @@
-import type {PDFPageProxy} from 'pdfjs-dist';
+import {
+  getDocument,
+  GlobalWorkerOptions,
+  PDFWorker,
+  VerbosityLevel,
+  type PDFPageProxy,
+} from 'pdfjs-dist';
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 import {useEffect, useEffectEvent, useState, type UIEvent} from 'react';
 
@@ -6,14 +12,15 @@ import type {PdfViewerProps} from '@core/device/PdfViewerProps';
 
 import {PdfPage} from './PdfPage';
 
+GlobalWorkerOptions.workerSrc = workerUrl;
+// Starts with the page, since the worker's script cannot be fetched offline.
+const worker = PDFWorker.create({verbosity: VerbosityLevel.ERRORS});
+
 async function loadPages(
   source: {url: string; password?: string},
   signal: AbortSignal,
 ): Promise<PDFPageProxy[]> {
-  const {getDocument, GlobalWorkerOptions, VerbosityLevel} = await import('pdfjs-dist');
-  signal.throwIfAborted();
-  GlobalWorkerOptions.workerSrc = workerUrl;
-  const loadingTask = getDocument({...source, verbosity: VerbosityLevel.ERRORS});
+  const loadingTask = getDocument({...source, worker, verbosity: VerbosityLevel.ERRORS});
   signal.addEventListener('abort', () => loadingTask.destroy());
   const pdf = await loadingTask.promise;
   return Promise.all(Array.from({length: pdf.numPages}, (_, index) => pdf.getPage(index + 1)));
