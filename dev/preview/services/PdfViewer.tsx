@@ -26,7 +26,7 @@ async function loadPages(
   return Promise.all(Array.from({length: pdf.numPages}, (_, index) => pdf.getPage(index + 1)));
 }
 
-export function PdfViewer({uri, initialPage = 1, password, onPageChange, onError}: PdfViewerProps) {
+function PdfDocument({uri, initialPage = 1, password, onPageChange, onError}: PdfViewerProps) {
   const [pages, setPages] = useState<PDFPageProxy[]>([]);
 
   const handleLoad = useEffectEvent((loadedPages: PDFPageProxy[]) => {
@@ -44,10 +44,7 @@ export function PdfViewer({uri, initialPage = 1, password, onPageChange, onError
       loadedPages => handleLoad(loadedPages),
       error => !controller.signal.aborted && handleError(error),
     );
-    return () => {
-      controller.abort();
-      setPages([]);
-    };
+    return () => controller.abort();
   }, [uri, password]);
 
   function handleScroll({currentTarget: viewer}: UIEvent<HTMLElement>): void {
@@ -73,4 +70,9 @@ export function PdfViewer({uri, initialPage = 1, password, onPageChange, onError
       ))}
     </div>
   );
+}
+
+export function PdfViewer(props: PdfViewerProps) {
+  // The key unmounts the pages of a document before it is destroyed.
+  return <PdfDocument key={`${props.uri} ${props.password}`} {...props} />;
 }
