@@ -6,6 +6,7 @@ import {Provider} from 'react-redux';
 
 import type {DeviceServices} from '@core/device/DeviceServices';
 import {DeviceServicesContext} from '@core/device/DeviceServicesContext';
+import {ThemeProvider} from '@features/settings';
 import {OverlayProvider} from '@shared/components/OverlayProvider';
 import type {AppStore} from '@store/createStore';
 
@@ -22,7 +23,9 @@ export function AppProviders({services, store, children}: AppProvidersProps) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <OverlayProvider>{children}</OverlayProvider>
+              <ThemeProvider>
+                <OverlayProvider>{children}</OverlayProvider>
+              </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

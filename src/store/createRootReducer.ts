@@ -4,6 +4,7 @@ import {api} from '@core/api/generated';
 import type {KeyValueStorage} from '@core/device/KeyValueStorage';
 import {connectionSlice} from '@core/realtime/connectionSlice';
 import {AUTH_PERSISTENCE, authReducer} from '@features/auth';
+import {SETTINGS_PERSISTENCE, settingsReducer} from '@features/settings';
 
 import {persistSlice} from './persistSlice';
 
@@ -12,5 +13,6 @@ export function createRootReducer(storage: KeyValueStorage) {
     api: api.reducer,
     auth: persistSlice(storage, authReducer, AUTH_PERSISTENCE),
     connection: connectionSlice.reducer,
+    settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),
   });
 }

@@ -1,3 +1,7 @@
+export {OfflineBanner} from './components/OfflineBanner';
+export {useCurrentOrg, useCurrentUser} from './hooks/useProfile';
+export {SignInScreen} from './screens/SignInScreen';
+export {getRoleLabel} from './services/roleLabels';
 export {registerAuthListeners, restoreSession} from './services/session';
 export {
   AUTH_PERSISTENCE,

@@ -11,6 +11,8 @@ interface AuthState {
   token: string | null;
   user: User | null;
   org: Org | null;
+  /** Outlives sign-out in memory, for signed-in screens that render before they unmount. */
+  lastProfile: Pick<Session, 'user' | 'org'> | null;
 }
 
 const initialState: AuthState = {
@@ -19,6 +21,7 @@ const initialState: AuthState = {
   token: null,
   user: null,
   org: null,
+  lastProfile: null,
 };
 
 /** The token is kept in secure storage instead. */
@@ -28,22 +31,28 @@ export const AUTH_PERSISTENCE: PersistOptions<AuthState> = {
   whitelist: ['user', 'org'],
 };
 
+function applySession(_state: AuthState, action: PayloadAction<Session>): AuthState {
+  const {token, user, org} = action.payload;
+  return {status: 'signedIn', signOutReason: null, token, user, org, lastProfile: {user, org}};
+}
+
 const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
-    sessionStarted(_state, action: PayloadAction<Session>): AuthState {
-      return {...action.payload, status: 'signedIn', signOutReason: null};
-    },
-    sessionRenewed(state, action: PayloadAction<Session>): AuthState {
-      return {...state, ...action.payload};
-    },
+    sessionStarted: applySession,
+    sessionRenewed: applySession,
     sessionNotFound(state) {
       state.status = 'signedOut';
     },
     /** Every slice that holds a user's data resets on this action. */
-    signedOut(_state, action: PayloadAction<{reason: SignOutReason}>): AuthState {
-      return {...initialState, status: 'signedOut', signOutReason: action.payload.reason};
+    signedOut({lastProfile}, action: PayloadAction<{reason: SignOutReason}>): AuthState {
+      return {
+        ...initialState,
+        status: 'signedOut',
+        signOutReason: action.payload.reason,
+        lastProfile,
+      };
     },
   },
   selectors: {
@@ -51,6 +60,7 @@ const authSlice = createSlice({
     selectCurrentOrg: state => state.org,
     selectCurrentUser: state => state.user,
     selectIsSignedIn: state => state.status === 'signedIn',
+    selectLastProfile: state => state.lastProfile,
     selectSignOutReason: state => state.signOutReason,
     selectToken: state => state.token,
   },
@@ -65,6 +75,7 @@ export const {
   selectCurrentOrg,
   selectCurrentUser,
   selectIsSignedIn,
+  selectLastProfile,
   selectSignOutReason,
   selectToken,
 } = authSlice.selectors;

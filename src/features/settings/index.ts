@@ -1,0 +1,4 @@
+export {ThemeProvider} from './components/ThemeProvider';
+export {ProfileScreen} from './screens/ProfileScreen';
+export {SettingsScreen} from './screens/SettingsScreen';
+export {SETTINGS_PERSISTENCE, settingsReducer} from './state/settingsSlice';
