@@ -1,0 +1,35 @@
+import type {ApiErrorCode} from '@core/api/ApiError';
+
+export const MAX_BODY_LENGTH = 4000;
+export const MAX_SEND_ATTEMPTS = 3;
+
+const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
+  'internal_error',
+  'invalid_token',
+  'rate_limited',
+  'service_unavailable',
+  'timeout',
+  'unreachable',
+];
+
+/** Returns whether the same request can succeed later. */
+export function isTransientError(errorCode: ApiErrorCode): boolean {
+  return TRANSIENT_ERROR_CODES.includes(errorCode);
+}
+
+/** Counts code points after trimming, as the server does. */
+export function getBodyLength(body: string): number {
+  return Array.from(body.trim()).length;
+}
+
+/** Returns the code with which the server would refuse `body`, or null if it is valid. */
+export function validateBody(body: string): ApiErrorCode | null {
+  const length = getBodyLength(body);
+  if (length === 0) {
+    return 'body_empty';
+  }
+  if (length > MAX_BODY_LENGTH) {
+    return 'body_too_long';
+  }
+  return body.includes('\0') ? 'invalid_character' : null;
+}

@@ -1,0 +1,70 @@
+import type {ListenerEffectAPI} from '@reduxjs/toolkit';
+
+import type {ApiErrorCode} from '@core/api/ApiError';
+import {getErrorCode} from '@core/api/errorMessages';
+import {getServerEventAction} from '@core/realtime/actions';
+import {selectIsConnected} from '@core/realtime/connectionSlice';
+import type {AppDispatch, RootState, StoreDependencies} from '@store/types';
+
+import {loadChannelResolved} from '../state/destinations';
+import {selectOutboxItem} from '../state/outboxSlice';
+import type {OutboxItem} from '../types';
+import {loadChannelApi} from './loadChannelApi';
+
+/** Three timeouts outlast Socket.IO's 45 s heartbeat, so a dead socket fails no message. */
+export const ACK_TIMEOUT_MS = 15_000;
+
+export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>;
+
+/** The error code of a failed step, otherwise null. */
+type StepResult = Promise<ApiErrorCode | null>;
+
+const ackReceived = getServerEventAction('message:ack');
+
+/** Runs the first step that `item` still needs. Each step records its result in the store. */
+export function runNextStep(item: OutboxItem, listenerApi: ListenerApi): StepResult {
+  if ('loadId' in item.target) {
+    return resolveLoadChannel(item.target.loadId, listenerApi);
+  }
+  return emitItem(item, item.target.conversationId, listenerApi);
+}
+
+async function resolveLoadChannel(loadId: string, {dispatch}: ListenerApi): StepResult {
+  const {data, error} = await dispatch(
+    loadChannelApi.endpoints.resolveLoadChannel.initiate({loadId}),
+  );
+  if (!data) {
+    return getErrorCode(error);
+  }
+  dispatch(loadChannelResolved({loadId, conversationId: data.id}));
+  return null;
+}
+
+async function emitItem(
+  {clientId, body, mentionIds, loadId, parentId}: OutboxItem,
+  conversationId: string,
+  {take, extra: {realtime}}: ListenerApi,
+): StepResult {
+  const payload = {clientId, conversationId, body, mentionIds, loadId};
+  const wasEmitted = parentId
+    ? realtime.emitEvent('thread:reply', {...payload, parentId})
+    : realtime.emitEvent('message:send', payload);
+  if (!wasEmitted) {
+    return 'unreachable';
+  }
+
+  const outcome = await take(
+    (action, state) =>
+      (ackReceived.match(action) && action.payload.clientId === clientId) ||
+      !selectOutboxItem(state, clientId) ||
+      !selectIsConnected(state),
+    ACK_TIMEOUT_MS,
+  );
+  if (!outcome) {
+    return 'timeout';
+  }
+  const [action] = outcome;
+  return ackReceived.match(action) && 'error' in action.payload
+    ? getErrorCode(action.payload.error)
+    : null;
+}

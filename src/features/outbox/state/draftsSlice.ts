@@ -1,0 +1,86 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createTransform} from 'redux-persist';
+
+import {sessionStarted, signedOut} from '@features/auth';
+import type {PersistOptions} from '@store/persistSlice';
+
+import type {Destination, Draft} from '../types';
+import {getDestinationKey, getTargetKey, loadChannelResolved} from './destinations';
+import {getPersistedSize, MAX_PERSISTED_BYTES} from './persistedSize';
+
+type DraftsByKey = Record<string, Draft>;
+
+interface DraftsState {
+  ownerId: string | null;
+  draftsByKey: DraftsByKey;
+}
+
+export const EMPTY_DRAFT: Draft = {text: '', mentions: []};
+
+const initialState: DraftsState = {ownerId: null, draftsByKey: {}};
+
+/** Keeps the newest drafts that fit in one storage entry. */
+function limitDrafts(draftsByKey: DraftsByKey): DraftsByKey {
+  const keptEntries: [string, Draft][] = [];
+  let remainingBytes = MAX_PERSISTED_BYTES;
+  for (const [key, draft] of Object.entries(draftsByKey).reverse()) {
+    if (getPersistedSize(draft) <= remainingBytes) {
+      remainingBytes -= getPersistedSize(draft);
+      keptEntries.unshift([key, draft]);
+    }
+  }
+  return Object.fromEntries(keptEntries);
+}
+
+export const DRAFTS_PERSISTENCE: PersistOptions<DraftsState> = {
+  key: 'drafts',
+  version: 1,
+  whitelist: ['ownerId', 'draftsByKey'],
+  transforms: [createTransform(limitDrafts, null, {whitelist: ['draftsByKey']})],
+};
+
+const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftChanged(state, {payload}: PayloadAction<{destination: Destination; draft: Draft}>) {
+      const key = getDestinationKey(payload.destination);
+      if (payload.draft.text) {
+        state.draftsByKey[key] = payload.draft;
+      } else {
+        delete state.draftsByKey[key];
+      }
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(loadChannelResolved, ({draftsByKey}, {payload: {loadId, conversationId}}) => {
+        const loadKey = getTargetKey({loadId});
+        if (draftsByKey[loadKey]) {
+          const drafts = [draftsByKey[conversationId], draftsByKey[loadKey]].filter(Boolean);
+          draftsByKey[conversationId] = {
+            text: drafts.map(draft => draft.text).join('\n'),
+            mentions: drafts.flatMap(draft => draft.mentions),
+          };
+          delete draftsByKey[loadKey];
+        }
+      })
+      .addCase(sessionStarted, (state, {payload: {user}}) =>
+        state.ownerId === user.id ? state : {...initialState, ownerId: user.id},
+      )
+      .addCase(signedOut, (state, {payload}) =>
+        payload.reason === 'unauthorized' ? state : initialState,
+      ),
+  selectors: {
+    selectDraft: (state, destination: Destination): Draft =>
+      state.draftsByKey[getDestinationKey(destination)] ?? EMPTY_DRAFT,
+    selectDraftText: (state, conversationId: string): string =>
+      state.draftsByKey[conversationId]?.text.trim() ?? '',
+  },
+});
+
+export const draftsReducer = draftsSlice.reducer;
+
+export const {draftChanged} = draftsSlice.actions;
+
+export const {selectDraft, selectDraftText} = draftsSlice.selectors;

@@ -1,0 +1,130 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import type {ApiErrorCode} from '@core/api/ApiError';
+import type {Message} from '@core/api/generated';
+import {getServerEventAction} from '@core/realtime/actions';
+import {sessionStarted, signedOut} from '@features/auth';
+import type {PersistOptions} from '@store/persistSlice';
+
+import {isTransientError, MAX_SEND_ATTEMPTS} from '../services/sendRules';
+import type {Destination, OutboxItem} from '../types';
+import {getDestinationKey, getTargetKey, loadChannelResolved} from './destinations';
+
+interface OutboxState {
+  ownerId: string | null;
+  /** In the order of sending. */
+  items: OutboxItem[];
+}
+
+const initialState: OutboxState = {ownerId: null, items: []};
+
+export const OUTBOX_PERSISTENCE: PersistOptions<OutboxState> = {
+  key: 'outbox',
+  version: 1,
+  whitelist: ['ownerId', 'items'],
+};
+
+function findItem(state: OutboxState, clientId: string): OutboxItem | undefined {
+  return state.items.find(item => item.clientId === clientId);
+}
+
+function removeItem(state: OutboxState, clientId: string): void {
+  const index = state.items.findIndex(item => item.clientId === clientId);
+  if (index >= 0) {
+    state.items.splice(index, 1);
+  }
+}
+
+function settleItem(state: OutboxState, message: Message): void {
+  // A clientId is unique only among one author's messages.
+  if (message.authorId === state.ownerId) {
+    removeItem(state, message.clientId);
+  }
+}
+
+const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    itemQueued(state, action: PayloadAction<OutboxItem>) {
+      state.items.push(action.payload);
+    },
+    attemptFailed(state, {payload}: PayloadAction<{clientId: string; errorCode: ApiErrorCode}>) {
+      const item = findItem(state, payload.clientId);
+      if (!item) {
+        return;
+      }
+      item.failedAttemptCount += 1;
+      item.errorCode = payload.errorCode;
+      if (item.failedAttemptCount >= MAX_SEND_ATTEMPTS || !isTransientError(payload.errorCode)) {
+        item.sendState = 'failed';
+      }
+    },
+    itemRetried(state, {payload: clientId}: PayloadAction<string>) {
+      const item = findItem(state, clientId);
+      if (item) {
+        item.sendState = 'pending';
+        item.failedAttemptCount = 0;
+        item.errorCode = null;
+      }
+    },
+    itemDiscarded(state, {payload: clientId}: PayloadAction<string>) {
+      removeItem(state, clientId);
+    },
+    /** Settles the items whose stored copies arrived over HTTP. */
+    storedMessagesFetched(state, action: PayloadAction<Message[]>) {
+      action.payload.forEach(message => settleItem(state, message));
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(getServerEventAction('message:ack'), (state, {payload}) => {
+        if ('message' in payload) {
+          removeItem(state, payload.clientId);
+        }
+      })
+      .addCase(getServerEventAction('message:new'), (state, {payload}) =>
+        settleItem(state, payload),
+      )
+      .addCase(getServerEventAction('message:update'), (state, {payload}) =>
+        settleItem(state, payload),
+      )
+      .addCase(loadChannelResolved, (state, {payload: {loadId, conversationId}}) => {
+        for (const item of state.items) {
+          if (getTargetKey(item.target) === getTargetKey({loadId})) {
+            item.target = {conversationId};
+          }
+        }
+      })
+      .addCase(sessionStarted, (state, {payload: {user}}) =>
+        state.ownerId === user.id ? state : {...initialState, ownerId: user.id},
+      )
+      .addCase(signedOut, (state, {payload}) =>
+        payload.reason === 'unauthorized' ? state : initialState,
+      ),
+  selectors: {
+    selectOutboxItems: state => state.items,
+    selectOutboxItem: findItem,
+    /** Returns a new array; compare it with `shallowEqual`. */
+    selectDestinationItems: (state, destination: Destination) =>
+      state.items.filter(item => getDestinationKey(item) === getDestinationKey(destination)),
+    selectUnsentCount: state => state.items.length,
+    selectFailedCount: (state, conversationId: string) =>
+      state.items.filter(
+        item => item.sendState === 'failed' && getTargetKey(item.target) === conversationId,
+      ).length,
+  },
+});
+
+export const outboxReducer = outboxSlice.reducer;
+
+export const {attemptFailed, itemDiscarded, itemQueued, itemRetried, storedMessagesFetched} =
+  outboxSlice.actions;
+
+export const {
+  selectDestinationItems,
+  selectFailedCount,
+  selectOutboxItem,
+  selectOutboxItems,
+  selectUnsentCount,
+} = outboxSlice.selectors;

@@ -1,0 +1,20 @@
+/** Hermes provides it, but React Native's types do not declare it. */
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
+/** Leaves room under the 1 MB limit of a storage entry for keys and metadata. */
+export const MAX_PERSISTED_BYTES = 900_000;
+
+const sizesByValue = new WeakMap<object, number>();
+
+/** Returns the stored bytes of an immutable `value`, which redux-persist JSON-encodes twice. */
+export function getPersistedSize(value: object): number {
+  const sizeBytes =
+    sizesByValue.get(value) ??
+    new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
+  sizesByValue.set(value, sizeBytes);
+  return sizeBytes;
+}
+
+export function sumPersistedSizes(values: object[]): number {
+  return values.reduce((total: number, value) => total + getPersistedSize(value), 0);
+}
