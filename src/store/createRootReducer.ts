@@ -4,6 +4,12 @@ import {api} from '@core/api/generated';
 import type {KeyValueStorage} from '@core/device/KeyValueStorage';
 import {connectionSlice} from '@core/realtime/connectionSlice';
 import {AUTH_PERSISTENCE, authReducer} from '@features/auth';
+import {
+  DRAFTS_PERSISTENCE,
+  draftsReducer,
+  OUTBOX_PERSISTENCE,
+  outboxReducer,
+} from '@features/outbox';
 import {SETTINGS_PERSISTENCE, settingsReducer} from '@features/settings';
 
 import {persistSlice} from './persistSlice';
@@ -13,6 +19,8 @@ export function createRootReducer(storage: KeyValueStorage) {
     api: api.reducer,
     auth: persistSlice(storage, authReducer, AUTH_PERSISTENCE),
     connection: connectionSlice.reducer,
+    drafts: persistSlice(storage, draftsReducer, DRAFTS_PERSISTENCE),
+    outbox: persistSlice(storage, outboxReducer, OUTBOX_PERSISTENCE),
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),
   });
 }

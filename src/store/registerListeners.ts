@@ -1,4 +1,5 @@
 import {registerAuthListeners} from '@features/auth';
+import {registerOutboxListeners} from '@features/outbox';
 
 import {registerConnectionListeners} from './connectionListeners';
 import type {StartListening} from './types';
@@ -6,4 +7,5 @@ import type {StartListening} from './types';
 export function registerListeners(startListening: StartListening): void {
   registerAuthListeners(startListening);
   registerConnectionListeners(startListening);
+  registerOutboxListeners(startListening);
 }

@@ -1,6 +1,6 @@
 import type {ErrorCode} from './generated';
 
-export type ApiErrorCode = ErrorCode | 'timeout' | 'unreachable';
+export type ApiErrorCode = ErrorCode | 'outbox_full' | 'timeout' | 'unreachable';
 
 /** The error of every failed request. It is plain data, so that the store can hold it. */
 export interface ApiError {

@@ -30,6 +30,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   body_too_long: 'A message can have up to 4,000 characters.',
   message_deleted: 'That message was deleted.',
   nested_reply: 'A reply can’t have its own thread. Reply to the first message instead.',
+  outbox_full: 'Too many messages are waiting to send. Try again once they go through.',
 };
 
 /** Returns the code of an `ApiError`, and `internal_error` for any other value. */
