@@ -10,7 +10,12 @@ import type {ErrorResponse} from './generated';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export type HttpClient = BaseQueryFn<FetchArgs, unknown, ApiError>;
+interface RequestArgs extends FetchArgs {
+  /** Defaults to the current session's token. */
+  token?: string | null;
+}
+
+export type HttpClient = BaseQueryFn<RequestArgs, unknown, ApiError>;
 
 export interface ServerAccess {
   serverUrl: string;
@@ -24,8 +29,7 @@ export function createHttpClient(
 ): HttpClient {
   const sendRequest = fetchBaseQuery({baseUrl: serverUrl, timeout: REQUEST_TIMEOUT_MS, fetchFn});
 
-  return async (args, queryApi, extraOptions) => {
-    const token = getToken();
+  return async ({token = getToken(), ...args}, queryApi, extraOptions) => {
     const headers = token ? {Authorization: `Bearer ${token}`} : undefined;
     const result = await sendRequest({...args, headers}, queryApi, extraOptions);
     if (!result.error) {

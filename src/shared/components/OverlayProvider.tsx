@@ -36,6 +36,11 @@ export function OverlayProvider({children}: OverlayProviderProps) {
           Keyboard.dismiss();
           setDialog(options);
         }),
+      dismissOverlays: () => {
+        resolveDialogRef.current?.(false);
+        setDialog(null);
+        setMenu(null);
+      },
       showMenu: setMenu,
       showToast: (message, kind = 'success') =>
         setToast(previous => ({id: (previous?.id ?? 0) + 1, message, kind})),

@@ -42,6 +42,8 @@ export type CloseSheet = (afterClose?: () => void) => void;
 
 export interface OverlayActions {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Closes the open menu and cancels the open dialog. */
+  dismissOverlays: () => void;
   showMenu: (content: MenuContent) => void;
   showToast: (message: string, kind?: ToastKind) => void;
 }
