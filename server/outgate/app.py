@@ -14,6 +14,7 @@ from outgate.accounts.authentication import authenticate_request
 from outgate.config import Settings
 from outgate.conversations import routes as conversation_routes
 from outgate.errors import ApiError, handle_api_error, handle_http_error
+from outgate.loads import routes as load_routes
 from outgate.messages import routes as message_routes
 from outgate.operators import routes as operator_routes
 from outgate.realtime.publish import create_redis_manager
@@ -26,6 +27,7 @@ BLUEPRINTS = [
     account_routes.blueprint,
     conversation_routes.blueprint,
     health.blueprint,
+    load_routes.blueprint,
     message_routes.blueprint,
     operator_routes.blueprint,
 ]

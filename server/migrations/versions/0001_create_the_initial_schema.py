@@ -33,8 +33,24 @@ def upgrade() -> None:
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "name_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(lower(normalize(name, NFKD)), '[^[:alnum:]]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_customers_org_id")),
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_customers")),
+    )
+    op.create_table(
+        "load_sync_times",
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_load_sync_times_org_id")),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_load_sync_times")),
     )
     op.create_table(
         "loads",
@@ -71,8 +87,39 @@ def upgrade() -> None:
         sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("out_gate_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("in_gate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "reference_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(lower(normalize(reference, NFKD)), '[^[:alnum:]]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "container_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(lower(normalize(container, NFKD)), '[^[:alnum:]]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "lane_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(lower(normalize(lane, NFKD)), '[^[:alnum:]]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_loads_org_id")),
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_loads")),
+    )
+    op.create_index(
+        op.f("ix_loads_org_id_reference_id"), "loads", ["org_id", "reference", "id"], unique=False
     )
     op.create_table(
         "operators",
@@ -267,6 +314,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_notify_prefs")),
     )
     op.create_table(
+        "attention_requests",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_attention_requests_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attention_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "message_id", "user_id", "load_id", name=op.f("pk_attention_requests")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attention_requests_load_id"), "attention_requests", ["load_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attention_requests_user_id"), "attention_requests", ["user_id"], unique=False
+    )
+    op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Text(), nullable=False),
@@ -293,8 +361,33 @@ def upgrade() -> None:
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("uploaded_by", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "preview_state",
+            sa.Enum(
+                "pending",
+                "ready",
+                "password_protected",
+                "unavailable",
+                name="previewstate",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="pending",
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("suggested_load_id", sa.Text(), nullable=True),
+        sa.Column("source_file_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_files_message_id")),
         sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_files_org_id")),
+        sa.ForeignKeyConstraint(
+            ["source_file_id"],
+            ["files.id"],
+            name=op.f("fk_files_source_file_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
         sa.UniqueConstraint(
             "uploaded_by", "client_id", name=op.f("uq_files_uploaded_by_client_id")
@@ -302,6 +395,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_files_message_id"), "files", ["message_id"], unique=False)
     op.create_index(op.f("ix_files_org_id_load_id"), "files", ["org_id", "load_id"], unique=False)
+    op.create_index(op.f("ix_files_source_file_id"), "files", ["source_file_id"], unique=False)
     op.create_table(
         "operator_actions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -366,16 +460,31 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reactions_user_id")),
         sa.PrimaryKeyConstraint("message_id", "user_id", "kind", name=op.f("pk_reactions")),
     )
+    op.create_table(
+        "file_pages",
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("page_number", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["files.id"], name=op.f("fk_file_pages_file_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("file_id", "page_number", name=op.f("pk_file_pages")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("file_pages")
     op.drop_table("reactions")
     op.drop_index(op.f("ix_operator_actions_message_id"), table_name="operator_actions")
     op.drop_index(op.f("ix_operator_actions_load_id"), table_name="operator_actions")
     op.drop_table("operator_actions")
+    op.drop_index(op.f("ix_files_source_file_id"), table_name="files")
     op.drop_index(op.f("ix_files_org_id_load_id"), table_name="files")
     op.drop_index(op.f("ix_files_message_id"), table_name="files")
     op.drop_table("files")
+    op.drop_index(op.f("ix_attention_requests_user_id"), table_name="attention_requests")
+    op.drop_index(op.f("ix_attention_requests_load_id"), table_name="attention_requests")
+    op.drop_table("attention_requests")
     op.drop_table("notify_prefs")
     op.drop_index(
         op.f("ix_messages_parent_id_sequence"),
@@ -406,7 +515,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("operators")
+    op.drop_index(op.f("ix_loads_org_id_reference_id"), table_name="loads")
     op.drop_table("loads")
+    op.drop_table("load_sync_times")
     op.drop_table("customers")
     op.drop_table("orgs")
     op.drop_index(op.f("ix_jobs_next_enqueue_at"), table_name="jobs")

@@ -1,9 +1,21 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, Text, column, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from outgate.database import Model, OrgId
+from outgate.database import CreatedAt, Model, OrgId
+
+
+def build_match_key(value: ColumnElement[str] | str) -> ColumnElement[str]:
+    """Build the SQL that removes differences in letter case, accents, spacing and punctuation."""
+    folded_value = func.lower(func.normalize(value, text("NFKD")))
+    return func.regexp_replace(folded_value, "[^[:alnum:]]", "", "g", type_=Text)
+
+
+def _build_computed_key(column_name: str) -> Computed:
+    return Computed(build_match_key(column(column_name)), persisted=True)
 
 
 class LoadStatus(StrEnum):
@@ -23,6 +35,8 @@ class Customer(Model):
     name: Mapped[str]
     email: Mapped[str | None]
 
+    name_key: Mapped[str] = mapped_column(_build_computed_key("name"))
+
 
 class Load(Model):
     """A copy of a platform load. `id` is the platform's and is unique within an org.
@@ -31,6 +45,7 @@ class Load(Model):
     """
 
     __tablename__ = "loads"
+    __table_args__ = (Index(None, "org_id", "reference", "id"),)
 
     org_id: Mapped[OrgId] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)
@@ -54,3 +69,27 @@ class Load(Model):
     departed_at: Mapped[datetime | None]
     out_gate_at: Mapped[datetime | None]
     in_gate_at: Mapped[datetime | None]
+
+    status_changed_at: Mapped[CreatedAt]
+    reference_key: Mapped[str] = mapped_column(_build_computed_key("reference"))
+    container_key: Mapped[str] = mapped_column(_build_computed_key("container"))
+    lane_key: Mapped[str] = mapped_column(_build_computed_key("lane"))
+
+
+class AttentionRequest(Model):
+    """A message about a load, such as an escalation or an approval, that waits for a user."""
+
+    __tablename__ = "attention_requests"
+
+    message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    load_id: Mapped[str] = mapped_column(primary_key=True, index=True)
+
+
+class LoadSyncTime(Model):
+    """When an org's loads last matched the platform's."""
+
+    __tablename__ = "load_sync_times"
+
+    org_id: Mapped[OrgId] = mapped_column(primary_key=True)
+    synced_at: Mapped[datetime]

@@ -7,6 +7,7 @@ from outgate.conversations.schemas import (
     ReadMarkRequest,
     ReadPositionSchema,
 )
+from outgate.loads.schemas import LoadSchema, LoadsRefreshSchema
 from outgate.messages.schemas import (
     MessageAckSchema,
     MessageSchema,
@@ -33,4 +34,6 @@ class ServerEventsSchema(BaseModel):
     operator_reply: MessageSchema = Field(alias="operator:reply")
     conversation_update: ConversationChangeSchema = Field(alias="conversation:update")
     read_update: ReadPositionSchema = Field(alias="read:update")
+    load_update: LoadSchema = Field(alias="load:update")
+    loads_refresh: LoadsRefreshSchema = Field(alias="loads:refresh")
     event_error: EventErrorSchema = Field(alias="event:error")

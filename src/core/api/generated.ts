@@ -87,8 +87,49 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read-positions`,
       }),
     }),
+    listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+      query: queryArg => ({
+        url: `/customers`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          name: queryArg.name,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({url: `/health`}),
+    }),
+    listLanes: build.query<ListLanesApiResponse, ListLanesApiArg>({
+      query: queryArg => ({
+        url: `/lanes`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          name: queryArg.name,
+        },
+      }),
+    }),
+    listLoads: build.query<ListLoadsApiResponse, ListLoadsApiArg>({
+      query: queryArg => ({
+        url: `/loads`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          status: queryArg.status,
+          scope: queryArg.scope,
+          text: queryArg.text,
+        },
+      }),
+    }),
+    getLoad: build.query<GetLoadApiResponse, GetLoadApiArg>({
+      query: queryArg => ({url: `/loads/${encodeURIComponent(String(queryArg.loadId))}`}),
+    }),
+    openLoadChannel: build.mutation<OpenLoadChannelApiResponse, OpenLoadChannelApiArg>({
+      query: queryArg => ({
+        url: `/loads/${encodeURIComponent(String(queryArg.loadId))}/channel`,
+        method: 'POST',
+      }),
     }),
     deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
       query: queryArg => ({
@@ -198,8 +239,36 @@ export type ListReadPositionsApiResponse = /** status 200 Successful response */
 export type ListReadPositionsApiArg = {
   conversationId: string;
 };
+export type ListCustomersApiResponse = /** status 200 Successful response */ CustomerPage;
+export type ListCustomersApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  name?: string;
+};
 export type GetHealthApiResponse = /** status 200 Successful response */ Health;
 export type GetHealthApiArg = void;
+export type ListLanesApiResponse = /** status 200 Successful response */ LanePage;
+export type ListLanesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  name?: string;
+};
+export type ListLoadsApiResponse = /** status 200 Successful response */ LoadPage;
+export type ListLoadsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  status?: LoadStatus | null;
+  scope?: 'all' | 'current';
+  text?: string;
+};
+export type GetLoadApiResponse = /** status 200 Successful response */ LoadDetail;
+export type GetLoadApiArg = {
+  loadId: string;
+};
+export type OpenLoadChannelApiResponse = /** status 200 Successful response */ Conversation;
+export type OpenLoadChannelApiArg = {
+  loadId: string;
+};
 export type DeleteMessageApiResponse = /** status 200 Successful response */ Message;
 export type DeleteMessageApiArg = {
   messageId: string;
@@ -342,8 +411,11 @@ export type ChannelUpdateRequest = {
   name?: string | null;
 };
 export type FileKind = 'pod' | 'invoice' | 'rate_con' | 'bol' | 'other';
+export type PreviewState = 'pending' | 'ready' | 'password_protected' | 'unavailable';
 export type FileRecord = {
+  clientId: string;
   createdAt: string;
+  height: number | null;
   id: string;
   kind: FileKind;
   loadId: string | null;
@@ -351,9 +423,13 @@ export type FileRecord = {
   mime: string;
   name: string;
   orgId: string;
+  pageCount: number | null;
+  previewState: PreviewState;
   sizeBytes: number;
   storageKey: string;
+  suggestedLoadId: string | null;
   uploadedBy: string;
+  width: number | null;
 };
 export type ActionResult = 'done' | 'failed' | 'needs_approval';
 export type OperatorAction = {
@@ -424,8 +500,116 @@ export type ReadPositionPage = {
   items: ReadPosition[];
   nextCursor: string | null;
 };
+export type Customer = {
+  id: string;
+  name: string;
+};
+export type CustomerPage = {
+  items: Customer[];
+  nextCursor: string | null;
+};
 export type Health = {
   status: string;
+};
+export type Lane = {
+  name: string;
+};
+export type LanePage = {
+  items: Lane[];
+  nextCursor: string | null;
+};
+export type LoadStatus = 'moving' | 'stuck' | 'delivered' | 'cancelled';
+export type Load = {
+  appointmentAt: string | null;
+  arrivedAt: string | null;
+  atRisk: boolean;
+  container: string;
+  customerId: string;
+  customerName: string | null;
+  departedAt: string | null;
+  dispatcherId: string | null;
+  driverId: string | null;
+  emptyReturnDeadline: string | null;
+  eta: string | null;
+  id: string;
+  inGateAt: string | null;
+  lane: string;
+  lastFreeDay: string | null;
+  needsUserIds: string[];
+  outGateAt: string | null;
+  reference: string;
+  status: LoadStatus;
+  statusChangedAt: string;
+  stuckReason: string | null;
+  updatedAt: string;
+};
+export type LoadPage = {
+  items: Load[];
+  nextCursor: string | null;
+  /** The org's last successful sync with the platform */
+  syncedAt: string | null;
+};
+export type PostedFile = {
+  clientId: string;
+  conversationId: string;
+  createdAt: string;
+  height: number | null;
+  id: string;
+  isPrivate: boolean;
+  kind: FileKind;
+  loadId: string | null;
+  messageId: string;
+  mime: string;
+  name: string;
+  orgId: string;
+  pageCount: number | null;
+  parentId: string | null;
+  previewState: PreviewState;
+  sequence: number;
+  sizeBytes: number;
+  storageKey: string;
+  suggestedLoadId: string | null;
+  uploadedBy: string;
+  width: number | null;
+};
+export type LoadAction = {
+  conversationId: string;
+  createdAt: string;
+  id: string;
+  loadId: string | null;
+  messageId: string;
+  operatorId: string;
+  parentId: string | null;
+  requestedBy: string;
+  result: ActionResult;
+  summary: string;
+};
+export type LoadDetail = {
+  appointmentAt: string | null;
+  arrivedAt: string | null;
+  atRisk: boolean;
+  channelId: string | null;
+  container: string;
+  customerId: string;
+  customerName: string | null;
+  departedAt: string | null;
+  dispatcherId: string | null;
+  driverId: string | null;
+  emptyReturnDeadline: string | null;
+  eta: string | null;
+  files: PostedFile[];
+  id: string;
+  inGateAt: string | null;
+  lane: string;
+  lastFreeDay: string | null;
+  needsUserIds: string[];
+  operatorActions: LoadAction[];
+  outGateAt: string | null;
+  reference: string;
+  status: LoadStatus;
+  statusChangedAt: string;
+  stuckReason: string | null;
+  updatedAt: string;
 };
 export type MessageEditRequest = {
   body: string;
@@ -465,7 +649,12 @@ export const {
   useListMessagesQuery,
   useSetNotifyPrefMutation,
   useListReadPositionsQuery,
+  useListCustomersQuery,
   useGetHealthQuery,
+  useListLanesQuery,
+  useListLoadsQuery,
+  useGetLoadQuery,
+  useOpenLoadChannelMutation,
   useDeleteMessageMutation,
   useGetMessageQuery,
   useEditMessageMutation,

@@ -1,0 +1,78 @@
+"""Lists the files of a load or a conversation, newest first."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, exists, select, tuple_
+from sqlalchemy.orm import aliased
+
+from outgate.conversations.access import Reader, get_readable_conversation, is_readable_by
+from outgate.conversations.models import Conversation, Visibility
+from outgate.extensions import db
+from outgate.files.models import FileRecord
+from outgate.files.schemas import (
+    FileListQuery,
+    FileRecordSchema,
+    PostedFilePageSchema,
+    PostedFileSchema,
+)
+from outgate.messages.models import Message
+
+PostedFileStatement = Select[FileRecord, UUID, UUID | None, int, Visibility]
+
+
+def list_load_files(reader: Reader, load_id: str) -> list[PostedFileSchema]:
+    """A file that was shared to the load channel is listed once, as its public copy."""
+    copy = aliased(FileRecord)
+    is_shared = exists().where(copy.source_file_id == FileRecord.id, copy.load_id == load_id)
+    return _fetch_posted_files(
+        _select_posted_files(reader)
+        .where(FileRecord.org_id == reader.org_id, FileRecord.load_id == load_id, ~is_shared)
+        .order_by(FileRecord.created_at.desc())
+    )
+
+
+def list_conversation_files(
+    reader: Reader, conversation_id: UUID, query: FileListQuery
+) -> PostedFilePageSchema:
+    conversation = get_readable_conversation(reader, conversation_id)
+    statement = (
+        _select_posted_files(reader)
+        .where(Conversation.id == conversation.id)
+        .order_by(Message.sequence.desc(), FileRecord.id.desc())
+        .limit(query.row_limit)
+    )
+    if query.cursor:
+        sequence, file_id = query.cursor.split("_")
+        cursor_keys = (int(sequence), UUID(file_id))
+        statement = statement.where(tuple_(Message.sequence, FileRecord.id) < cursor_keys)
+    return PostedFilePageSchema.from_items(
+        _fetch_posted_files(statement), query, lambda file: f"{file.sequence}_{file.id.hex}"
+    )
+
+
+def _select_posted_files(reader: Reader) -> PostedFileStatement:
+    return (
+        select(
+            FileRecord,
+            Message.conversation_id,
+            Message.parent_id,
+            Message.sequence,
+            Conversation.visibility,
+        )
+        .join_from(FileRecord, Message)
+        .join(Conversation, Conversation.id == Message.conversation_id)
+        .where(is_readable_by(reader))
+    )
+
+
+def _fetch_posted_files(statement: PostedFileStatement) -> list[PostedFileSchema]:
+    return [
+        PostedFileSchema(
+            **dict(FileRecordSchema.model_validate(file)),
+            conversation_id=conversation_id,
+            parent_id=parent_id,
+            sequence=sequence,
+            is_private=visibility == Visibility.PRIVATE,
+        )
+        for file, conversation_id, parent_id, sequence, visibility in db.session.execute(statement)
+    ]

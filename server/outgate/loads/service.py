@@ -1,0 +1,105 @@
+"""Reads a load with its related records, and an org's customers and lanes."""
+
+from datetime import datetime
+
+from sqlalchemy import select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+
+from outgate.conversations.access import Reader, is_readable_by
+from outgate.conversations.models import Conversation
+from outgate.conversations.service import find_load_channel
+from outgate.database import get_utc_now
+from outgate.errors import NotFoundError
+from outgate.extensions import db
+from outgate.files.listing import list_load_files
+from outgate.loads.models import Customer, Load, LoadSyncTime, build_match_key
+from outgate.loads.schemas import (
+    CustomerSchema,
+    LaneSchema,
+    LoadActionSchema,
+    LoadDetailSchema,
+    LoadListQuery,
+    LoadPageSchema,
+    NameListQuery,
+)
+from outgate.loads.summaries import get_load_summary, list_load_summaries
+from outgate.messages.models import Message
+from outgate.operators.models import OperatorAction
+from outgate.operators.schemas import OperatorActionSchema
+
+
+def get_load(org_id: str, load_id: str) -> Load:
+    load = db.session.get(Load, (org_id, load_id))
+    if load is None:
+        raise NotFoundError(f"load_id={load_id} was not found")
+    return load
+
+
+def get_load_page(reader: Reader, query: LoadListQuery) -> LoadPageSchema:
+    # Read first, so that the items are at least as recent as `synced_at`.
+    synced_at = find_load_sync_time(reader.org_id)
+    items = list_load_summaries(reader, query)
+    page = LoadPageSchema.from_items(items, query, lambda load: load.id)
+    page.synced_at = synced_at
+    return page
+
+
+def get_load_detail(reader: Reader, load_id: str) -> LoadDetailSchema:
+    summary = get_load_summary(reader, load_id)
+    channel = find_load_channel(reader.org_id, load_id)
+    return LoadDetailSchema(
+        **dict(summary),
+        channel_id=channel.id if channel else None,
+        files=list_load_files(reader, load_id),
+        operator_actions=_list_load_actions(reader, load_id),
+    )
+
+
+def list_customers(org_id: str, query: NameListQuery) -> list[CustomerSchema]:
+    sort_keys = (Customer.name_key, Customer.id)
+    statement = select(Customer).where(
+        Customer.org_id == org_id, Customer.name_key.contains(build_match_key(query.name))
+    )
+    if query.cursor:
+        cursor_row = select(*sort_keys).filter_by(org_id=org_id, id=query.cursor).correlate(None)
+        statement = statement.where(tuple_(*sort_keys) > cursor_row.scalar_subquery())
+    customers = db.session.scalars(statement.order_by(*sort_keys).limit(query.row_limit))
+    return [CustomerSchema.model_validate(customer) for customer in customers]
+
+
+def list_lanes(org_id: str, query: NameListQuery) -> list[LaneSchema]:
+    statement = select(Load.lane).where(
+        Load.org_id == org_id,
+        Load.lane_key.contains(build_match_key(query.name)),
+        Load.lane > (query.cursor or ""),
+    )
+    names = db.session.scalars(statement.distinct().order_by(Load.lane).limit(query.row_limit))
+    return [LaneSchema(name=name) for name in names]
+
+
+def find_load_sync_time(org_id: str) -> datetime | None:
+    return db.session.scalar(select(LoadSyncTime.synced_at).where(LoadSyncTime.org_id == org_id))
+
+
+def record_load_sync(org_id: str) -> None:
+    values = {"synced_at": get_utc_now()}
+    statement = insert(LoadSyncTime).values(org_id=org_id, **values)
+    db.session.execute(statement.on_conflict_do_update(index_elements=["org_id"], set_=values))
+
+
+def _list_load_actions(reader: Reader, load_id: str) -> list[LoadActionSchema]:
+    rows = db.session.execute(
+        select(OperatorAction, Message.conversation_id, Message.parent_id)
+        .join_from(OperatorAction, Message)
+        .join(Conversation)
+        .where(OperatorAction.load_id == load_id, is_readable_by(reader))
+        .order_by(OperatorAction.created_at.desc())
+    )
+    return [
+        LoadActionSchema(
+            **dict(OperatorActionSchema.model_validate(action)),
+            conversation_id=conversation_id,
+            parent_id=parent_id,
+        )
+        for action, conversation_id, parent_id in rows
+    ]
