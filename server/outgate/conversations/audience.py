@@ -34,5 +34,10 @@ def publish_conversation_change(
     conversation: Conversation, removed_user_ids: Iterable[str] = ()
 ) -> None:
     rooms = [*list_reader_rooms(conversation), *map(get_user_room, removed_user_ids)]
-    change = ConversationChangeSchema(conversation_id=conversation.id)
-    publish_event("conversation:update", change, rooms)
+    publish_event("conversation:update", build_conversation_change(conversation), rooms)
+
+
+def build_conversation_change(conversation: Conversation) -> ConversationChangeSchema:
+    return ConversationChangeSchema(
+        conversation_id=conversation.id, member_user_ids=list_member_user_ids(conversation.id)
+    )

@@ -114,6 +114,7 @@ class ConversationChangeSchema(OutputSchema):
     """Tells the app to refetch a conversation. A 404 then means that access was removed."""
 
     conversation_id: UUID
+    member_user_ids: list[str] = Field(description="Lets a non-member skip the refetch")
 
 
 class ReadPositionSchema(OutputSchema):

@@ -7,8 +7,9 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from outgate.conversations.access import Reader, get_readable_conversation
+from outgate.conversations.audience import build_conversation_change
 from outgate.conversations.models import Membership, NotifyLevel, NotifyPref
-from outgate.conversations.schemas import ConversationChangeSchema, ReadPositionSchema
+from outgate.conversations.schemas import ReadPositionSchema
 from outgate.extensions import db
 from outgate.messages.models import AuthorKind, Message
 from outgate.realtime.publish import get_user_room, publish_event
@@ -44,7 +45,7 @@ def set_notify_level(user: Reader, conversation_id: UUID, level: NotifyLevel) ->
         .on_conflict_do_update(constraint="pk_notify_prefs", set_={"level": level})
         .returning(NotifyPref)
     ).one()
-    change = ConversationChangeSchema(conversation_id=conversation.id)
+    change = build_conversation_change(conversation)
     publish_event("conversation:update", change, [get_user_room(user.id)])
     return notify_pref
 

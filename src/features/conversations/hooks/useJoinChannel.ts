@@ -1,0 +1,18 @@
+import {useAddMembersMutation, type Conversation} from '@core/api/generated';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+
+import {selectUserId} from '../state/selectors';
+import {useRequestFeedback} from './useRequestFeedback';
+
+export function useJoinChannel() {
+  const userId = useAppSelector(selectUserId);
+  const reportOutcome = useRequestFeedback();
+  const [addMembers, {isLoading: isJoining}] = useAddMembersMutation();
+
+  function joinChannel({id: conversationId, name}: Conversation) {
+    const request = addMembers({conversationId, membersAddRequest: {memberIds: [userId]}});
+    return reportOutcome(request, `You joined ${name}`);
+  }
+
+  return {joinChannel, isJoining};
+}

@@ -1,0 +1,21 @@
+import {getErrorMessage} from '@core/api/errorMessages';
+import {useToast} from '@shared/hooks/useToast';
+
+/** Returns a function that shows a mutation's outcome in a toast and resolves to its success. */
+export function useRequestFeedback() {
+  const showToast = useToast();
+
+  return async function reportOutcome(
+    request: {unwrap: () => Promise<unknown>},
+    successMessage: string,
+  ): Promise<boolean> {
+    try {
+      await request.unwrap();
+      showToast(successMessage);
+      return true;
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+      return false;
+    }
+  };
+}

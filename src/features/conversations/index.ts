@@ -1,0 +1,33 @@
+export {ConversationIcon} from './components/ConversationIcon';
+export {MemberAvatar, OPERATOR_ICONS} from './components/MemberAvatar';
+export {useConversation} from './hooks/useConversation';
+export {useJoinChannel} from './hooks/useJoinChannel';
+export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
+export {registerConversationListeners} from './services/conversationListeners';
+export {refreshConversation, syncConversations} from './services/conversationSync';
+export {describeMember, getFirstName, ROLE_LABELS} from './services/memberLabels';
+export {markConversationRead} from './services/readPositions';
+export {CONVERSATIONS_PERSISTENCE} from './state/conversationsPersistence';
+export {conversationRemoved, conversationsReceived, conversationsReducer} from './state/conversationsSlice';
+export {
+  DIRECTORY_PERSISTENCE,
+  directoryReceived,
+  directoryReducer,
+  selectActiveUsers,
+  selectEnabledOperators,
+  selectMember,
+  selectMemberName,
+  selectMembersById,
+  type Member,
+  type OperatorMember,
+  type UserMember,
+} from './state/directorySlice';
+export {selectConversationSubtitle, selectConversationTitle, selectPeerId} from './state/labelSelectors';
+export {
+  isLoadChannel,
+  selectConversation,
+  selectJoinedConversations,
+  selectLoadChannel,
+  selectUnreadConversationCount,
+  selectUnreadConversations,
+} from './state/selectors';

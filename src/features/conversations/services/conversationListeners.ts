@@ -1,0 +1,65 @@
+import {getServerEventAction, syncRequested} from '@core/realtime/actions';
+import type {AppThunk, StartListening} from '@store/types';
+
+import {isMessageEvent} from '../state/conversationsSlice';
+import {selectConfirmedConversations, selectPendingReads, selectUserId} from '../state/selectors';
+import {getRunningRequest, refreshConversation, syncConversations} from './conversationSync';
+import {registerDirectoryListeners} from './directorySync';
+import {sendPendingReads} from './readPositions';
+
+/**
+ * Refetches a conversation if the reducer could not advance its `field` to an event's `value`.
+ * An uncached conversation is ignored unless it is being fetched, because the events of a public
+ * channel also reach its non-members.
+ */
+function refreshIfBehind(
+  conversationId: string,
+  field: 'revision' | 'lastReadSequence',
+  value: number,
+): AppThunk {
+  return (dispatch, getState) => {
+    const conversation = selectConfirmedConversations(getState())[conversationId];
+    if (conversation ? conversation[field] < value : dispatch(getRunningRequest(conversationId))) {
+      dispatch(refreshConversation(conversationId));
+    }
+  };
+}
+
+export function registerConversationListeners(startListening: StartListening): void {
+  registerDirectoryListeners(startListening);
+
+  startListening({
+    actionCreator: syncRequested,
+    effect: (_action, {dispatch}) => {
+      dispatch(sendPendingReads());
+      dispatch(syncConversations());
+    },
+  });
+
+  startListening({
+    predicate: isMessageEvent,
+    effect: ({payload: message}, {dispatch}) =>
+      dispatch(refreshIfBehind(message.conversationId, 'revision', message.revision)),
+  });
+
+  startListening({
+    actionCreator: getServerEventAction('read:update'),
+    effect: ({payload: {conversationId, userId, lastReadSequence}}, {dispatch, getState}) => {
+      const hasLaterPendingRead = selectPendingReads(getState())[conversationId] > lastReadSequence;
+      if (userId === selectUserId(getState()) && !hasLaterPendingRead) {
+        dispatch(refreshIfBehind(conversationId, 'lastReadSequence', lastReadSequence));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: getServerEventAction('conversation:update'),
+    effect: ({payload: {conversationId, memberUserIds}}, {dispatch, getState}) => {
+      const isCached = conversationId in selectConfirmedConversations(getState());
+      const isMember = memberUserIds.includes(selectUserId(getState()));
+      if (isCached || isMember || dispatch(getRunningRequest(conversationId))) {
+        dispatch(refreshConversation(conversationId));
+      }
+    },
+  });
+}
