@@ -5,7 +5,7 @@ export {useJoinChannel} from './hooks/useJoinChannel';
 export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
 export {registerConversationListeners} from './services/conversationListeners';
 export {refreshConversation, syncConversations} from './services/conversationSync';
-export {describeMember, getFirstName, ROLE_LABELS} from './services/memberLabels';
+export {describeMember, getFirstName} from './services/memberLabels';
 export {markConversationRead} from './services/readPositions';
 export {CONVERSATIONS_PERSISTENCE} from './state/conversationsPersistence';
 export {conversationRemoved, conversationsReceived, conversationsReducer} from './state/conversationsSlice';

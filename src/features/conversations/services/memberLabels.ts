@@ -1,14 +1,6 @@
-import type {Role} from '@core/api/generated';
+import {ROLE_LABELS} from '@features/auth';
 
 import type {Member} from '../state/directorySlice';
-
-export const ROLE_LABELS: Record<Role, string> = {
-  dispatcher: 'Dispatcher',
-  driver: 'Driver',
-  billing: 'Billing',
-  customer_service: 'Customer service',
-  admin: 'Admin',
-};
 
 export function describeMember(member: Member): string {
   if (member.kind === 'operator') {
