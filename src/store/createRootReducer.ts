@@ -5,6 +5,12 @@ import type {KeyValueStorage} from '@core/device/KeyValueStorage';
 import {connectionSlice} from '@core/realtime/connectionSlice';
 import {AUTH_PERSISTENCE, authReducer} from '@features/auth';
 import {
+  CONVERSATIONS_PERSISTENCE,
+  conversationsReducer,
+  DIRECTORY_PERSISTENCE,
+  directoryReducer,
+} from '@features/conversations';
+import {
   DRAFTS_PERSISTENCE,
   draftsReducer,
   OUTBOX_PERSISTENCE,
@@ -19,6 +25,8 @@ export function createRootReducer(storage: KeyValueStorage) {
     api: api.reducer,
     auth: persistSlice(storage, authReducer, AUTH_PERSISTENCE),
     connection: connectionSlice.reducer,
+    conversations: persistSlice(storage, conversationsReducer, CONVERSATIONS_PERSISTENCE),
+    directory: persistSlice(storage, directoryReducer, DIRECTORY_PERSISTENCE),
     drafts: persistSlice(storage, draftsReducer, DRAFTS_PERSISTENCE),
     outbox: persistSlice(storage, outboxReducer, OUTBOX_PERSISTENCE),
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),

@@ -1,6 +1,6 @@
 import pytest
 
-from outgate.conversations.schemas import ConversationChangeSchema
+from outgate.conversations.audience import build_conversation_change
 from outgate.realtime.connections import disconnect_ended_sessions
 from outgate.realtime.publish import publish_event
 from outgate.transaction import commit_transaction, roll_back_transaction
@@ -44,7 +44,7 @@ def test_sign_out_disconnects_the_socket(app, client, user):
 
 
 def test_event_with_no_rooms_reaches_no_client(user, connect_socket):
-    change = ConversationChangeSchema(conversation_id=create_channel(user).id)
+    change = build_conversation_change(create_channel(user))
     socket = connect_socket(user)
 
     publish_event("conversation:update", change, [])
@@ -54,7 +54,7 @@ def test_event_with_no_rooms_reaches_no_client(user, connect_socket):
 
 
 def test_event_of_a_rolled_back_transaction_is_not_sent(user, connect_socket):
-    change = ConversationChangeSchema(conversation_id=create_channel(user).id)
+    change = build_conversation_change(create_channel(user))
     socket = connect_socket(user)
 
     publish_event("conversation:update", change, [f"user:{user.id}"])

@@ -8,7 +8,11 @@ export {refreshConversation, syncConversations} from './services/conversationSyn
 export {describeMember, getFirstName} from './services/memberLabels';
 export {markConversationRead} from './services/readPositions';
 export {CONVERSATIONS_PERSISTENCE} from './state/conversationsPersistence';
-export {conversationRemoved, conversationsReceived, conversationsReducer} from './state/conversationsSlice';
+export {
+  conversationRemoved,
+  conversationsReceived,
+  conversationsReducer,
+} from './state/conversationsSlice';
 export {
   DIRECTORY_PERSISTENCE,
   directoryReceived,
@@ -22,7 +26,11 @@ export {
   type OperatorMember,
   type UserMember,
 } from './state/directorySlice';
-export {selectConversationSubtitle, selectConversationTitle, selectPeerId} from './state/labelSelectors';
+export {
+  selectConversationSubtitle,
+  selectConversationTitle,
+  selectPeerId,
+} from './state/labelSelectors';
 export {
   isLoadChannel,
   selectConversation,

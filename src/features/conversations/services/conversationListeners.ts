@@ -7,6 +7,9 @@ import {getRunningRequest, refreshConversation, syncConversations} from './conve
 import {registerDirectoryListeners} from './directorySync';
 import {sendPendingReads} from './readPositions';
 
+const conversationUpdated = getServerEventAction('conversation:update');
+const readPositionUpdated = getServerEventAction('read:update');
+
 /**
  * Refetches a conversation if the reducer could not advance its `field` to an event's `value`.
  * An uncached conversation is ignored unless it is being fetched, because the events of a public
@@ -43,7 +46,7 @@ export function registerConversationListeners(startListening: StartListening): v
   });
 
   startListening({
-    actionCreator: getServerEventAction('read:update'),
+    actionCreator: readPositionUpdated,
     effect: ({payload: {conversationId, userId, lastReadSequence}}, {dispatch, getState}) => {
       const hasLaterPendingRead = selectPendingReads(getState())[conversationId] > lastReadSequence;
       if (userId === selectUserId(getState()) && !hasLaterPendingRead) {
@@ -53,7 +56,7 @@ export function registerConversationListeners(startListening: StartListening): v
   });
 
   startListening({
-    actionCreator: getServerEventAction('conversation:update'),
+    actionCreator: conversationUpdated,
     effect: ({payload: {conversationId, memberUserIds}}, {dispatch, getState}) => {
       const isCached = conversationId in selectConfirmedConversations(getState());
       const isMember = memberUserIds.includes(selectUserId(getState()));

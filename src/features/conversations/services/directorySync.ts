@@ -17,6 +17,8 @@ import {
 
 const USER_PAGE_SIZE = 500;
 
+const messagePosted = getServerEventAction('message:new');
+
 export function refreshDirectory(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const {listOperators, listUsers} = api.endpoints;
@@ -62,7 +64,7 @@ export function registerDirectoryListeners(startListening: StartListening): void
   });
 
   startListening({
-    actionCreator: getServerEventAction('message:new'),
+    actionCreator: messagePosted,
     effect: ({payload: message}, {dispatch}) => {
       if (message.authorKind === 'user') {
         dispatch(fetchUnknownMembers([message.authorId]));

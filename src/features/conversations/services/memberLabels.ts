@@ -1,4 +1,4 @@
-import {ROLE_LABELS} from '@features/auth';
+import {getRoleLabel} from '@features/auth';
 
 import type {Member} from '../state/directorySlice';
 
@@ -6,7 +6,7 @@ export function describeMember(member: Member): string {
   if (member.kind === 'operator') {
     return member.isActive ? 'AI operator' : 'AI operator · Turned off';
   }
-  return member.isActive ? ROLE_LABELS[member.role] : 'No longer active';
+  return member.isActive ? getRoleLabel(member.role) : 'No longer active';
 }
 
 export function getFirstName(name: string): string {

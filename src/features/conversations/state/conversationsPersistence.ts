@@ -1,51 +1,44 @@
 import {createTransform} from 'redux-persist';
 
 import type {Conversation} from '@core/api/generated';
+import {getPersistedSize, MAX_PERSISTED_BYTES} from '@features/outbox';
 import type {PersistOptions} from '@store/persistSlice';
 
 import type {ConversationsState} from './conversationsSlice';
 import {sortByActivity} from './ordering';
 
-/** The next sync refetches the joined conversations that either limit excludes. */
-const MAX_STORED_CONVERSATIONS = 1_000;
-const MAX_STORED_MEMBERSHIPS = 50_000;
-
 type ConversationsById = ConversationsState['byId'];
+type TableRow = [fieldValues: unknown[], memberIndexes: number[]];
 
 /** Stores each field name and member id once. Repeated, they are three quarters of the JSON. */
 interface ConversationTable {
   fieldNames: (keyof Conversation)[];
   memberIds: string[];
-  rows: [fieldValues: unknown[], memberIndexes: number[]][];
+  rows: TableRow[];
 }
 
-function listStoredConversations(byId: ConversationsById): Conversation[] {
-  let membershipCount = 0;
-  return sortByActivity(Object.values(byId))
-    .slice(0, MAX_STORED_CONVERSATIONS)
-    .filter(conversation => {
-      membershipCount += conversation.memberIds.length;
-      return membershipCount <= MAX_STORED_MEMBERSHIPS;
-    });
-}
-
+/** Keeps the most recently active conversations that fit. The next sync refetches any others. */
 function encodeTable(byId: ConversationsById): ConversationTable {
-  const conversations = listStoredConversations(byId);
+  const conversations = sortByActivity(Object.values(byId));
   const allFieldNames = Object.keys(conversations[0] ?? {}) as (keyof Conversation)[];
   const fieldNames = allFieldNames.filter(fieldName => fieldName !== 'memberIds');
-  const memberIndexes = new Map<string, number>();
+  const memberIds = [...new Set(conversations.flatMap(conversation => conversation.memberIds))];
+  const indexesById = Object.fromEntries(memberIds.map((memberId, index) => [memberId, index]));
 
-  function getMemberIndex(memberId: string): number {
-    const index = memberIndexes.get(memberId) ?? memberIndexes.size;
-    memberIndexes.set(memberId, index);
-    return index;
+  const rows: TableRow[] = [];
+  let sizeBytes = getPersistedSize(memberIds);
+  for (const conversation of conversations) {
+    const row: TableRow = [
+      fieldNames.map(fieldName => conversation[fieldName]),
+      conversation.memberIds.map(memberId => indexesById[memberId]),
+    ];
+    sizeBytes += getPersistedSize(row);
+    if (sizeBytes > MAX_PERSISTED_BYTES) {
+      break;
+    }
+    rows.push(row);
   }
-
-  const rows: ConversationTable['rows'] = conversations.map(conversation => [
-    fieldNames.map(fieldName => conversation[fieldName]),
-    conversation.memberIds.map(getMemberIndex),
-  ]);
-  return {fieldNames, memberIds: [...memberIndexes.keys()], rows};
+  return {fieldNames, memberIds, rows};
 }
 
 function decodeTable({fieldNames, memberIds, rows}: ConversationTable): ConversationsById {

@@ -37,6 +37,7 @@ const isConversationSaved = isAnyOf(
   api.endpoints.createConversation.matchFulfilled,
   api.endpoints.updateChannel.matchFulfilled,
   api.endpoints.addMembers.matchFulfilled,
+  api.endpoints.openLoadChannel.matchFulfilled,
 );
 
 function confirmRead(state: ConversationsState, conversationId: string, sequence: number): void {

@@ -48,7 +48,10 @@ const directorySlice = createSlice({
   initialState,
   reducers: {
     directoryReceived(state, {payload}: PayloadAction<{users: User[]; operators: Operator[]}>) {
-      const members = [...payload.users.map(convertUser), ...payload.operators.map(convertOperator)];
+      const members = [
+        ...payload.users.map(convertUser),
+        ...payload.operators.map(convertOperator),
+      ];
       const membersById = Object.fromEntries(members.map(member => [member.id, member]));
       // Unchanged members keep their identity, so that a refetch renders no row.
       state.membersById = copyWithStructuralSharing(state.membersById, membersById);
@@ -78,7 +81,9 @@ export function selectMemberName(state: RootState, memberId: string): string {
 
 /** Ordered by name. */
 export const selectMembers = createSelector([selectMembersById], membersById =>
-  Object.values(membersById).sort((first, second) => NAME_COLLATOR.compare(first.name, second.name)),
+  Object.values(membersById).sort((first, second) =>
+    NAME_COLLATOR.compare(first.name, second.name),
+  ),
 );
 
 /** A loaded directory contains at least the current user. */
@@ -94,5 +99,8 @@ export const selectEnabledOperators = createSelector([selectMembers], members =>
   members
     .filter(member => member.kind === 'operator')
     .filter(operator => operator.isActive)
-    .sort((first, second) => OPERATOR_ORDER.indexOf(first.domain) - OPERATOR_ORDER.indexOf(second.domain)),
+    .sort(
+      (first, second) =>
+        OPERATOR_ORDER.indexOf(first.domain) - OPERATOR_ORDER.indexOf(second.domain),
+    ),
 );

@@ -51,8 +51,9 @@ export function isUnread({archived, notifyLevel, unreadCount, mentionCount}: Con
   return !archived && (notifyLevel === 'muted' ? mentionCount : unreadCount) > 0;
 }
 
-export const selectUnreadConversations = createSelector([selectJoinedConversations], conversations =>
-  conversations.filter(isUnread),
+export const selectUnreadConversations = createSelector(
+  [selectJoinedConversations],
+  conversations => conversations.filter(isUnread),
 );
 
 export function selectUnreadConversationCount(state: RootState): number {
@@ -63,7 +64,9 @@ export function selectUnreadConversationCount(state: RootState): number {
 export const selectLoadChannel = createSelector(
   [selectCachedConversations, (_state: RootState, loadId: string | undefined) => loadId],
   (conversations, loadId) =>
-    conversations.find(conversation => isLoadChannel(conversation) && conversation.linkId === loadId),
+    conversations.find(
+      conversation => isLoadChannel(conversation) && conversation.linkId === loadId,
+    ),
 );
 
 export function isLoadChannel({visibility, linkType}: Conversation): boolean {
