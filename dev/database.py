@@ -1,6 +1,6 @@
 """Creates, migrates and drops development and test databases.
 
-Usage: python -m dev.database create|drop, with DATABASE_URL set.
+`python -m dev.database` creates and migrates the database of DATABASE_URL.
 """
 
 import os
@@ -29,7 +29,7 @@ def get_redis_url() -> str:
 def create_database(database_url: str) -> None:
     """Create the database if it does not exist, and migrate it."""
     name = make_url(database_url).database
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         lookup = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(lookup, {"name": name}):
             connection.execute(
@@ -45,7 +45,7 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     name = make_url(database_url).database
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         connection.execute(text(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)'))
 
 
@@ -61,10 +61,10 @@ def open_temporary_database() -> Iterator[str]:
         drop_database(database_url)
 
 
-def _connect_to_server(database_url: str) -> Connection:
+def connect_to_server(database_url: str) -> Connection:
     server_url = make_url(database_url).set(database="postgres")
     return create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()
 
 
 if __name__ == "__main__":
-    {"create": create_database, "drop": drop_database}[sys.argv[1]](get_database_url())
+    create_database(get_database_url())

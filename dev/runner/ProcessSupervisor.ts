@@ -1,0 +1,129 @@
+import {spawn, type ChildProcess} from 'node:child_process';
+import {once} from 'node:events';
+import {createInterface} from 'node:readline';
+import {setTimeout as delay} from 'node:timers/promises';
+
+import {PROJECT_DIRECTORY} from './paths';
+import {StackError} from './StackError';
+
+const PREFIX_WIDTH = 12;
+const POLL_INTERVAL_MS = 200;
+const STARTUP_TIMEOUT_MS = 180_000;
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+export interface Command {
+  /** Prefixes each line of the output. */
+  name: string;
+  executable: string;
+  args: string[];
+  environment?: Record<string, string>;
+}
+
+async function isUrlReady(url: string, signal: AbortSignal): Promise<boolean> {
+  try {
+    return (await fetch(url, {signal})).ok;
+  } catch {
+    return false;
+  }
+}
+
+async function stopProcess(child: ChildProcess): Promise<void> {
+  const killTimer = setTimeout(() => child.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
+  child.kill('SIGTERM');
+  await once(child, 'exit');
+  clearTimeout(killTimer);
+}
+
+function printLine(command: Command, line: string): void {
+  if (line.trim()) {
+    console.error('%s %s', `[${command.name}]`.padEnd(PREFIX_WIDTH), line);
+  }
+}
+
+function buildExitError(command: Command, status: number | string): StackError {
+  return new StackError(`${command.name} exited with status=${status}.`);
+}
+
+/** Runs child processes with prefixed output and stops them together. */
+export class ProcessSupervisor {
+  private readonly children = new Set<ChildProcess>();
+  private readonly abortController = new AbortController();
+  private isStdoutEnabled = false;
+
+  /** Aborts when a service exits or `stopSignal` aborts. */
+  readonly signal = this.abortController.signal;
+
+  constructor(stopSignal?: AbortSignal) {
+    stopSignal?.throwIfAborted();
+    stopSignal?.addEventListener('abort', () => this.abortController.abort(stopSignal.reason));
+  }
+
+  /** Starts a process that is expected to run until `stopProcesses`. */
+  startService(command: Command): void {
+    this.runProcess(command).then(
+      status => this.abortController.abort(buildExitError(command, status)),
+      error => this.abortController.abort(error),
+    );
+  }
+
+  /** Runs a process that is expected to exit with status 0. */
+  async runTask(command: Command): Promise<void> {
+    const status = await Promise.race([this.runProcess(command), this.rejectOnAbort()]);
+    if (status !== 0) {
+      throw buildExitError(command, status);
+    }
+  }
+
+  /** Until this call only stderr is printed, which hides the start-up banners. */
+  enableStdout(): void {
+    this.isStdoutEnabled = true;
+  }
+
+  async waitForUrl(url: string): Promise<void> {
+    const timeoutSignal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
+    while (!(await isUrlReady(url, AbortSignal.any([this.signal, timeoutSignal])))) {
+      this.signal.throwIfAborted();
+      if (timeoutSignal.aborted) {
+        throw new StackError(`${url} was not ready within ${STARTUP_TIMEOUT_MS} ms.`);
+      }
+      await delay(POLL_INTERVAL_MS);
+    }
+  }
+
+  /** Rejects with the reason of `signal` once it aborts. */
+  async rejectOnAbort(): Promise<never> {
+    if (!this.signal.aborted) {
+      await once(this.signal, 'abort');
+    }
+    throw this.signal.reason;
+  }
+
+  async stopProcesses(): Promise<void> {
+    this.abortController.abort();
+    await Promise.all([...this.children].map(stopProcess));
+  }
+
+  /** Resolves to the exit code, or to the name of the signal that ended the process. */
+  private async runProcess(command: Command): Promise<number | string> {
+    this.signal.throwIfAborted();
+    const child = spawn(command.executable, command.args, {
+      cwd: PROJECT_DIRECTORY,
+      env: {...process.env, ...command.environment},
+      stdio: ['ignore', 'pipe', 'pipe'],
+    });
+    createInterface(child.stderr).on('line', line => printLine(command, line));
+    createInterface(child.stdout).on('line', line => {
+      if (this.isStdoutEnabled) {
+        printLine(command, line);
+      }
+    });
+
+    this.children.add(child);
+    try {
+      const [exitCode, signalName] = await once(child, 'exit');
+      return exitCode ?? signalName;
+    } finally {
+      this.children.delete(child);
+    }
+  }
+}
