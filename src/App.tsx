@@ -2,23 +2,32 @@ import {useEffect, useState} from 'react';
 
 import type {DeviceServices} from '@core/device/DeviceServices';
 import {AppNavigation} from '@navigation/AppNavigation';
-import {createStore} from '@store/createStore';
+import {StorageFailureScreen} from '@navigation/StorageFailureScreen';
+import {createStore, type Transport} from '@store/createStore';
 import {subscribeToDeviceEvents} from '@store/subscribeToDeviceEvents';
+import {useStorageRecovery} from '@store/useStorageRecovery';
 
 import {AppProviders} from './AppProviders';
 
 interface AppProps {
   services: DeviceServices;
+  /** Defaults to the network. */
+  transport?: Transport;
 }
 
-export function App({services}: AppProps) {
-  const [{store}] = useState(() => createStore(services));
+export function App({services, transport}: AppProps) {
+  const {hasFailedRead, wrapStorage, recover} = useStorageRecovery();
+  const [{store}] = useState(() => {
+    const storage = wrapStorage(services.storage);
+    const secureStorage = wrapStorage(services.secureStorage);
+    return createStore({...services, storage, secureStorage}, transport);
+  });
 
   useEffect(() => subscribeToDeviceEvents(store, services.network), [store, services]);
 
   return (
     <AppProviders services={services} store={store}>
-      <AppNavigation />
+      {hasFailedRead ? <StorageFailureScreen onRecover={recover} /> : <AppNavigation />}
     </AppProviders>
   );
 }

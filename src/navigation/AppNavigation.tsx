@@ -1,21 +1,35 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {useEffect} from 'react';
 
 import {selectAuthStatus} from '@features/auth';
+import {Screen} from '@shared/components/Screen';
 import {useAppSelector} from '@shared/hooks/useAppStore';
+import {useOverlayActions} from '@shared/hooks/useOverlayActions';
 
+import {ErrorBoundary} from './ErrorBoundary';
 import {RootNavigator} from './RootNavigator';
+import type {RootStackParamList} from './types';
+import {useDeepLinks} from './useDeepLinks';
 import {useNavigationTheme} from './useNavigationTheme';
 
 export function AppNavigation() {
+  const navigation = useNavigationContainerRef<RootStackParamList>();
   const theme = useNavigationTheme();
   const authStatus = useAppSelector(selectAuthStatus);
+  const {dismissOverlays} = useOverlayActions();
+
+  useDeepLinks(navigation);
+  // A 401 can end the session while a dialog or menu is open.
+  useEffect(dismissOverlays, [authStatus, dismissOverlays]);
 
   if (authStatus === 'restoring') {
-    return null;
+    return <Screen>{null}</Screen>;
   }
   return (
-    <NavigationContainer theme={theme}>
-      <RootNavigator />
-    </NavigationContainer>
+    <ErrorBoundary>
+      <NavigationContainer ref={navigation} theme={theme}>
+        <RootNavigator />
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

@@ -13,6 +13,8 @@ interface AuthState {
   org: Org | null;
   /** Outlives sign-out in memory, for signed-in screens that render before they unmount. */
   lastProfile: Pick<Session, 'user' | 'org'> | null;
+  /** Tokens of sessions that ended on this device and may still be valid on the server. */
+  unrevokedTokens: string[];
 }
 
 const initialState: AuthState = {
@@ -22,18 +24,23 @@ const initialState: AuthState = {
   user: null,
   org: null,
   lastProfile: null,
+  unrevokedTokens: [],
 };
 
-/** The token is kept in secure storage instead. */
+/** Tokens are kept in secure storage instead. */
 export const AUTH_PERSISTENCE: PersistOptions<AuthState> = {
   key: 'auth',
   version: 1,
   whitelist: ['user', 'org'],
 };
 
-function applySession(_state: AuthState, action: PayloadAction<Session>): AuthState {
-  const {token, user, org} = action.payload;
-  return {status: 'signedIn', signOutReason: null, token, user, org, lastProfile: {user, org}};
+function applySession(state: AuthState, {payload: {token, user, org}}: PayloadAction<Session>) {
+  state.status = 'signedIn';
+  state.signOutReason = null;
+  state.token = token;
+  state.user = user;
+  state.org = org;
+  state.lastProfile = {user, org};
 }
 
 const authSlice = createSlice({
@@ -42,17 +49,24 @@ const authSlice = createSlice({
   reducers: {
     sessionStarted: applySession,
     sessionRenewed: applySession,
-    sessionNotFound(state) {
-      state.status = 'signedOut';
-    },
     /** Every slice that holds a user's data resets on this action. */
-    signedOut({lastProfile}, action: PayloadAction<{reason: SignOutReason}>): AuthState {
-      return {
-        ...initialState,
-        status: 'signedOut',
-        signOutReason: action.payload.reason,
-        lastProfile,
-      };
+    signedOut(state, {payload: {reason}}: PayloadAction<{reason: SignOutReason}>) {
+      if (state.user) {
+        state.signOutReason = reason;
+      }
+      if (state.token && reason === 'user') {
+        state.unrevokedTokens.push(state.token);
+      }
+      state.status = 'signedOut';
+      state.token = null;
+      state.user = null;
+      state.org = null;
+    },
+    unrevokedTokensRestored(state, action: PayloadAction<string[]>) {
+      state.unrevokedTokens = action.payload;
+    },
+    tokenRevoked(state, action: PayloadAction<string>) {
+      state.unrevokedTokens = state.unrevokedTokens.filter(token => token !== action.payload);
     },
   },
   selectors: {
@@ -63,12 +77,14 @@ const authSlice = createSlice({
     selectLastProfile: state => state.lastProfile,
     selectSignOutReason: state => state.signOutReason,
     selectToken: state => state.token,
+    selectUnrevokedTokens: state => state.unrevokedTokens,
   },
 });
 
 export const authReducer = authSlice.reducer;
 
-export const {sessionNotFound, sessionRenewed, sessionStarted, signedOut} = authSlice.actions;
+export const {sessionRenewed, sessionStarted, signedOut, tokenRevoked, unrevokedTokensRestored} =
+  authSlice.actions;
 
 export const {
   selectAuthStatus,
@@ -78,4 +94,5 @@ export const {
   selectLastProfile,
   selectSignOutReason,
   selectToken,
+  selectUnrevokedTokens,
 } = authSlice.selectors;
