@@ -27,7 +27,9 @@ export function App({services, transport}: AppProps) {
 
   return (
     <AppProviders services={services} store={store}>
-      {hasFailedRead ? <StorageFailureScreen onRecover={recover} /> : <AppNavigation />}
+      <AppNavigation
+        fallback={hasFailedRead ? <StorageFailureScreen onRecover={recover} /> : null}
+      />
     </AppProviders>
   );
 }

@@ -1,5 +1,6 @@
 import {createHash, randomUUID} from 'node:crypto';
 
+import type {ColorSchemePreference} from '@core/device/AppearanceService';
 import {createSocketPushService} from '@core/device/createSocketPushService';
 import type {DeviceServices} from '@core/device/DeviceServices';
 import type {HapticFeedback} from '@core/device/HapticsService';
@@ -14,6 +15,16 @@ import {createFakePermissions} from './createFakePermissions';
 import {createFakeSpeech} from './createFakeSpeech';
 import {createFakeStorage} from './createFakeStorage';
 import {FakePdfViewer} from './FakePdfViewer';
+
+function createFakeAppearance() {
+  const fake = {
+    colorScheme: 'system',
+    setColorScheme(preference: ColorSchemePreference) {
+      fake.colorScheme = preference;
+    },
+  };
+  return fake;
+}
 
 function createFakeClipboard() {
   const copiedTexts: string[] = [];
@@ -52,6 +63,7 @@ function createDefaultFakes() {
       computeSha256Hex: async text => createHash('sha256').update(text).digest('hex'),
     },
     authSession: createFakeAuthSession(),
+    appearance: createFakeAppearance(),
     clipboard: createFakeClipboard(),
     haptics: createFakeHaptics(),
     permissions: createFakePermissions(),

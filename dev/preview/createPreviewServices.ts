@@ -32,6 +32,12 @@ export function createPreviewServices(): DeviceServices {
     network,
     crypto,
     authSession,
+    appearance: {
+      setColorScheme(preference) {
+        document.documentElement.style.colorScheme =
+          preference === 'system' ? 'light dark' : preference;
+      },
+    },
     clipboard: {copyText: text => window.navigator.clipboard.writeText(text)},
     haptics: {playFeedback: () => {}},
     permissions,

@@ -1,8 +1,12 @@
 import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 
 import {name as appName} from '../../app.json';
 import {App} from '../../src/App';
 import {createPreviewServices} from './createPreviewServices';
+
+// Hides inactive tabs as on a phone; otherwise their controls stay focusable.
+enableScreens();
 
 const services = createPreviewServices();
 

@@ -1,5 +1,5 @@
 import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, type ReactNode} from 'react';
 
 import {selectAuthStatus} from '@features/auth';
 import {Screen} from '@shared/components/Screen';
@@ -12,7 +12,12 @@ import type {RootStackParamList} from './types';
 import {useDeepLinks} from './useDeepLinks';
 import {useNavigationTheme} from './useNavigationTheme';
 
-export function AppNavigation() {
+interface AppNavigationProps {
+  /** Replaces the empty page that shows while the stored session is read. */
+  fallback: ReactNode;
+}
+
+export function AppNavigation({fallback}: AppNavigationProps) {
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const theme = useNavigationTheme();
   const authStatus = useAppSelector(selectAuthStatus);
@@ -23,7 +28,7 @@ export function AppNavigation() {
   useEffect(dismissOverlays, [authStatus, dismissOverlays]);
 
   if (authStatus === 'restoring') {
-    return <Screen>{null}</Screen>;
+    return fallback ?? <Screen>{null}</Screen>;
   }
   return (
     <ErrorBoundary>

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {AppConfig} from './AppConfig';
+import type {AppearanceService} from './AppearanceService';
 import type {AuthSessionService} from './AuthSessionService';
 import type {ClipboardService} from './ClipboardService';
 import type {CryptoService} from './CryptoService';
@@ -27,6 +28,7 @@ export interface DeviceServices {
   network: NetworkService;
   crypto: CryptoService;
   authSession: AuthSessionService;
+  appearance: AppearanceService;
   clipboard: ClipboardService;
   haptics: HapticsService;
   permissions: PermissionService;

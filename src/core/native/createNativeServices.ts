@@ -4,6 +4,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import type {AppConfig} from '../device/AppConfig';
 import {createSocketPushService} from '../device/createSocketPushService';
 import type {DeviceServices} from '../device/DeviceServices';
+import {appearance} from './appearance';
 import {authSession} from './authSession';
 import {crypto} from './crypto';
 import {filePicker} from './filePicker';
@@ -27,6 +28,7 @@ export function createNativeServices(config: AppConfig): DeviceServices {
     network: createNetwork(),
     crypto,
     authSession,
+    appearance,
     clipboard: {copyText: text => Clipboard.setString(text)},
     haptics,
     permissions,

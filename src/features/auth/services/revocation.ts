@@ -7,6 +7,7 @@ import type {AppThunk, StartListening} from '@store/types';
 
 import {
   selectUnrevokedTokens,
+  sessionStarted,
   signedOut,
   tokenRevoked,
   unrevokedTokensRestored,
@@ -59,7 +60,7 @@ export function registerRevocationListeners(startListening: StartListening): voi
   });
 
   startListening({
-    matcher: isAnyOf(signedOut, unrevokedTokensRestored, networkChanged, foregroundChanged),
+    matcher: isAnyOf(signedOut, sessionStarted, networkChanged, foregroundChanged),
     effect: async (_action, {cancelActiveListeners, delay, dispatch, getState}) => {
       cancelActiveListeners();
       while (selectUnrevokedTokens(getState()).length > 0) {

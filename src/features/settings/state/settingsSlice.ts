@@ -1,8 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import type {ColorSchemePreference} from '@core/device/AppearanceService';
 import type {PersistOptions} from '@store/persistSlice';
-
-export type ColorSchemePreference = 'system' | 'light' | 'dark';
 
 /** These settings belong to the device, so sign-out keeps them. */
 interface SettingsState {
