@@ -1,13 +1,80 @@
-from apiflask import APIBlueprint, EmptySchema
-from flask_jwt_extended import get_jwt
+from http import HTTPStatus
 
-from outgate.accounts import service, sessions
-from outgate.accounts.authentication import current_user
-from outgate.accounts.schemas import SessionSchema, UserPageSchema, UserSchema
+from apiflask import APIBlueprint, EmptySchema
+from flask import request
+from flask_jwt_extended import get_jwt
+from werkzeug import Response
+
+from outgate.accounts import service, sessions, sign_in, sso, sso_codes
+from outgate.accounts.authentication import allow_anonymous, current_user
+from outgate.accounts.schemas import (
+    LoginRequest,
+    SessionSchema,
+    SsoExchangeRequest,
+    SsoStartQuery,
+    UserPageSchema,
+    UserSchema,
+)
+from outgate.extensions import limiter
 from outgate.paging import PageQuery
 from outgate.schemas import NO_CONTENT
 
 blueprint = APIBlueprint("accounts", __name__)
+
+
+def is_unauthorized(response: Response) -> bool:
+    return response.status_code == HTTPStatus.UNAUTHORIZED
+
+
+def get_login_email() -> str:
+    return LoginRequest.model_validate(request.get_json()).email
+
+
+# Only failures count, so any number of users behind one address can sign in.
+limit_failures_by_address = limiter.limit("200/minute", deduct_when=is_unauthorized)
+limit_failures_by_email = limiter.limit(
+    "10/minute", key_func=get_login_email, deduct_when=is_unauthorized
+)
+
+
+@blueprint.post("/auth/login")
+@blueprint.input(LoginRequest, arg_name="body")
+@blueprint.output(SessionSchema)
+@limit_failures_by_address
+@limit_failures_by_email
+@allow_anonymous
+def create_session(body: LoginRequest) -> SessionSchema:
+    """Sign in with the email and password of a platform account."""
+    user = sign_in.authenticate_password(body.email, body.password)
+    return SessionSchema(token=sessions.start_session(user), user=user, org=user.org)
+
+
+@blueprint.get("/auth/sso/start")
+@blueprint.input(SsoStartQuery, location="query", arg_name="query")
+@blueprint.doc(hide=True)
+@allow_anonymous
+def start_sso(query: SsoStartQuery) -> Response:
+    """Redirect the system browser to the OpenID provider."""
+    return sso.start_flow(query)
+
+
+@blueprint.get(sso.CALLBACK_PATH)
+@blueprint.doc(hide=True)
+@allow_anonymous
+def complete_sso() -> Response:
+    """Redirect the system browser to the app, with a single-use `code` or an `error`."""
+    return sso.complete_flow(request.args.get("state", ""))
+
+
+@blueprint.post("/auth/sso/exchange")
+@blueprint.input(SsoExchangeRequest, arg_name="body")
+@blueprint.output(SessionSchema)
+@limit_failures_by_address
+@allow_anonymous
+def exchange_sso_code(body: SsoExchangeRequest) -> SessionSchema:
+    """Exchange the code from single sign-on for a session."""
+    user = sso_codes.redeem_code(body.code, body.code_verifier)
+    return SessionSchema(token=sessions.start_session(user), user=user, org=user.org)
 
 
 @blueprint.post("/auth/renew")

@@ -1,0 +1,36 @@
+"""The webhook's events. A new event joins `PlatformEvent` and gets a case in `apply_event`."""
+
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from outgate.carrier_platform.records import RawRecord, Record, RecordId
+
+
+class OrgEvent(Record):
+    org_id: RecordId
+
+
+class OrgChangedEvent(OrgEvent):
+    type: Literal["org.changed"] = "org.changed"
+
+
+class UserChangedEvent(OrgEvent):
+    type: Literal["user.changed"] = "user.changed"
+    user: RawRecord
+
+
+class CustomerChangedEvent(OrgEvent):
+    type: Literal["customer.changed"] = "customer.changed"
+    customer: RawRecord
+
+
+class LoadChangedEvent(OrgEvent):
+    type: Literal["load.changed"] = "load.changed"
+    load: RawRecord
+
+
+PlatformEvent = Annotated[
+    OrgChangedEvent | UserChangedEvent | CustomerChangedEvent | LoadChangedEvent,
+    Field(discriminator="type"),
+]
