@@ -76,7 +76,9 @@ class Store:
         return self._state.orgs.get(org_id) or abort(HTTPStatus.NOT_FOUND, "Unknown org")
 
     def list_accounts(self) -> list[MockAccount]:
-        return [MockAccount(org, user) for org in self.list_orgs() for user in list(org.users.values())]
+        return [
+            MockAccount(org, user) for org in self.list_orgs() for user in list(org.users.values())
+        ]
 
     def find_account(self, email: str) -> MockAccount | None:
         for account in self.list_accounts():

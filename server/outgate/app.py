@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from socketio import Manager
 
 # These modules register their socket handlers and Celery tasks on import.
+import outgate.carrier_platform.tasks
 import outgate.conversations.events
 import outgate.jobs.tasks
 import outgate.messages.events
@@ -11,6 +12,8 @@ import outgate.realtime.events  # noqa: F401
 from outgate import extension_setup, health
 from outgate.accounts import routes as account_routes
 from outgate.accounts.authentication import authenticate_request
+from outgate.accounts.sso import configure_sso
+from outgate.carrier_platform import routes as platform_routes
 from outgate.config import Settings
 from outgate.conversations import routes as conversation_routes
 from outgate.errors import ApiError, handle_api_error, handle_http_error
@@ -30,6 +33,7 @@ BLUEPRINTS = [
     load_routes.blueprint,
     message_routes.blueprint,
     operator_routes.blueprint,
+    platform_routes.blueprint,
 ]
 
 
@@ -64,4 +68,5 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     extension_setup.configure_rate_limits(app, settings)
     extension_setup.configure_sockets(app, settings, socket_manager)
     extension_setup.configure_celery(app, settings)
+    configure_sso(app, settings)
     return app

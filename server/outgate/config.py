@@ -1,11 +1,13 @@
 """Settings, read from environment variables of the same name."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Self
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+APP_SSO_REDIRECT_URI = "outgate://auth/sso"
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
@@ -31,6 +33,18 @@ class Settings(DatabaseSettings):
     platform_url: str
     platform_api_key: SecretStr
     platform_webhook_secret: Secret
+
+    oidc_issuer: str | None = None
+    oidc_client_id: str | None = None
+    oidc_client_secret: SecretStr | None = None
+    sso_redirect_uris: list[str] = [APP_SSO_REDIRECT_URI]
+
+    @model_validator(mode="after")
+    def require_complete_oidc_settings(self) -> Self:
+        values = [self.oidc_issuer, self.oidc_client_id, self.oidc_client_secret]
+        if any(values) and not all(values):
+            raise ValueError("Set all or none of OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT_SECRET")
+        return self
 
 
 def get_settings() -> Settings:

@@ -22,6 +22,12 @@ class ErrorCode(StrEnum):
     ACCOUNT_INACTIVE = auto()
     INVALID_CREDENTIALS = auto()
     INVALID_TOKEN = auto()
+    PLATFORM_UNAVAILABLE = auto()
+    SSO_ACCOUNT_NOT_FOUND = auto()
+    SSO_CANCELLED = auto()
+    SSO_EMAIL_UNVERIFIED = auto()
+    SSO_FAILED = auto()
+    SSO_NOT_CONFIGURED = auto()
 
     CHANNEL_ARCHIVED = auto()
     CHANNEL_MANAGER_REQUIRED = auto()

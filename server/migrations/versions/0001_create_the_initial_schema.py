@@ -25,6 +25,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orgs")),
     )
     op.create_table(
@@ -165,6 +166,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "synced_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
         sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_users_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
@@ -239,6 +243,15 @@ def upgrade() -> None:
         ["org_id", "folded_name"],
         unique=True,
         postgresql_where=sa.text("visibility = 'public'"),
+    )
+    op.create_table(
+        "sso_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sso_codes_user_id")),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_sso_codes")),
     )
     op.create_table(
         "memberships",
@@ -499,6 +512,7 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_table("sso_codes")
     op.drop_index(
         "uq_conversations_public_name",
         table_name="conversations",

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ARRAY, Text, any_, literal, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, case, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from outgate.accounts.sync import lock_org
@@ -17,7 +17,10 @@ from outgate.carrier_platform.records import (
 )
 from outgate.extensions import db
 from outgate.loads.models import Customer, Load, LoadStatus
+from outgate.loads.publish import publish_load_changes
 
+LOAD_COLUMNS = [name for name in LoadRecord.model_fields if name != "id"]
+CUSTOMER_COLUMNS = [name for name in CustomerRecord.model_fields if name != "id"]
 # Without render_nulls, SQLAlchemy splits a batch wherever the set of null columns differs.
 UPSERT_OPTIONS = {"populate_existing": True, "render_nulls": True}
 
@@ -45,6 +48,7 @@ def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChang
     for load in _upsert_loads(org_id, records):
         previous_status, previous_at_risk = previous_states.get(load.id, (None, None))
         changes.append(LoadChange(load, previous_status, previous_at_risk, is_first_import))
+    _propagate_load_changes(org_id, changes)
     return changes
 
 
@@ -54,8 +58,19 @@ def store_customers(org_id: str, raw_records: Iterable[RawRecord]) -> Sequence[C
     if not rows:
         return []
     lock_org(org_id)
-    upsert = _build_upsert(Customer, CustomerRecord).returning(Customer)
+    statement = insert(Customer)
+    upsert = statement.on_conflict_do_update(
+        index_elements=[Customer.org_id, Customer.id],
+        set_={name: statement.excluded[name] for name in CUSTOMER_COLUMNS},
+        where=_has_changes(statement, CUSTOMER_COLUMNS),
+    ).returning(Customer)
     return db.session.scalars(upsert, rows, execution_options=UPSERT_OPTIONS).all()
+
+
+def _propagate_load_changes(org_id: str, changes: list[LoadChange]) -> None:
+    """Run every consequence of a load change, in the transaction that stores it."""
+    load_ids = [change.load.id for change in changes]
+    publish_load_changes(org_id, load_ids)
 
 
 def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, tuple[LoadStatus, bool]]:
@@ -66,9 +81,22 @@ def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, tuple[LoadSt
 
 
 def _upsert_loads(org_id: str, records: list[LoadRecord]) -> Sequence[Load]:
-    upsert = _build_upsert(Load, LoadRecord).returning(Load)
-    rows = _build_rows(org_id, records)
-    return db.session.scalars(upsert, rows, execution_options=UPSERT_OPTIONS).all()
+    rows = [row | {"status_changed_at": row["updated_at"]} for row in _build_rows(org_id, records)]
+    statement = insert(Load)
+    received = statement.excluded
+    status_changed_at = case(
+        (received.status == Load.status, Load.status_changed_at), else_=received.updated_at
+    )
+    upsert = statement.on_conflict_do_update(
+        index_elements=[Load.org_id, Load.id],
+        set_={
+            **{name: received[name] for name in LOAD_COLUMNS},
+            "status_changed_at": status_changed_at,
+        },
+        # A platform with whole-second timestamps can report two changes with one `updated_at`.
+        where=(received.updated_at >= Load.updated_at) & _has_changes(statement, LOAD_COLUMNS),
+    )
+    return db.session.scalars(upsert.returning(Load), rows, execution_options=UPSERT_OPTIONS).all()
 
 
 def _build_rows(org_id: str, records: Iterable[RecordReference]) -> list[dict[str, Any]]:
@@ -77,16 +105,6 @@ def _build_rows(org_id: str, records: Iterable[RecordReference]) -> list[dict[st
     return [record.model_dump(by_alias=False) | {"org_id": org_id} for record in unique_records]
 
 
-def _build_upsert(model: type[Load | Customer], record_type: type[RecordReference]) -> Insert:
-    """Build an upsert that skips a row whose stored values are identical or newer."""
-    statement = insert(model)
-    stored, received = statement.table.columns, statement.excluded
-    values = {name: received[name] for name in record_type.model_fields if name != "id"}
-    condition = tuple_(*(stored[name] for name in values)).is_distinct_from(
-        tuple_(*values.values())
-    )
-    if "updated_at" in values:
-        condition &= received.updated_at >= stored.updated_at
-    return statement.on_conflict_do_update(
-        index_elements=["org_id", "id"], set_=values, where=condition
-    )
+def _has_changes(statement: Insert, column_names: list[str]) -> ColumnElement[bool]:
+    stored = tuple_(*(statement.table.columns[name] for name in column_names))
+    return stored.is_distinct_from(tuple_(*(statement.excluded[name] for name in column_names)))

@@ -15,6 +15,12 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   account_inactive: 'Your carrier account is not active',
   invalid_credentials: 'That email and password don’t match. Try again.',
   invalid_token: 'You were signed out. Sign in again to continue.',
+  platform_unavailable: 'Your carrier’s platform isn’t answering. Try again in a moment.',
+  sso_account_not_found: 'No carrier account uses that email. Try your work account.',
+  sso_cancelled: 'Single sign-on was cancelled.',
+  sso_email_unverified: 'Your sign-in provider hasn’t verified your email. Use your password.',
+  sso_failed: 'Single sign-on didn’t finish. Try again.',
+  sso_not_configured: 'Your carrier hasn’t set up single sign-on. Use your email and password.',
 
   channel_archived: 'This channel is archived, so nobody can post in it.',
   channel_manager_required: 'Only the channel’s creator or an admin can do that.',

@@ -1,11 +1,33 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
+      query: queryArg => ({url: `/auth/login`, method: 'POST', body: queryArg.loginRequest}),
+    }),
     revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
       query: () => ({url: `/auth/logout`, method: 'POST'}),
     }),
     renewSession: build.mutation<RenewSessionApiResponse, RenewSessionApiArg>({
       query: () => ({url: `/auth/renew`, method: 'POST'}),
+    }),
+    completeSso: build.query<CompleteSsoApiResponse, CompleteSsoApiArg>({
+      query: () => ({url: `/auth/sso/callback`}),
+    }),
+    exchangeSsoCode: build.mutation<ExchangeSsoCodeApiResponse, ExchangeSsoCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/sso/exchange`,
+        method: 'POST',
+        body: queryArg.ssoExchangeRequest,
+      }),
+    }),
+    startSso: build.query<StartSsoApiResponse, StartSsoApiArg>({
+      query: queryArg => ({
+        url: `/auth/sso/start`,
+        params: {
+          codeChallenge: queryArg.codeChallenge,
+          redirectUri: queryArg.redirectUri,
+        },
+      }),
     }),
     listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
       query: queryArg => ({
@@ -180,10 +202,25 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as api};
+export type CreateSessionApiResponse = /** status 200 Successful response */ Session;
+export type CreateSessionApiArg = {
+  loginRequest: LoginRequest;
+};
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
 export type RenewSessionApiResponse = /** status 200 Successful response */ Session;
 export type RenewSessionApiArg = void;
+export type CompleteSsoApiResponse = /** status 200 Successful response */ unknown;
+export type CompleteSsoApiArg = void;
+export type ExchangeSsoCodeApiResponse = /** status 200 Successful response */ Session;
+export type ExchangeSsoCodeApiArg = {
+  ssoExchangeRequest: SsoExchangeRequest;
+};
+export type StartSsoApiResponse = /** status 200 Successful response */ unknown;
+export type StartSsoApiArg = {
+  codeChallenge: string;
+  redirectUri?: string;
+};
 export type ListConversationsApiResponse = /** status 200 Successful response */ ConversationPage;
 export type ListConversationsApiArg = {
   limit?: number;
@@ -301,6 +338,25 @@ export type ListUsersApiArg = {
   limit?: number;
   cursor?: string | null;
 };
+export type Org = {
+  id: string;
+  name: string;
+  timeZone: string;
+};
+export type Role = 'dispatcher' | 'driver' | 'billing' | 'customer_service' | 'admin';
+export type User = {
+  active: boolean;
+  displayName: string;
+  email: string;
+  id: string;
+  orgId: string;
+  role: Role;
+};
+export type Session = {
+  org: Org;
+  token: string;
+  user: User;
+};
 export type ErrorCode =
   | 'internal_error'
   | 'invalid_character'
@@ -312,6 +368,12 @@ export type ErrorCode =
   | 'account_inactive'
   | 'invalid_credentials'
   | 'invalid_token'
+  | 'platform_unavailable'
+  | 'sso_account_not_found'
+  | 'sso_cancelled'
+  | 'sso_email_unverified'
+  | 'sso_failed'
+  | 'sso_not_configured'
   | 'channel_archived'
   | 'channel_manager_required'
   | 'channel_name_taken'
@@ -332,24 +394,13 @@ export type ErrorDetail = {
 export type ErrorResponse = {
   error: ErrorDetail;
 };
-export type Org = {
-  id: string;
-  name: string;
-  timeZone: string;
-};
-export type Role = 'dispatcher' | 'driver' | 'billing' | 'customer_service' | 'admin';
-export type User = {
-  active: boolean;
-  displayName: string;
+export type LoginRequest = {
   email: string;
-  id: string;
-  orgId: string;
-  role: Role;
+  password: string;
 };
-export type Session = {
-  org: Org;
-  token: string;
-  user: User;
+export type SsoExchangeRequest = {
+  code: string;
+  codeVerifier: string;
 };
 export type ConversationKind = 'channel' | 'dm';
 export type AuthorKind = 'user' | 'operator';
@@ -636,8 +687,12 @@ export type UserPage = {
   nextCursor: string | null;
 };
 export const {
+  useCreateSessionMutation,
   useRevokeSessionMutation,
   useRenewSessionMutation,
+  useCompleteSsoQuery,
+  useExchangeSsoCodeMutation,
+  useStartSsoQuery,
   useListConversationsQuery,
   useCreateConversationMutation,
   useListConversationVersionsQuery,
