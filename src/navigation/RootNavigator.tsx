@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
-import {selectIsSignedIn, SignInScreen} from '@features/auth';
+import {InactiveAccountScreen, selectIsSignedIn, SignInScreen} from '@features/auth';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -19,7 +19,10 @@ export function RootNavigator() {
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>
       ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="InactiveAccount" component={InactiveAccountScreen} />
+        </Stack.Group>
       )}
     </Stack.Navigator>
   );

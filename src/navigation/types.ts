@@ -16,6 +16,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
+  InactiveAccount: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Conversation: ConversationTarget & {messageId?: string; initialText?: string};
   Thread: {conversationId: string; parentId: string; messageId?: string};

@@ -7,7 +7,7 @@ import {foregroundChanged, networkChanged, selectIsConnected} from '@core/realti
 
 import type {AppStore} from './createStore';
 
-const PERIODIC_SYNC_INTERVAL_MS = 30_000;
+export const PERIODIC_SYNC_INTERVAL_MS = 30_000;
 
 /** Dispatches network changes, foreground changes and the periodic sync. */
 export function subscribeToDeviceEvents(store: AppStore, network: NetworkService): Unsubscribe {

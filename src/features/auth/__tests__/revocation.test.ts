@@ -60,6 +60,16 @@ test('retries until the server is reachable', async () => {
   expect(authorizations).toEqual(['Bearer first-token']);
 });
 
+test('retries when the network returns', async () => {
+  const {store, transport} = await signOutOffline();
+  const authorizations = acceptLogout(transport);
+
+  store.dispatch(networkChanged(true));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(authorizations).toEqual(['Bearer first-token']);
+});
+
 test('revokes the token after a restart', async () => {
   const {services} = await signOutOffline();
   const transport = createFakeTransport();
@@ -74,10 +84,9 @@ test('revokes the token after a restart', async () => {
 
 test('revokes the earlier token, not the token of the next session', async () => {
   const {store, transport} = await signOutOffline();
-  store.dispatch(sessionStarted(buildSession({token: 'second-token'})));
   const authorizations = acceptLogout(transport);
 
-  store.dispatch(networkChanged(true));
+  store.dispatch(sessionStarted(buildSession({token: 'second-token'})));
   await waitForRevocation(store);
 
   expect(authorizations).toEqual(['Bearer first-token']);
@@ -85,10 +94,9 @@ test('revokes the earlier token, not the token of the next session', async () =>
 
 test('keeps the next session when the earlier token gets a 401', async () => {
   const {store, transport} = await signOutOffline();
-  store.dispatch(sessionStarted(buildSession({token: 'second-token'})));
   transport.setHandler(LOGOUT_ROUTE, () => createErrorResponse(401, 'invalid_token'));
 
-  store.dispatch(networkChanged(true));
+  store.dispatch(sessionStarted(buildSession({token: 'second-token'})));
   await waitForRevocation(store);
 
   expect(selectIsSignedIn(store.getState())).toBe(true);

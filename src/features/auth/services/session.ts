@@ -11,8 +11,10 @@ export const TOKEN_STORAGE_KEY = 'session-token';
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
-    await dispatch(restoreUnrevokedTokens());
-    const token = await services.secureStorage.getItem(TOKEN_STORAGE_KEY);
+    const [token] = await Promise.all([
+      services.secureStorage.getItem(TOKEN_STORAGE_KEY),
+      dispatch(restoreUnrevokedTokens()),
+    ]);
     const {user, org} = getState().auth;
     if (token && user && org) {
       dispatch(sessionStarted({token, user, org}));
