@@ -6,6 +6,7 @@ from socketio import Manager
 # These modules register their socket handlers and Celery tasks on import.
 import outgate.carrier_platform.tasks
 import outgate.conversations.events
+import outgate.files.tasks
 import outgate.jobs.tasks
 import outgate.messages.events
 import outgate.realtime.events  # noqa: F401
@@ -17,6 +18,7 @@ from outgate.carrier_platform import routes as platform_routes
 from outgate.config import Settings
 from outgate.conversations import routes as conversation_routes
 from outgate.errors import ApiError, handle_api_error, handle_http_error
+from outgate.files import routes as file_routes
 from outgate.loads import routes as load_routes
 from outgate.messages import routes as message_routes
 from outgate.operators import routes as operator_routes
@@ -29,6 +31,7 @@ MAX_REQUEST_BYTES = 1024 * 1024
 BLUEPRINTS = [
     account_routes.blueprint,
     conversation_routes.blueprint,
+    file_routes.blueprint,
     health.blueprint,
     load_routes.blueprint,
     message_routes.blueprint,

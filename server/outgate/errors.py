@@ -44,6 +44,16 @@ class ErrorCode(StrEnum):
     MESSAGE_DELETED = auto()
     NESTED_REPLY = auto()
 
+    FILE_ALREADY_ATTACHED = auto()
+    FILE_EMPTY = auto()
+    FILE_EXPIRED = auto()
+    FILE_TOO_LARGE = auto()
+    FILE_TYPE_UNSUPPORTED = auto()
+    FILE_URL_EXPIRED = auto()
+    IMAGE_DAMAGED = auto()
+    IMAGE_TOO_LARGE = auto()
+    STORAGE_FULL = auto()
+
 
 class ErrorDetailSchema(BaseModel):
     code: ErrorCode

@@ -47,13 +47,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_customers")),
     )
     op.create_table(
-        "load_sync_times",
-        sa.Column("org_id", sa.Text(), nullable=False),
-        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_load_sync_times_org_id")),
-        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_load_sync_times")),
-    )
-    op.create_table(
         "loads",
         sa.Column("org_id", sa.Text(), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
@@ -531,7 +524,6 @@ def downgrade() -> None:
     op.drop_table("operators")
     op.drop_index(op.f("ix_loads_org_id_reference_id"), table_name="loads")
     op.drop_table("loads")
-    op.drop_table("load_sync_times")
     op.drop_table("customers")
     op.drop_table("orgs")
     op.drop_index(op.f("ix_jobs_next_enqueue_at"), table_name="jobs")

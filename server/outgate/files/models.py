@@ -29,6 +29,14 @@ class PreviewState(StrEnum):
     UNAVAILABLE = auto()
 
 
+class Variant(StrEnum):
+    """A stored form of a file. Only a HEIC photo has a `preview`, which is a JPEG."""
+
+    ORIGINAL = auto()
+    PREVIEW = auto()
+    THUMBNAIL = auto()
+
+
 class FilePage(Model):
     """The text of one page of a PDF, or of a photo. A page without text has no row."""
 
@@ -80,3 +88,7 @@ class FileRecord(Model):
     pages: Mapped[list[FilePage]] = relationship(
         order_by=FilePage.page_number, cascade="all, delete-orphan", passive_deletes=True
     )
+
+    def set_load(self, load_id: str | None) -> None:
+        self.load_id = load_id
+        self.suggested_load_id = None

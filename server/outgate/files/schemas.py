@@ -4,7 +4,7 @@ from uuid import UUID
 from apiflask.fields import UploadFile
 from pydantic import Field
 
-from outgate.files.models import FileKind, PreviewState
+from outgate.files.models import FileKind, PreviewState, Variant
 from outgate.paging import Page, PageSizeQuery
 from outgate.schemas import Identifier, InputSchema, OutputSchema
 
@@ -28,6 +28,7 @@ class FileListQuery(PageSizeQuery):
 
 
 class SignedUrlQuery(InputSchema):
+    variant: Variant
     token: str
 
 

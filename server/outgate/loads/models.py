@@ -84,12 +84,3 @@ class AttentionRequest(Model):
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     load_id: Mapped[str] = mapped_column(primary_key=True, index=True)
-
-
-class LoadSyncTime(Model):
-    """When an org's loads last matched the platform's."""
-
-    __tablename__ = "load_sync_times"
-
-    org_id: Mapped[OrgId] = mapped_column(primary_key=True)
-    synced_at: Mapped[datetime]

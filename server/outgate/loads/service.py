@@ -1,18 +1,15 @@
 """Reads a load with its related records, and an org's customers and lanes."""
 
-from datetime import datetime
-
 from sqlalchemy import select, tuple_
-from sqlalchemy.dialects.postgresql import insert
 
+from outgate.accounts.models import Org
 from outgate.conversations.access import Reader, is_readable_by
 from outgate.conversations.models import Conversation
 from outgate.conversations.service import find_load_channel
-from outgate.database import get_utc_now
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.listing import list_load_files
-from outgate.loads.models import Customer, Load, LoadSyncTime, build_match_key
+from outgate.loads.models import Customer, Load, build_match_key
 from outgate.loads.schemas import (
     CustomerSchema,
     LaneSchema,
@@ -37,7 +34,7 @@ def get_load(org_id: str, load_id: str) -> Load:
 
 def get_load_page(reader: Reader, query: LoadListQuery) -> LoadPageSchema:
     # Read first, so that the items are at least as recent as `synced_at`.
-    synced_at = find_load_sync_time(reader.org_id)
+    synced_at = db.session.scalar(select(Org.synced_at).where(Org.id == reader.org_id))
     items = list_load_summaries(reader, query)
     page = LoadPageSchema.from_items(items, query, lambda load: load.id)
     page.synced_at = synced_at
@@ -75,16 +72,6 @@ def list_lanes(org_id: str, query: NameListQuery) -> list[LaneSchema]:
     )
     names = db.session.scalars(statement.distinct().order_by(Load.lane).limit(query.row_limit))
     return [LaneSchema(name=name) for name in names]
-
-
-def find_load_sync_time(org_id: str) -> datetime | None:
-    return db.session.scalar(select(LoadSyncTime.synced_at).where(LoadSyncTime.org_id == org_id))
-
-
-def record_load_sync(org_id: str) -> None:
-    values = {"synced_at": get_utc_now()}
-    statement = insert(LoadSyncTime).values(org_id=org_id, **values)
-    db.session.execute(statement.on_conflict_do_update(index_elements=["org_id"], set_=values))
 
 
 def _list_load_actions(reader: Reader, load_id: str) -> list[LoadActionSchema]:

@@ -11,6 +11,7 @@ from outgate.conversations.models import Conversation, LinkType
 from outgate.conversations.service import validate_link
 from outgate.errors import ConflictError, ErrorCode, InvalidRequestError, NotFoundError
 from outgate.extensions import db
+from outgate.files.attachments import lock_unattached_files
 from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MessageSchema, MessageSendRequest
@@ -40,8 +41,8 @@ def send_user_message(
         parent_id=parent_id,
         mention_ids=resolve_mention_ids(conversation, request.body, request.mention_ids),
         load_id=request.load_id,
+        files=lock_unattached_files(user, request.file_ids),
         # Initialized collections save one lazy-load query each during serialization.
-        files=[],
         operator_actions=[],
         reactions=[],
     )
@@ -58,6 +59,9 @@ def post_message(conversation: Conversation, message: Message) -> Message:
     message.conversation_id = conversation.id
     message.sequence = message.revision = conversation.revision
     message.load_id = message.load_id or (parent.load_id if parent else conversation.load_id)
+    if message.load_id:
+        for file in message.files:
+            file.set_load(message.load_id)
     db.session.add(message)
     db.session.flush()
 

@@ -8,6 +8,8 @@ from outgate.conversations.models import Conversation
 from outgate.database import get_utc_now
 from outgate.errors import ConflictError, ErrorCode, ForbiddenError, InvalidRequestError
 from outgate.extensions import db
+from outgate.files.attachments import delete_files
+from outgate.loads.attention import clear_attention_requests
 from outgate.messages.access import get_readable_message, lock_message
 from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import Message, Reaction
@@ -47,6 +49,8 @@ def delete_message(user: Reader, message_id: UUID) -> Message:
     conversation = lock_message(message)
     if message.deleted:
         return message
+    clear_attention_requests(message)
+    delete_files(message.files)
     message.deleted = True
     message.body = ""
     message.mention_ids = []

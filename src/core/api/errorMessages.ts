@@ -36,6 +36,16 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   body_too_long: 'A message can have up to 4,000 characters.',
   message_deleted: 'That message was deleted.',
   nested_reply: 'A reply can’t have its own thread. Reply to the first message instead.',
+
+  file_already_attached: 'That file was already sent. Attach it again to send another copy.',
+  file_empty: 'That file is empty. Choose another one.',
+  file_expired: 'The file needs to be uploaded again. Tap Retry.',
+  file_too_large: 'That file is too large. The limit is 25 MB.',
+  file_type_unsupported: 'That file isn’t a PDF, JPEG, PNG or HEIC. Choose another one.',
+  file_url_expired: 'The link to this file has expired. Open the file again.',
+  image_damaged: 'That photo is damaged or incomplete. Take it again or choose another one.',
+  image_too_large: 'That photo is too large. The limit is 100 megapixels.',
+  storage_full: 'Outgate is out of space for files. Tell your admin, then try again.',
   outbox_full: 'Too many messages are waiting to send. Try again once they go through.',
 };
 

@@ -74,6 +74,18 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listConversationFiles: build.query<
+      ListConversationFilesApiResponse,
+      ListConversationFilesApiArg
+    >({
+      query: queryArg => ({
+        url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/files`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     addMembers: build.mutation<AddMembersApiResponse, AddMembersApiArg>({
       query: queryArg => ({
         url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/members`,
@@ -117,6 +129,47 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           name: queryArg.name,
         },
+      }),
+    }),
+    uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+      query: queryArg => ({url: `/files`, method: 'POST', body: queryArg.fileUploadRequest}),
+    }),
+    getThumbnailAccess: build.query<GetThumbnailAccessApiResponse, GetThumbnailAccessApiArg>({
+      query: () => ({url: `/files/thumbnail-access`}),
+    }),
+    getFile: build.query<GetFileApiResponse, GetFileApiArg>({
+      query: queryArg => ({url: `/files/${encodeURIComponent(String(queryArg.fileId))}`}),
+    }),
+    downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+      query: queryArg => ({
+        url: `/files/${encodeURIComponent(String(queryArg.fileId))}/content`,
+        params: {
+          variant: queryArg.variant,
+          token: queryArg.token,
+        },
+      }),
+    }),
+    setFileKind: build.mutation<SetFileKindApiResponse, SetFileKindApiArg>({
+      query: queryArg => ({
+        url: `/files/${encodeURIComponent(String(queryArg.fileId))}/kind`,
+        method: 'PUT',
+        body: queryArg.fileKindRequest,
+      }),
+    }),
+    setFileLoad: build.mutation<SetFileLoadApiResponse, SetFileLoadApiArg>({
+      query: queryArg => ({
+        url: `/files/${encodeURIComponent(String(queryArg.fileId))}/load`,
+        method: 'PUT',
+        body: queryArg.fileLoadRequest,
+      }),
+    }),
+    shareFileToLoadChannel: build.mutation<
+      ShareFileToLoadChannelApiResponse,
+      ShareFileToLoadChannelApiArg
+    >({
+      query: queryArg => ({
+        url: `/files/${encodeURIComponent(String(queryArg.fileId))}/share`,
+        method: 'POST',
       }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
@@ -250,6 +303,12 @@ export type ListMessageChangesApiArg = {
   limit?: number;
   afterRevision: number;
 };
+export type ListConversationFilesApiResponse = /** status 200 Successful response */ PostedFilePage;
+export type ListConversationFilesApiArg = {
+  conversationId: string;
+  limit?: number;
+  cursor?: string | null;
+};
 export type AddMembersApiResponse = /** status 200 Successful response */ Conversation;
 export type AddMembersApiArg = {
   conversationId: string;
@@ -281,6 +340,36 @@ export type ListCustomersApiArg = {
   limit?: number;
   cursor?: string | null;
   name?: string;
+};
+export type UploadFileApiResponse = /** status 200 Successful response */ FileRecord;
+export type UploadFileApiArg = {
+  fileUploadRequest: FileUploadRequest;
+};
+export type GetThumbnailAccessApiResponse = /** status 200 Successful response */ ThumbnailAccess;
+export type GetThumbnailAccessApiArg = void;
+export type GetFileApiResponse = /** status 200 Successful response */ FileDetail;
+export type GetFileApiArg = {
+  fileId: string;
+};
+export type DownloadFileApiResponse = /** status 200 Successful response */ unknown;
+export type DownloadFileApiArg = {
+  fileId: string;
+  variant: Variant;
+  token: string;
+};
+export type SetFileKindApiResponse = /** status 200 Successful response */ FileRecord;
+export type SetFileKindApiArg = {
+  fileId: string;
+  fileKindRequest: FileKindRequest;
+};
+export type SetFileLoadApiResponse = /** status 200 Successful response */ FileRecord;
+export type SetFileLoadApiArg = {
+  fileId: string;
+  fileLoadRequest: FileLoadRequest;
+};
+export type ShareFileToLoadChannelApiResponse = /** status 200 Successful response */ Message;
+export type ShareFileToLoadChannelApiArg = {
+  fileId: string;
 };
 export type GetHealthApiResponse = /** status 200 Successful response */ Health;
 export type GetHealthApiArg = void;
@@ -386,7 +475,16 @@ export type ErrorCode =
   | 'body_empty'
   | 'body_too_long'
   | 'message_deleted'
-  | 'nested_reply';
+  | 'nested_reply'
+  | 'file_already_attached'
+  | 'file_empty'
+  | 'file_expired'
+  | 'file_too_large'
+  | 'file_type_unsupported'
+  | 'file_url_expired'
+  | 'image_damaged'
+  | 'image_too_large'
+  | 'storage_full';
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -525,6 +623,33 @@ export type MessageChanges = {
   items: Message[];
   revision: number;
 };
+export type PostedFile = {
+  clientId: string;
+  conversationId: string;
+  createdAt: string;
+  height: number | null;
+  id: string;
+  isPrivate: boolean;
+  kind: FileKind;
+  loadId: string | null;
+  messageId: string;
+  mime: string;
+  name: string;
+  orgId: string;
+  pageCount: number | null;
+  parentId: string | null;
+  previewState: PreviewState;
+  sequence: number;
+  sizeBytes: number;
+  storageKey: string;
+  suggestedLoadId: string | null;
+  uploadedBy: string;
+  width: number | null;
+};
+export type PostedFilePage = {
+  items: PostedFile[];
+  nextCursor: string | null;
+};
 export type MembersAddRequest = {
   memberIds: string[];
 };
@@ -558,6 +683,56 @@ export type Customer = {
 export type CustomerPage = {
   items: Customer[];
   nextCursor: string | null;
+};
+export type FileUploadRequest = {
+  clientId: string;
+  file: Blob;
+  /** Guessed from the name when absent */
+  kind?: FileKind | null;
+};
+export type ThumbnailAccess = {
+  expiresInSeconds: number;
+  /** Signed URL in which the app replaces `{fileId}` */
+  urlTemplate: string;
+};
+export type FileDetail = {
+  /** The file is in a message that has no load */
+  canChangeLoad: boolean;
+  /** The file is private and not yet in its load's channel */
+  canShare: boolean;
+  clientId: string;
+  conversationId: string | null;
+  createdAt: string;
+  expiresInSeconds: number;
+  height: number | null;
+  id: string;
+  kind: FileKind;
+  loadId: string | null;
+  messageId: string | null;
+  mime: string;
+  name: string;
+  orgId: string;
+  pageCount: number | null;
+  parentId: string | null;
+  previewState: PreviewState;
+  sizeBytes: number;
+  storageKey: string;
+  suggestedLoadId: string | null;
+  uploadedBy: string;
+  /** Signed URL of the original */
+  url: string;
+  viewMime: string;
+  /** `url`, or for a HEIC its JPEG preview, which is null until it is ready */
+  viewUrl: string | null;
+  width: number | null;
+};
+export type Variant = 'original' | 'preview' | 'thumbnail';
+export type FileKindRequest = {
+  kind: FileKind;
+};
+export type FileLoadRequest = {
+  /** null dismisses a suggestion or undoes a link */
+  loadId: string | null;
 };
 export type Health = {
   status: string;
@@ -599,29 +774,6 @@ export type LoadPage = {
   nextCursor: string | null;
   /** The org's last successful sync with the platform */
   syncedAt: string | null;
-};
-export type PostedFile = {
-  clientId: string;
-  conversationId: string;
-  createdAt: string;
-  height: number | null;
-  id: string;
-  isPrivate: boolean;
-  kind: FileKind;
-  loadId: string | null;
-  messageId: string;
-  mime: string;
-  name: string;
-  orgId: string;
-  pageCount: number | null;
-  parentId: string | null;
-  previewState: PreviewState;
-  sequence: number;
-  sizeBytes: number;
-  storageKey: string;
-  suggestedLoadId: string | null;
-  uploadedBy: string;
-  width: number | null;
 };
 export type LoadAction = {
   conversationId: string;
@@ -699,12 +851,20 @@ export const {
   useGetConversationQuery,
   useUpdateChannelMutation,
   useListMessageChangesQuery,
+  useListConversationFilesQuery,
   useAddMembersMutation,
   useRemoveMemberMutation,
   useListMessagesQuery,
   useSetNotifyPrefMutation,
   useListReadPositionsQuery,
   useListCustomersQuery,
+  useUploadFileMutation,
+  useGetThumbnailAccessQuery,
+  useGetFileQuery,
+  useDownloadFileQuery,
+  useSetFileKindMutation,
+  useSetFileLoadMutation,
+  useShareFileToLoadChannelMutation,
   useGetHealthQuery,
   useListLanesQuery,
   useListLoadsQuery,

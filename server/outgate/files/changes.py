@@ -1,0 +1,29 @@
+"""Changes a stored file, and publishes the change with its message."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from outgate.errors import NotFoundError
+from outgate.extensions import db
+from outgate.files.access import find_file_message
+from outgate.files.models import FileRecord
+from outgate.messages.access import lock_message
+from outgate.messages.service import record_message_change
+
+
+@contextmanager
+def edit_file(file_id: UUID) -> Iterator[FileRecord]:
+    """Lock and reload a file for the block. Raise NotFoundError if it has been deleted."""
+    # Sending and deleting lock the conversation before the file, so this does too.
+    if message := find_file_message(file_id):
+        lock_message(message)
+    file = db.session.get(FileRecord, file_id, with_for_update=True, populate_existing=True)
+    if file is None:
+        raise NotFoundError(f"file_id={file_id} was not found")
+
+    yield file
+
+    # Queried again, because the file can be attached while this waits for its lock.
+    if message := find_file_message(file_id):
+        record_message_change(lock_message(message), message)

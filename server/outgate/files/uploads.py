@@ -1,0 +1,76 @@
+"""Stores new files, whether a user uploaded them or an operator generated them."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import IO
+
+from flask import request
+from sqlalchemy import func, select
+from werkzeug.exceptions import RequestEntityTooLarge
+
+from outgate.conversations.access import Reader
+from outgate.extensions import db
+from outgate.files import storage
+from outgate.files.models import FileKind, FileRecord
+from outgate.files.names import guess_file_kind, normalize_file_name
+from outgate.files.validation import MAX_FILE_BYTES, FileTooLargeError, validate_content
+from outgate.jobs.service import schedule_job
+from outgate.operators.models import Operator
+from outgate.transaction import commit_transaction
+
+MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+
+@contextmanager
+def accept_file_body() -> Iterator[None]:
+    """Decorate a route, above its `input`, so that Werkzeug spools a whole file to disk."""
+    request.max_content_length = MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES
+    # Releases the connection that authentication took, which a slow upload would hold for minutes.
+    commit_transaction()
+    try:
+        with storage.report_full_disk():
+            yield
+    except RequestEntityTooLarge as error:
+        raise FileTooLargeError(request.content_length) from error
+
+
+def store_file(
+    uploader: Reader | Operator,
+    stream: IO[bytes],
+    *,
+    client_id: str,
+    name: str,
+    kind: FileKind | None = None,
+) -> FileRecord:
+    """Store an unattached file. A repeated `client_id` returns the stored record."""
+    content = validate_content(stream)
+    if stored_file := _lock_client_id(uploader.id, client_id):
+        return stored_file
+
+    normalized_name = normalize_file_name(name)
+    file = FileRecord(
+        org_id=uploader.org_id,
+        uploaded_by=uploader.id,
+        client_id=client_id,
+        name=normalized_name,
+        kind=kind or guess_file_kind(normalized_name),
+        mime=content.mime,
+        size_bytes=content.size_bytes,
+        width=content.width,
+        height=content.height,
+        storage_key=storage.create_storage_key(),
+    )
+    db.session.add(file)
+    db.session.flush()
+    storage.write_original(file.storage_key, stream)
+    schedule_job("files.create_previews", file_id=str(file.id))
+    return file
+
+
+def _lock_client_id(uploader_id: str, client_id: str) -> FileRecord | None:
+    """Wait until a concurrent upload of `client_id` has committed, then return its record."""
+    lock_key = func.hashtext(f"files:{uploader_id}:{client_id}")
+    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    return db.session.scalar(
+        select(FileRecord).filter_by(uploaded_by=uploader_id, client_id=client_id)
+    )
