@@ -1,6 +1,6 @@
 """Creates, migrates and drops development and test databases.
 
-`python -m dev.database` creates and migrates the database of DATABASE_URL.
+Usage: python -m dev.database create|check
 """
 
 import os
@@ -35,12 +35,7 @@ def create_database(database_url: str) -> None:
             connection.execute(
                 text(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
             )
-    subprocess.run(
-        [sys.executable, "-m", "alembic", "upgrade", "head"],
-        cwd=SERVER_DIRECTORY,
-        env={**os.environ, "DATABASE_URL": database_url},
-        check=True,
-    )
+    _run_alembic(database_url, "upgrade", "head")
 
 
 def drop_database(database_url: str) -> None:
@@ -61,10 +56,31 @@ def open_temporary_database() -> Iterator[str]:
         drop_database(database_url)
 
 
+def check_migrations() -> None:
+    """Raise if the models differ from the schema that the migrations produce."""
+    with open_temporary_database() as database_url:
+        _run_alembic(database_url, "check")
+
+
 def connect_to_server(database_url: str) -> Connection:
     server_url = make_url(database_url).set(database="postgres")
     return create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()
 
 
+def _run_alembic(database_url: str, *arguments: str) -> None:
+    subprocess.run(
+        [sys.executable, "-m", "alembic", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, "DATABASE_URL": database_url},
+        check=True,
+    )
+
+
 if __name__ == "__main__":
-    create_database(get_database_url())
+    match sys.argv[1:]:
+        case ["create"]:
+            create_database(get_database_url())
+        case ["check"]:
+            check_migrations()
+        case _:
+            sys.exit(__doc__)

@@ -70,7 +70,10 @@ export function buildPreviewCommands(options: StackOptions) {
       name: 'preview',
       executable: getNodeBinaryPath('vite'),
       args: [...args, '--config=dev/preview/vite.config.mts', '--mode=development'],
-      environment: {NODE_ENV: 'development', OUTGATE_SERVER_URL: getStackUrls(options).api},
+      environment: {
+        NODE_ENV: 'development',
+        OUTGATE_SERVER_URL: getStackUrls(options, options.lanAddress).api,
+      },
     };
   }
 

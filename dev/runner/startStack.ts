@@ -26,7 +26,7 @@ async function startServer(
   options: StackOptions,
   {environment, urls}: Stack,
 ): Promise<void> {
-  await supervisor.runTask(buildPythonCommand('database', ['dev.database'], environment));
+  await supervisor.runTask(buildPythonCommand('database', ['dev.database', 'create'], environment));
   buildServerCommands(options, environment).forEach(command => supervisor.startService(command));
   await supervisor.waitForUrl(`${urls.api}/health`);
   await supervisor.waitForUrl(`${urls.platform}/health`);
