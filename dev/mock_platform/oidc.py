@@ -93,7 +93,9 @@ def issue_token() -> ResponseReturnValue:
     ):
         return {"error": "invalid_client"}, HTTPStatus.UNAUTHORIZED
     grant = _get_provider_state().grants_by_code.pop(request.form["code"], None)
-    code_challenge = create_s256_code_challenge(request.form["code_verifier"])
+    code_challenge = create_s256_code_challenge(  # type: ignore[no-untyped-call]  # Untyped stub.
+        request.form["code_verifier"]
+    )
     if not (
         grant
         and grant.authorization.code_challenge == code_challenge

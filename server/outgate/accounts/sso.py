@@ -41,7 +41,7 @@ def configure_sso(app: Flask, settings: Settings) -> None:
         SESSION_COOKIE_SAMESITE="Lax",
         SESSION_COOKIE_SECURE=settings.public_url.startswith("https:"),
     )
-    app.extensions[PROVIDER_EXTENSION_KEY] = OAuth(app).register(
+    provider = OAuth(app).register(  # type: ignore[no-untyped-call]  # Untyped stub.
         "oidc",
         client_id=settings.oidc_client_id,
         client_secret=settings.oidc_client_secret.get_secret_value(),
@@ -52,6 +52,7 @@ def configure_sso(app: Flask, settings: Settings) -> None:
             "default_timeout": PROVIDER_TIMEOUT_SECONDS,
         },
     )
+    app.extensions[PROVIDER_EXTENSION_KEY] = provider
 
 
 def start_flow(query: SsoStartQuery) -> Response:

@@ -16,6 +16,8 @@ logger = logging.getLogger(__name__)
 
 # PostgreSQL text cannot hold NUL. Pydantic itself rejects an unpaired surrogate.
 Text = Annotated[str, Field(max_length=2000, pattern=r"^[^\x00]*$")]
+# For indexed columns: a B-tree entry holds at most 2,704 bytes.
+ShortText = Annotated[Text, Field(max_length=200)]
 # An id is also a segment of a URL path.
 RecordId = Annotated[str, Field(max_length=200, pattern=r"^[^\x00/]+$")]
 # The bounds keep a conversion to any time zone inside the range of `datetime`.
@@ -70,8 +72,8 @@ class CustomerRecord(RecordReference):
 
 
 class LoadRecord(RecordReference):
-    reference: Text
-    container: Text
+    reference: ShortText
+    container: ShortText
     lane: Text
     customer_id: RecordId
     status: LoadStatus

@@ -18,7 +18,9 @@ from tests.support.mock_platform import build_load_record, build_user_record
 
 @pytest.fixture
 def synced_org(mock_platform, org, user):
-    mock_platform.put_org(org.id, users=[build_user_record(id=user.id)], loads=[build_load_record()])
+    mock_platform.put_org(
+        org.id, users=[build_user_record(id=user.id)], loads=[build_load_record()]
+    )
     return org
 
 

@@ -16,7 +16,9 @@ def post_event(client, settings):
         body = json.dumps(event).encode()
         secret = secret or settings.platform_webhook_secret.get_secret_value()
         signed_headers = build_signed_headers(secret, body, int(time.time()) - age_seconds)
-        return client.post("/webhooks/platform", data=body, headers=signed_headers | (headers or {}))
+        return client.post(
+            "/webhooks/platform", data=body, headers=signed_headers | (headers or {})
+        )
 
     return post_signed_event
 

@@ -121,7 +121,9 @@ def test_invalid_record_is_logged_and_the_rest_is_stored(org, caplog, fields):
 
 
 @settings(
-    derandomize=True, deadline=None, suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow]
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 @given(name=st.sampled_from(FIELD_NAMES), value=JSON_SCALARS | st.lists(JSON_SCALARS, max_size=2))
 def test_no_field_value_prevents_storing_the_rest_of_the_batch(org, name, value):
@@ -174,6 +176,8 @@ def test_only_changed_loads_are_published(org, user, connect_socket):
 def test_store_customers_returns_only_changed_customers(org):
     store_customers(org.id, [{"id": "C1", "name": "Bluefin"}, {"id": "C2", "name": "Alder"}])
 
-    changed = store_customers(org.id, [{"id": "C1", "name": "Bluefin"}, {"id": "C2", "name": "Elm"}])
+    changed = store_customers(
+        org.id, [{"id": "C1", "name": "Bluefin"}, {"id": "C2", "name": "Elm"}]
+    )
 
     assert [customer.name for customer in changed] == ["Elm"]
