@@ -1,0 +1,82 @@
+import {useState} from 'react';
+
+import {getErrorCode} from '@core/api/errorMessages';
+import type {Conversation, Message} from '@core/api/generated';
+import type {Destination} from '@features/outbox';
+
+import {useListRows} from '../hooks/useListRows';
+import {useListScroll} from '../hooks/useListScroll';
+import {useMessageList} from '../hooks/useMessageList';
+import {useReadMarking} from '../hooks/useReadMarking';
+import {ComposerArea} from './composer/ComposerArea';
+import {ListPlaceholder} from './list/ListPlaceholder';
+import {MessageList} from './list/MessageList';
+import {MessageActionsProvider} from './MessageActionsProvider';
+
+interface MessagePaneProps {
+  destination: Destination;
+  conversation: Conversation | undefined;
+  /** The error of the request for `conversation`. */
+  conversationError: unknown;
+  /** The message at which the list opens. */
+  anchorId: string | undefined;
+  onClearAnchor: () => void;
+  onRefetchConversation: () => void;
+}
+
+/** The message list and composer of a conversation or a thread. */
+export function MessagePane({
+  destination,
+  conversation,
+  conversationError,
+  anchorId,
+  onClearAnchor,
+  onRefetchConversation,
+}: MessagePaneProps) {
+  const {target, parentId} = destination;
+  const isInThread = parentId !== null;
+  const list = useMessageList(
+    'conversationId' in target ? target.conversationId : undefined,
+    parentId,
+    anchorId,
+  );
+  const scroll = useListScroll(destination, list, anchorId, onClearAnchor);
+  const visibleSequence = scroll.isAtLatest ? list.messages.at(-1)?.sequence : undefined;
+  const unreadAfter = useReadMarking(isInThread ? undefined : conversation, visibleSequence);
+  const rows = useListRows(destination, list, unreadAfter);
+  const [editedMessage, setEditedMessage] = useState<Message | null>(null);
+  const isUnavailable = [conversationError, list.error].some(
+    error => getErrorCode(error) === 'not_found',
+  );
+
+  return (
+    <MessageActionsProvider
+      isInThread={isInThread}
+      isReadOnly={Boolean(conversation?.archived)}
+      onEdit={setEditedMessage}>
+      {rows.length > 0 ? (
+        <MessageList
+          key={`${anchorId}:${list.isLoaded}`}
+          rows={rows}
+          list={list}
+          scroll={scroll}
+          anchorId={anchorId}
+        />
+      ) : (
+        <ListPlaceholder
+          isLoaded={list.isLoaded}
+          isUnavailable={isUnavailable}
+          error={list.error ?? conversationError}
+          onRetry={list.error ? list.retryRequest : onRefetchConversation}
+        />
+      )}
+      <ComposerArea
+        destination={destination}
+        conversation={conversation}
+        isUnavailable={isUnavailable}
+        editedMessage={editedMessage}
+        onEditEnd={() => setEditedMessage(null)}
+      />
+    </MessageActionsProvider>
+  );
+}

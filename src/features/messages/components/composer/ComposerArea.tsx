@@ -1,0 +1,59 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Lock from 'lucide-react-native/icons/lock';
+
+import type {Conversation, Message} from '@core/api/generated';
+import type {Destination} from '@features/outbox';
+import {BottomActionBar} from '@shared/components/BottomActionBar';
+import {NoticeBanner} from '@shared/components/NoticeBanner';
+
+import {EditComposer} from './EditComposer';
+import {JoinBar} from './JoinBar';
+import {MessageComposer} from './MessageComposer';
+
+interface ComposerAreaProps {
+  destination: Destination;
+  conversation: Conversation | undefined;
+  isUnavailable: boolean;
+  editedMessage: Message | null;
+  onEditEnd: () => void;
+}
+
+/** The composer, or the reason why the user cannot write. */
+export function ComposerArea({
+  destination,
+  conversation,
+  isUnavailable,
+  editedMessage,
+  onEditEnd,
+}: ComposerAreaProps) {
+  if (isUnavailable || conversation?.archived) {
+    const notice = isUnavailable
+      ? {icon: Lock, message: 'You can’t post in this conversation.'}
+      : {
+          icon: Archive,
+          title: 'This channel is archived.',
+          message: 'You can still read and search it.',
+        };
+    return (
+      <BottomActionBar>
+        <NoticeBanner {...notice} tone="neutral" isRounded />
+      </BottomActionBar>
+    );
+  }
+  if (editedMessage) {
+    return (
+      <EditComposer
+        key={editedMessage.id}
+        message={editedMessage}
+        conversation={conversation}
+        onClose={onEditEnd}
+      />
+    );
+  }
+  return (
+    <>
+      {conversation && <JoinBar conversation={conversation} />}
+      <MessageComposer destination={destination} conversation={conversation} />
+    </>
+  );
+}

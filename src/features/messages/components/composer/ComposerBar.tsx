@@ -1,0 +1,135 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Check from 'lucide-react-native/icons/check';
+import {useRef, useState} from 'react';
+import {TextInput, View} from 'react-native';
+
+import type {ApiErrorCode} from '@core/api/ApiError';
+import type {Conversation} from '@core/api/generated';
+import {useDeviceServices} from '@core/device/DeviceServicesContext';
+import type {Draft} from '@features/outbox';
+import {BottomActionBar} from '@shared/components/BottomActionBar';
+import {IconButton} from '@shared/components/IconButton';
+import {MIN_TOUCH_TARGET, SPACING, TYPOGRAPHY} from '@shared/constants/theme';
+import {createStylesHook} from '@shared/hooks/createStylesHook';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {useMentionInput} from '../../hooks/useMentionInput';
+import {ComposerNotices} from './ComposerNotices';
+import {MentionPicker} from './MentionPicker';
+
+const MAX_INPUT_HEIGHT = 132;
+
+const SUBMIT_BUTTONS = {
+  send: {icon: ArrowUp, label: 'Send'},
+  edit: {icon: Check, label: 'Save'},
+};
+
+interface ComposerBarProps {
+  mode: keyof typeof SUBMIT_BUTTONS;
+  conversation: Conversation | undefined;
+  draft: Draft;
+  placeholder: string;
+  isBusy?: boolean;
+  onChange: (draft: Draft) => void;
+  /** Returns null, or the code of the error to show above the text. */
+  onSubmit: () => ApiErrorCode | null | Promise<ApiErrorCode | null>;
+}
+
+export function ComposerBar({
+  mode,
+  conversation,
+  draft,
+  placeholder,
+  isBusy,
+  onChange,
+  onSubmit,
+}: ComposerBarProps) {
+  const styles = useStyles();
+  const {colors, isDark} = useTheme();
+  const {haptics} = useDeviceServices();
+  const inputRef = useRef<TextInput>(null);
+  const [errorCode, setErrorCode] = useState<ApiErrorCode | null>(null);
+  const {inputProps, suggestions, insertMentionSign, pickMention} = useMentionInput(
+    conversation,
+    draft,
+    handleChange,
+  );
+
+  function handleChange(nextDraft: Draft) {
+    setErrorCode(null);
+    onChange(nextDraft);
+    inputRef.current?.focus();
+  }
+
+  async function handleSubmit() {
+    const submitErrorCode = await onSubmit();
+    haptics.playFeedback(submitErrorCode ? 'error' : 'selection');
+    setErrorCode(submitErrorCode);
+  }
+
+  return (
+    <>
+      {suggestions.length > 0 && <MentionPicker members={suggestions} onPick={pickMention} />}
+      <BottomActionBar>
+        <ComposerNotices conversation={conversation} draft={draft} errorCode={errorCode} />
+        <View style={styles.row}>
+          <View style={styles.field}>
+            <TextInput
+              {...inputProps}
+              ref={inputRef}
+              multiline
+              autoFocus={mode === 'edit'}
+              aria-label="Message"
+              placeholder={placeholder}
+              placeholderTextColor={colors.secondaryText}
+              keyboardAppearance={isDark ? 'dark' : 'light'}
+              style={styles.input}
+            />
+            <IconButton
+              icon={AtSign}
+              label="Mention someone"
+              variant="subtle"
+              onPress={insertMentionSign}
+            />
+          </View>
+          <IconButton
+            {...SUBMIT_BUTTONS[mode]}
+            variant={draft.text.trim() ? 'primary' : 'tinted'}
+            isDisabled={isBusy}
+            onPress={handleSubmit}
+          />
+        </View>
+      </BottomActionBar>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    marginHorizontal: -SPACING.xs,
+  },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: MIN_TOUCH_TARGET / 2,
+    backgroundColor: colors.page,
+  },
+  input: {
+    ...TYPOGRAPHY.message,
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingTop: 11,
+    paddingBottom: 11,
+    paddingLeft: SPACING.lg,
+    paddingRight: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.text,
+  },
+}));

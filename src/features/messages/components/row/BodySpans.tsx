@@ -1,0 +1,62 @@
+import {useMemo} from 'react';
+import {Linking, Text} from 'react-native';
+import {shallowEqual} from 'react-redux';
+
+import {selectMemberName} from '@features/conversations';
+import {createStylesHook} from '@shared/hooks/createStylesHook';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+import {useToast} from '@shared/hooks/useToast';
+
+import {splitBody, type BodySegment} from '../../services/bodySegments';
+
+interface BodySpansProps {
+  body: string;
+  mentionIds: string[];
+  isOwn: boolean;
+}
+
+/** Renders a message's text, mentions and links inside an enclosing text element. */
+export function BodySpans({body, mentionIds, isOwn}: BodySpansProps) {
+  const styles = useStyles();
+  const showToast = useToast();
+  const mentionNames = useAppSelector(
+    state => mentionIds.map(id => selectMemberName(state, id)),
+    shallowEqual,
+  );
+  const segments = useMemo(() => splitBody(body, mentionNames), [body, mentionNames]);
+
+  function openUrl(url: string) {
+    Linking.openURL(url).catch(() => showToast('No app on this phone can open that.', 'error'));
+  }
+
+  function renderSegment(segment: BodySegment, index: number) {
+    switch (segment.kind) {
+      case 'text':
+        return segment.text;
+      case 'mention':
+        return (
+          <Text key={index} style={[styles.mention, !isOwn && styles.tinted]}>
+            {segment.text}
+          </Text>
+        );
+      case 'link':
+        return (
+          <Text
+            key={index}
+            role="link"
+            onPress={() => openUrl(segment.url)}
+            style={[styles.link, !isOwn && styles.tinted]}>
+            {segment.text}
+          </Text>
+        );
+    }
+  }
+
+  return segments.map(renderSegment);
+}
+
+const useStyles = createStylesHook(({tones}) => ({
+  mention: {fontWeight: '700'},
+  link: {textDecorationLine: 'underline'},
+  tinted: {color: tones.info.foreground},
+}));

@@ -1,0 +1,78 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import {MemberAvatar} from '@features/conversations';
+import {SPACING} from '@shared/constants/theme';
+import {createStylesHook} from '@shared/hooks/createStylesHook';
+
+import {isStoredMessage, type MessageRowData} from '../../services/listRows';
+import {AuthorLine} from './AuthorLine';
+import {DayDivider, RepliesDivider, UnreadDivider} from './Dividers';
+import {MessageBubble} from './MessageBubble';
+import {MessageFooter} from './MessageFooter';
+import {MessageGestures} from './MessageGestures';
+import {SentStatus} from './SentStatus';
+import {UnsentStatus} from './UnsentStatus';
+
+export const AVATAR_SIZE = 32;
+
+interface MessageRowProps extends MessageRowData {
+  isHighlighted: boolean;
+}
+
+function MessageRowContent({
+  entry,
+  isOwn,
+  startsDay,
+  startsGroup,
+  endsGroup,
+  isFirstUnread,
+  isThreadParent,
+  showsReceipt,
+  isHighlighted,
+}: MessageRowProps) {
+  const styles = useStyles();
+  const isStored = isStoredMessage(entry);
+  const showsAuthor = isStored && !isOwn && startsGroup;
+
+  return (
+    <View testID="message-row">
+      {startsDay && <DayDivider time={entry.createdAt} />}
+      {isFirstUnread && <UnreadDivider />}
+      <MessageGestures entry={entry} isOwn={isOwn}>
+        <View
+          testID={isHighlighted ? 'highlighted-message' : undefined}
+          style={[
+            styles.row,
+            startsGroup && styles.groupStart,
+            isHighlighted && styles.highlighted,
+          ]}>
+          <View style={styles.avatar}>
+            {showsAuthor && <MemberAvatar memberId={entry.authorId} size={AVATAR_SIZE} />}
+          </View>
+          <View style={[styles.content, isOwn ? styles.ownContent : styles.otherContent]}>
+            {showsAuthor && <AuthorLine message={entry} />}
+            <MessageBubble entry={entry} isOwn={isOwn} />
+            {isStored ? <MessageFooter message={entry} /> : <UnsentStatus item={entry} />}
+            {isStored && isOwn && (endsGroup || showsReceipt) && (
+              <SentStatus message={entry} showsReceipt={showsReceipt} />
+            )}
+          </View>
+        </View>
+      </MessageGestures>
+      {isStored && isThreadParent && <RepliesDivider replyCount={entry.replyCount} />}
+    </View>
+  );
+}
+
+export const MessageRow = memo(MessageRowContent);
+
+const useStyles = createStylesHook(({tones}) => ({
+  row: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 2},
+  groupStart: {marginTop: SPACING.sm},
+  highlighted: {paddingVertical: SPACING.sm, backgroundColor: tones.warning.background},
+  avatar: {width: AVATAR_SIZE},
+  content: {flex: 1, gap: SPACING.xs},
+  ownContent: {alignItems: 'flex-end', paddingLeft: SPACING.lg},
+  otherContent: {alignItems: 'flex-start', paddingRight: SPACING.lg},
+}));
