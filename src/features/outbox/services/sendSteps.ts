@@ -2,6 +2,7 @@ import type {ListenerEffectAPI} from '@reduxjs/toolkit';
 
 import type {ApiErrorCode} from '@core/api/ApiError';
 import {getErrorCode} from '@core/api/errorMessages';
+import {api} from '@core/api/generated';
 import {getServerEventAction} from '@core/realtime/actions';
 import {selectIsConnected} from '@core/realtime/connectionSlice';
 import type {AppDispatch, RootState, StoreDependencies} from '@store/types';
@@ -9,7 +10,6 @@ import type {AppDispatch, RootState, StoreDependencies} from '@store/types';
 import {loadChannelResolved} from '../state/destinations';
 import {selectOutboxItem} from '../state/outboxSlice';
 import type {OutboxItem} from '../types';
-import {loadChannelApi} from './loadChannelApi';
 
 /** Three timeouts outlast Socket.IO's 45 s heartbeat, so a dead socket fails no message. */
 export const ACK_TIMEOUT_MS = 15_000;
@@ -30,9 +30,7 @@ export function runNextStep(item: OutboxItem, listenerApi: ListenerApi): StepRes
 }
 
 async function resolveLoadChannel(loadId: string, {dispatch}: ListenerApi): StepResult {
-  const {data, error} = await dispatch(
-    loadChannelApi.endpoints.resolveLoadChannel.initiate({loadId}),
-  );
+  const {data, error} = await dispatch(api.endpoints.openLoadChannel.initiate({loadId}));
   if (!data) {
     return getErrorCode(error);
   }

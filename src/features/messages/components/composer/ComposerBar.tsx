@@ -128,8 +128,6 @@ const useStyles = createStylesHook(({colors}) => ({
     paddingBottom: 11,
     paddingLeft: SPACING.lg,
     paddingRight: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     color: colors.text,
   },
 }));
