@@ -28,6 +28,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .system-notifications {
   position: fixed;
   z-index: 10000;

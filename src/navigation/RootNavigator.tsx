@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {InactiveAccountScreen, selectIsSignedIn, SignInScreen} from '@features/auth';
+import {ConversationScreen, ThreadScreen} from '@features/messages';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -15,6 +16,8 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {isSignedIn ? (
         <Stack.Group>
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>

@@ -10,6 +10,7 @@ import {
   DIRECTORY_PERSISTENCE,
   directoryReducer,
 } from '@features/conversations';
+import {MESSAGES_PERSISTENCE, messagesReducer, readReceiptsReducer} from '@features/messages';
 import {
   DRAFTS_PERSISTENCE,
   draftsReducer,
@@ -28,7 +29,9 @@ export function createRootReducer(storage: KeyValueStorage) {
     conversations: persistSlice(storage, conversationsReducer, CONVERSATIONS_PERSISTENCE),
     directory: persistSlice(storage, directoryReducer, DIRECTORY_PERSISTENCE),
     drafts: persistSlice(storage, draftsReducer, DRAFTS_PERSISTENCE),
+    messages: persistSlice(storage, messagesReducer, MESSAGES_PERSISTENCE),
     outbox: persistSlice(storage, outboxReducer, OUTBOX_PERSISTENCE),
+    readReceipts: readReceiptsReducer,
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),
   });
 }

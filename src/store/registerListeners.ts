@@ -1,5 +1,6 @@
 import {registerAuthListeners} from '@features/auth';
 import {registerConversationListeners} from '@features/conversations';
+import {registerMessageListeners} from '@features/messages';
 import {registerOutboxListeners} from '@features/outbox';
 
 import {registerConnectionListeners} from './connectionListeners';
@@ -9,5 +10,6 @@ export function registerListeners(startListening: StartListening): void {
   registerAuthListeners(startListening);
   registerConnectionListeners(startListening);
   registerConversationListeners(startListening);
+  registerMessageListeners(startListening);
   registerOutboxListeners(startListening);
 }
