@@ -6,7 +6,8 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {PROJECT_DIRECTORY} from './paths';
 import {StackError} from './StackError';
 
-const PREFIX_WIDTH = 12;
+const PREFIX_WIDTH = 13;
+const OUTPUT_DRAIN_DELAY_MS = 100;
 const POLL_INTERVAL_MS = 200;
 const STARTUP_TIMEOUT_MS = 180_000;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
@@ -34,12 +35,6 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearTimeout(killTimer);
 }
 
-function printLine(command: Command, line: string): void {
-  if (line.trim()) {
-    console.error('%s %s', `[${command.name}]`.padEnd(PREFIX_WIDTH), line);
-  }
-}
-
 function buildExitError(command: Command, status: number | string): StackError {
   return new StackError(`${command.name} exited with status=${status}.`);
 }
@@ -49,6 +44,7 @@ export class ProcessSupervisor {
   private readonly children = new Set<ChildProcess>();
   private readonly abortController = new AbortController();
   private isStdoutEnabled = false;
+  private isStopping = false;
 
   /** Aborts when a service exits or `stopSignal` aborts. */
   readonly signal = this.abortController.signal;
@@ -99,6 +95,7 @@ export class ProcessSupervisor {
   }
 
   async stopProcesses(): Promise<void> {
+    this.isStopping = true;
     this.abortController.abort();
     await Promise.all([...this.children].map(stopProcess));
   }
@@ -111,19 +108,27 @@ export class ProcessSupervisor {
       env: {...process.env, ...command.environment},
       stdio: ['ignore', 'pipe', 'pipe'],
     });
-    createInterface(child.stderr).on('line', line => printLine(command, line));
+    createInterface(child.stderr).on('line', line => this.printLine(command, line));
     createInterface(child.stdout).on('line', line => {
       if (this.isStdoutEnabled) {
-        printLine(command, line);
+        this.printLine(command, line);
       }
     });
 
     this.children.add(child);
     try {
-      const [exitCode, signalName] = await once(child, 'exit');
-      return exitCode ?? signalName;
+      await once(child, 'exit');
     } finally {
       this.children.delete(child);
+    }
+    // The last lines can follow `exit`, and `close` never comes while an orphan holds the pipes.
+    await delay(OUTPUT_DRAIN_DELAY_MS);
+    return child.exitCode ?? String(child.signalCode);
+  }
+
+  private printLine(command: Command, line: string): void {
+    if (line.trim() && !this.isStopping) {
+      console.error('%s %s', `[${command.name}]`.padEnd(PREFIX_WIDTH), line);
     }
   }
 }

@@ -20,6 +20,8 @@ export async function disconnectNetwork(page: Page): Promise<void> {
   await page.route(`${readStackUrls().preview}/**`, async route =>
     route.fulfill({response: await route.fetch()}),
   );
+  // Chromium treats a fulfilled document as public, so it needs this to call the local API again.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 
