@@ -1,0 +1,125 @@
+"""Writes search documents in the transaction that changes their source records.
+
+Read access is not indexed. Queries check it, so a membership change needs no write here.
+"""
+
+from collections.abc import Collection, Iterable
+from typing import Any
+
+from sqlalchemy import ColumnElement, delete, text
+
+from outgate.extensions import db
+from outgate.files.models import FileRecord
+from outgate.loads.models import Load
+from outgate.loads.schemas import LoadSchema
+from outgate.loads.summaries import select_load_summaries
+from outgate.messages.models import Message
+from outgate.search.documents import (
+    Document,
+    analyze_document,
+    build_action_document,
+    build_file_document,
+    build_load_document,
+    build_message_document,
+)
+from outgate.search.models import SearchDocument, SearchType
+from outgate.search.tokenizer import stem_word
+
+# One statement for the document and its new words. It locks only the document's own row.
+UPSERT_DOCUMENT = text("""
+    WITH new_words AS (
+        INSERT INTO search_words (org_id, word, stem)
+        SELECT :org_id, word, stem
+        FROM unnest(string_to_array(:words, ' '), string_to_array(:stems, ' ')) AS used(word, stem)
+        WHERE (
+            SELECT true FROM search_words WHERE org_id = :org_id AND word = used.word LIMIT 1
+        ) IS NULL
+    )
+    INSERT INTO search_documents
+        (org_id, type, source_id, conversation_id, load_id, occurred_at, vector)
+    VALUES (
+        :org_id, :type, :source_id, :conversation_id, :load_id, :occurred_at,
+        CAST(:vector AS tsvector)
+    )
+    ON CONFLICT (source_id, org_id, type) DO UPDATE
+    SET load_id = excluded.load_id, occurred_at = excluded.occurred_at, vector = excluded.vector
+""")
+
+
+def index_message(org_id: str, message: Message) -> None:
+    """Index a flushed message with its files and operator actions."""
+    write_documents(list_message_documents(org_id, message))
+
+
+def index_actions(org_id: str, message: Message) -> None:
+    """Index the operator actions of a flushed message, after one was added or changed."""
+    if not message.deleted:
+        write_documents(
+            build_action_document(org_id, message, action) for action in message.operator_actions
+        )
+
+
+def index_file(file: FileRecord) -> None:
+    """Index a file whose text, kind or load changed. A file without a message is not indexed."""
+    message = db.session.get(Message, file.message_id) if file.message_id else None
+    if message and not message.deleted:
+        write_documents([build_file_document(message, file)])
+
+
+def index_loads(org_id: str, load_ids: Collection[str]) -> None:
+    if load_ids:
+        _index_matching_loads(org_id, Load.id.in_(load_ids))
+
+
+def index_customer_loads(org_id: str, customer_ids: Collection[str]) -> None:
+    """Index the loads of new or renamed customers, because a load is found by that name."""
+    if customer_ids:
+        _index_matching_loads(org_id, Load.customer_id.in_(customer_ids))
+
+
+def unindex_message(org_id: str, message: Message) -> None:
+    """Remove a message with its files and actions. Call this before its files are detached."""
+    source_ids = [message.id, *message.file_ids, *(item.id for item in message.operator_actions)]
+    db.session.execute(
+        delete(SearchDocument).where(
+            SearchDocument.source_id.in_(map(str, source_ids)),
+            SearchDocument.org_id == org_id,
+            SearchDocument.type != SearchType.LOADS,
+        )
+    )
+
+
+def list_message_documents(org_id: str, message: Message) -> list[Document]:
+    if message.deleted:
+        return []
+    return [
+        build_message_document(org_id, message),
+        *(build_file_document(message, file) for file in message.files),
+        *(build_action_document(org_id, message, action) for action in message.operator_actions),
+    ]
+
+
+def write_documents(documents: Iterable[Document]) -> None:
+    if parameters := [_build_parameters(document) for document in documents]:
+        db.session.connection().execute(UPSERT_DOCUMENT, parameters)
+
+
+def _index_matching_loads(org_id: str, condition: ColumnElement[bool]) -> None:
+    rows = db.session.execute(select_load_summaries(org_id).where(condition).order_by(Load.id))
+    loads = (LoadSchema.model_validate(row._asdict()) for row in rows)
+    write_documents(build_load_document(org_id, load) for load in loads)
+
+
+def _build_parameters(document: Document) -> dict[str, Any]:
+    vector, words = analyze_document(document)
+    return {
+        "org_id": document.org_id,
+        "type": document.type.value,
+        "source_id": document.source_id,
+        "conversation_id": document.conversation_id,
+        "load_id": document.load_id,
+        "occurred_at": document.occurred_at,
+        "vector": vector,
+        "words": " ".join(words),
+        "stems": " ".join(map(stem_word, words)),
+    }

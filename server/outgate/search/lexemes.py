@@ -1,0 +1,103 @@
+"""The text form of tsvector and tsquery values.
+
+Every lexeme starts with a short hash of its org, so a lookup reads only that org's part of the
+GIN index. The hash is not an access check: queries also compare `org_id`.
+"""
+
+from base64 import b64encode
+from collections import defaultdict
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from functools import lru_cache
+from hashlib import blake2b
+
+from outgate.search.tokens import Token
+
+# PostgreSQL's limits are 16,383 for a position and 1 MB for a tsvector.
+MAX_POSITION = 16_383
+MAX_VECTOR_BYTES = 900_000
+MAX_TAG_VALUE_LENGTH = 255
+ORG_HASH_LENGTH = 4
+WEEK = timedelta(weeks=1)
+
+
+class Tag(StrEnum):
+    """A property of a document, indexed as a lexeme so that GIN intersects it with the words."""
+
+    AUTHOR = "from"
+    CONVERSATION = "in"
+    FLAG = auto()
+    # A whole identifier or name. A query that equals one ranks the document first.
+    KEY = auto()
+    KIND = auto()
+    LOAD = auto()
+    STATUS = auto()
+    WEEK = auto()
+
+
+def build_tag(tag: Tag, value: object) -> str:
+    return f"@{tag}:{str(value)[:MAX_TAG_VALUE_LENGTH]}"
+
+
+HAS_FILE_TAG = build_tag(Tag.FLAG, "file")
+IS_THREAD_TAG = build_tag(Tag.FLAG, "thread")
+AT_RISK_TAG = build_tag(Tag.STATUS, "at_risk")
+
+
+def get_week_number(time: datetime) -> int:
+    return int(time.timestamp() // WEEK.total_seconds())
+
+
+def quote_lexeme(org_id: str, lexeme: str) -> str:
+    escaped_lexeme = lexeme.replace("\\", "\\\\").replace("'", "''")
+    return f"'{_hash_org_id(org_id)}{escaped_lexeme}'"
+
+
+def remove_org_hash(stored_lexeme: str) -> str:
+    return stored_lexeme[ORG_HASH_LENGTH:]
+
+
+def collect_positions(fields: Iterable[list[Token]]) -> dict[str, list[str]]:
+    """Map each lexeme to its positions. A gap keeps phrases from spanning two fields."""
+    positions = defaultdict(list)
+    index = 0
+    for tokens in fields:
+        for token in tokens:
+            # Wrapping around keeps neighbors adjacent in a text that exceeds MAX_POSITION.
+            position = str(index % MAX_POSITION + 1)
+            for lexeme in {token.text, *token.aliases}:
+                positions[lexeme].append(position)
+            index += 1
+        index += 1
+    return positions
+
+
+def format_vector(org_id: str, tags: Iterable[str], positions: dict[str, list[str]]) -> str:
+    """Lexemes that first occur after MAX_VECTOR_BYTES is reached are left out."""
+    entries = [quote_lexeme(org_id, tag) for tag in tags]
+    entries += [
+        f"{quote_lexeme(org_id, lexeme)}:{','.join(lexeme_positions)}"
+        for lexeme, lexeme_positions in positions.items()
+    ]
+    vector = "\n".join(entries).encode()
+    if len(vector) > MAX_VECTOR_BYTES:
+        vector = vector[: vector.rindex(b"\n", 0, MAX_VECTOR_BYTES)]
+    return vector.decode()
+
+
+def join_with_or(expressions: Iterable[str]) -> str:
+    return f"({' | '.join(expressions)})"
+
+
+def join_with_and(expressions: Iterable[str]) -> str:
+    return f"({' & '.join(expressions)})"
+
+
+def format_any_lexeme(org_id: str, lexemes: Iterable[str]) -> str:
+    return join_with_or(quote_lexeme(org_id, lexeme) for lexeme in lexemes)
+
+
+@lru_cache(maxsize=1024)
+def _hash_org_id(org_id: str) -> str:
+    return b64encode(blake2b(org_id.encode()).digest()).decode()[:ORG_HASH_LENGTH]

@@ -1,0 +1,114 @@
+"""Lists the ways in which each term of a query can be written in a document."""
+
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass, replace
+
+from outgate.search.identifiers import NO_CHECK_DIGIT, SERIAL_LENGTH, build_reference_lexeme
+from outgate.search.parser import Term
+from outgate.search.synonyms import MAX_SYNONYM_WORD_COUNT, list_synonyms
+from outgate.search.tokens import Token
+
+OWNER_CODE_LENGTH = 4
+COMPOUND_WORD_LENGTHS = range(4, 21)
+
+
+@dataclass(frozen=True, slots=True)
+class Slot:
+    """What one position of a document must hold. The lexicon expands it to lexemes."""
+
+    text: str
+    is_word: bool = True
+    allows_forms: bool = True
+    allows_prefix: bool = False
+    allows_typo: bool = False
+
+
+# Slots at adjacent positions.
+Pattern = tuple[Slot, ...]
+# Alternatives, of which a document must contain one.
+Clause = list[Pattern]
+
+
+def build_clauses(
+    terms: Sequence[Term], prefix_indexes: Collection[int] = (), typo_indexes: Collection[int] = ()
+) -> list[Clause]:
+    """Build one clause per term. The indexes select the terms that match more loosely."""
+    clauses = [_list_term_patterns(term) for term in terms]
+    for index in prefix_indexes:
+        clauses[index] += [_allow_prefix(pattern) for pattern in _list_spellings(terms[index])]
+    for index in typo_indexes:
+        clauses[index].append((Slot(terms[index].tokens[0].text, allows_typo=True),))
+
+    # A pattern that replaces several terms satisfies the clause of each of them.
+    for start in range(len(terms)):
+        for end in range(start + 2, min(start + MAX_SYNONYM_WORD_COUNT, len(terms)) + 1):
+            patterns = _list_span_patterns(terms[start:end], end - 1 in prefix_indexes)
+            for clause in clauses[start:end]:
+                clause += patterns
+    return clauses
+
+
+def _list_term_patterns(term: Term) -> Clause:
+    patterns = _list_spellings(term)
+    if term.is_quoted:
+        return patterns
+    first, *rest = term.tokens
+    rest_slots = tuple(_build_slot(token, term) for token in rest)
+    patterns += [_build_phrase(words) + rest_slots for words in list_synonyms([first.text])]
+    if term.word:
+        patterns += map(_build_phrase, _list_word_splits(term.word))
+    return patterns
+
+
+def _list_spellings(term: Term) -> Clause:
+    """List the patterns that differ from the typed term only in spacing or a check digit."""
+    phrase = tuple(_build_slot(token, term) for token in term.tokens)
+    first, last = term.tokens[0], term.tokens[-1]
+    patterns = [phrase, *_join_tokens(term.tokens, allows_forms=not term.is_quoted)]
+    if last.text.isdecimal() and len(last.text) == SERIAL_LENGTH + 1:
+        serial = Slot(last.text[:SERIAL_LENGTH] + NO_CHECK_DIGIT, is_word=False)
+        patterns.append((*phrase[:-1], serial))
+
+    is_reference = len(phrase) == 2 and not first.is_number and last.is_number
+    is_owner_code = len(first.text) == OWNER_CODE_LENGTH and first.text.endswith("u")
+    reference = build_reference_lexeme(first.text, last.text)
+    if is_reference and reference and not is_owner_code:
+        return [(Slot(reference, is_word=False),)]
+    return patterns
+
+
+def _list_span_patterns(terms: Sequence[Term], allows_prefix: bool) -> Clause:
+    if any(term.is_quoted for term in terms):
+        return []
+    tokens = [token for term in terms for token in term.tokens]
+    joined = _join_tokens(tokens, allows_forms=True) if len(terms) == 2 else []
+    synonyms = map(_build_phrase, list_synonyms([token.text for token in tokens]))
+    return [*(map(_allow_prefix, joined) if allows_prefix else joined), *synonyms]
+
+
+def _join_tokens(tokens: Sequence[Token], *, allows_forms: bool) -> Clause:
+    """`drop off` finds `dropoff`, and `555 0142` finds `5550142`."""
+    if len(tokens) < 2 or len({token.is_number for token in tokens}) > 1:
+        return []
+    text = "".join(token.text for token in tokens)
+    return [(Slot(text, is_word=not tokens[0].is_number, allows_forms=allows_forms),)]
+
+
+def _list_word_splits(word: str) -> list[tuple[str, str]]:
+    """`prepull` finds `pre-pull` and `obrien` finds `O'Brien`; `along` does not find `a long`."""
+    if len(word) not in COMPOUND_WORD_LENGTHS:
+        return []
+    first_index = 2 if word[0] in "ai" else 1
+    return [(word[:index], word[index:]) for index in range(first_index, len(word))]
+
+
+def _build_slot(token: Token, term: Term) -> Slot:
+    return Slot(token.text, is_word=not token.is_number, allows_forms=not term.is_quoted)
+
+
+def _build_phrase(words: Iterable[str]) -> Pattern:
+    return tuple(map(Slot, words))
+
+
+def _allow_prefix(pattern: Pattern) -> Pattern:
+    return (*pattern[:-1], replace(pattern[-1], allows_prefix=True))

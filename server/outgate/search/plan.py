@@ -1,0 +1,104 @@
+"""Compiles a parsed query to one tsquery per rank."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from itertools import chain, pairwise
+
+from outgate.search.folding import compact_text
+from outgate.search.identifiers import build_reference_lexeme
+from outgate.search.lexemes import (
+    Tag,
+    build_tag,
+    format_any_lexeme,
+    join_with_and,
+    join_with_or,
+    quote_lexeme,
+)
+from outgate.search.lexicon import Expansion, expand_slots
+from outgate.search.models import SearchType
+from outgate.search.parser import ParsedQuery, Term
+from outgate.search.patterns import Clause, Slot, build_clauses
+from outgate.search.ranking import Rank
+
+ExpandedPattern = tuple[Expansion, ...]
+ExpandedClause = list[ExpandedPattern]
+
+
+@dataclass(frozen=True, slots=True)
+class QueryPlan:
+    org_id: str
+    terms: list[Term]
+    # Each tsquery includes the matches of the better ranks. An empty one matches everything.
+    tsqueries: dict[Rank, str]
+    highlight_patterns: set[ExpandedPattern]
+
+    def get_tsqueries(self, search_type: SearchType) -> dict[Rank, str]:
+        """Add the rank of whole identifiers, which depends on `search_type`."""
+        lexemes = _list_identifier_lexemes(self.terms, search_type)
+        if not lexemes or Rank.WORD not in self.tsqueries:
+            return self.tsqueries
+        parts = [self.tsqueries[Rank.WORD], format_any_lexeme(self.org_id, lexemes)]
+        return {Rank.IDENTIFIER: join_with_and(parts), **self.tsqueries}
+
+
+def build_plan(
+    org_id: str,
+    query: ParsedQuery,
+    prefix_indexes: Collection[int] = (),
+    typo_indexes: Collection[int] = (),
+) -> QueryPlan:
+    clauses_by_rank = {Rank.WORD: build_clauses(query.terms, (), typo_indexes)}
+    if prefix_indexes:
+        clauses_by_rank[Rank.PREFIX] = build_clauses(query.terms, prefix_indexes, typo_indexes)
+    excluded_patterns = [item for term in query.excluded_terms for item in build_clauses([term])[0]]
+    all_patterns = chain(excluded_patterns, *chain(*clauses_by_rank.values()))
+    expansions = expand_slots(org_id, chain(*all_patterns))
+
+    excluded_clause = expand_clause(excluded_patterns, expansions)
+    exclusions = [f"!{format_clause(org_id, excluded_clause)}"] if excluded_clause else []
+    plan = QueryPlan(org_id, query.terms, {}, set())
+    for rank, clauses in clauses_by_rank.items():
+        expanded_clauses = [expand_clause(clause, expansions) for clause in clauses]
+        if all(expanded_clauses):
+            parts = [format_clause(org_id, clause) for clause in expanded_clauses]
+            plan.tsqueries[rank] = " & ".join(parts + exclusions)
+            plan.highlight_patterns.update(*expanded_clauses)
+    return plan
+
+
+def expand_clause(clause: Clause, expansions: dict[Slot, Expansion]) -> ExpandedClause:
+    """Keep the distinct patterns in which every slot can match."""
+    patterns = (
+        tuple(expansions[slot] for slot in pattern)
+        for pattern in clause
+        if all(slot in expansions for slot in pattern)
+    )
+    return list(dict.fromkeys(patterns))
+
+
+def format_clause(org_id: str, clause: ExpandedClause) -> str:
+    return join_with_or(
+        " <-> ".join(_format_expansion(org_id, expansion) for expansion in pattern)
+        for pattern in clause
+    )
+
+
+def _format_expansion(org_id: str, expansion: Expansion) -> str:
+    operands = [quote_lexeme(org_id, lexeme) for lexeme in sorted(expansion.lexemes)]
+    if expansion.prefix:
+        operands.append(f"{quote_lexeme(org_id, expansion.prefix)}:*")
+    return join_with_or(operands)
+
+
+def _list_identifier_lexemes(terms: list[Term], search_type: SearchType) -> list[str]:
+    """List references typed with a space, and the keys of loads and files that the query names."""
+    lexemes = [
+        build_reference_lexeme(left.word, right.tokens[0].text)
+        for left, right in pairwise(terms)
+        if left.word and right.tokens[0].is_number
+    ]
+    if terms and search_type in (SearchType.LOADS, SearchType.FILES):
+        keys = [compact_text("".join(token.text for token in term.tokens)) for term in terms]
+        identifier_keys = [key for key in keys if not key.isalpha()]
+        lexemes += [build_tag(Tag.KEY, key) for key in {"".join(keys), *identifier_keys}]
+    return list(filter(None, lexemes))

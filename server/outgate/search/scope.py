@@ -1,0 +1,20 @@
+from dataclasses import dataclass, field
+from datetime import UTC, datetime
+
+from outgate.conversations.access import Identity
+
+EARLIEST_TIME = datetime(1900, 1, 1, tzinfo=UTC)
+LATEST_TIME = datetime(2200, 1, 1, tzinfo=UTC)
+
+
+@dataclass(slots=True)
+class Scope:
+    """The documents that a reader's access and a query's filters allow."""
+
+    reader: Identity
+    # Expressions over tags, all of which must match.
+    tag_tsqueries: list[str] = field(default_factory=list)
+    customer_ids: list[str] | None = None
+    start_time: datetime = EARLIEST_TIME
+    # Exclusive.
+    end_time: datetime = LATEST_TIME
