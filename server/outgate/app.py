@@ -23,6 +23,7 @@ from outgate.loads import routes as load_routes
 from outgate.messages import routes as message_routes
 from outgate.operators import routes as operator_routes
 from outgate.realtime.publish import create_redis_manager
+from outgate.search import routes as search_routes
 from outgate.transaction import commit_successful_request
 from outgate.url_converters import IdentifierConverter
 
@@ -37,6 +38,7 @@ BLUEPRINTS = [
     message_routes.blueprint,
     operator_routes.blueprint,
     platform_routes.blueprint,
+    search_routes.blueprint,
 ]
 
 

@@ -54,6 +54,19 @@ class ErrorCode(StrEnum):
     IMAGE_TOO_LARGE = auto()
     STORAGE_FULL = auto()
 
+    SEARCH_AFTER_INVALID = auto()
+    SEARCH_BEFORE_INVALID = auto()
+    SEARCH_CUSTOMER_INVALID = auto()
+    SEARCH_FROM_INVALID = auto()
+    SEARCH_HAS_INVALID = auto()
+    SEARCH_IN_INVALID = auto()
+    SEARCH_IS_INVALID = auto()
+    SEARCH_KIND_INVALID = auto()
+    SEARCH_LOAD_INVALID = auto()
+    SEARCH_ON_INVALID = auto()
+    SEARCH_QUERY_TOO_LONG = auto()
+    SEARCH_STATUS_INVALID = auto()
+
 
 class ErrorDetailSchema(BaseModel):
     code: ErrorCode

@@ -29,6 +29,83 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orgs")),
     )
     op.create_table(
+        "search_documents",
+        sa.Column("source_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "messages",
+                "files",
+                "loads",
+                "actions",
+                name="searchtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("load_id", sa.Text(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("vector", postgresql.TSVECTOR(), nullable=False),
+        sa.PrimaryKeyConstraint("source_id", "org_id", "type", name=op.f("pk_search_documents")),
+    )
+    op.create_index(
+        "ix_search_documents_actions_vector",
+        "search_documents",
+        ["vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'actions'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_search_documents_files_vector",
+        "search_documents",
+        ["vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'files'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_search_documents_loads_vector",
+        "search_documents",
+        ["vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'loads'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_search_documents_messages_vector",
+        "search_documents",
+        ["vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'messages'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_search_documents_org_id_type_occurred_at"),
+        "search_documents",
+        ["org_id", "type", "occurred_at"],
+        unique=False,
+    )
+    op.create_table(
+        "search_words",
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("stem", sa.Text(collation="C"), nullable=False),
+    )
+    op.create_index(
+        op.f("ix_search_words_org_id_stem"), "search_words", ["org_id", "stem"], unique=False
+    )
+    op.create_index(
+        op.f("ix_search_words_org_id_word"), "search_words", ["org_id", "word"], unique=False
+    )
+    op.create_table(
         "customers",
         sa.Column("org_id", sa.Text(), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
@@ -525,6 +602,41 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_loads_org_id_reference_id"), table_name="loads")
     op.drop_table("loads")
     op.drop_table("customers")
+    op.drop_index(op.f("ix_search_words_org_id_word"), table_name="search_words")
+    op.drop_index(op.f("ix_search_words_org_id_stem"), table_name="search_words")
+    op.drop_table("search_words")
+    op.drop_index(
+        op.f("ix_search_documents_org_id_type_occurred_at"), table_name="search_documents"
+    )
+    op.drop_index(
+        "ix_search_documents_messages_vector",
+        table_name="search_documents",
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'messages'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        "ix_search_documents_loads_vector",
+        table_name="search_documents",
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'loads'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        "ix_search_documents_files_vector",
+        table_name="search_documents",
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'files'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        "ix_search_documents_actions_vector",
+        table_name="search_documents",
+        postgresql_using="gin",
+        postgresql_where=sa.text("type = 'actions'"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_table("search_documents")
     op.drop_table("orgs")
     op.drop_index(op.f("ix_jobs_next_enqueue_at"), table_name="jobs")
     op.drop_table("jobs")

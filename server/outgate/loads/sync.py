@@ -18,6 +18,7 @@ from outgate.carrier_platform.records import (
 from outgate.extensions import db
 from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.loads.publish import publish_load_changes
+from outgate.search.index import index_customer_loads, index_loads
 
 LOAD_COLUMNS = [name for name in LoadRecord.model_fields if name != "id"]
 CUSTOMER_COLUMNS = [name for name in CustomerRecord.model_fields if name != "id"]
@@ -64,12 +65,15 @@ def store_customers(org_id: str, raw_records: Iterable[RawRecord]) -> Sequence[C
         set_={name: statement.excluded[name] for name in CUSTOMER_COLUMNS},
         where=_has_changes(statement, CUSTOMER_COLUMNS),
     ).returning(Customer)
-    return db.session.scalars(upsert, rows, execution_options=UPSERT_OPTIONS).all()
+    customers = db.session.scalars(upsert, rows, execution_options=UPSERT_OPTIONS).all()
+    index_customer_loads(org_id, [customer.id for customer in customers])
+    return customers
 
 
 def _propagate_load_changes(org_id: str, changes: list[LoadChange]) -> None:
     """Run every consequence of a load change, in the transaction that stores it."""
     load_ids = [change.load.id for change in changes]
+    index_loads(org_id, load_ids)
     publish_load_changes(org_id, load_ids)
 
 

@@ -17,6 +17,7 @@ from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MessageSchema, MessageSendRequest
 from outgate.messages.service import record_message_change, require_content
 from outgate.realtime.publish import publish_event
+from outgate.search.index import index_message
 
 
 def send_user_message(
@@ -64,6 +65,7 @@ def post_message(conversation: Conversation, message: Message) -> Message:
             file.set_load(message.load_id)
     db.session.add(message)
     db.session.flush()
+    index_message(conversation.org_id, message)
 
     payload = MessageSchema.model_validate(message)
     rooms = list_reader_rooms(conversation)
@@ -75,6 +77,9 @@ def post_message(conversation: Conversation, message: Message) -> Message:
         parent.reply_count += 1
         parent.last_reply_at = message.created_at
         record_message_change(conversation, parent)
+        if parent.reply_count == 1:
+            # The parent now matches `is:thread`.
+            index_message(conversation.org_id, parent)
     return message
 
 

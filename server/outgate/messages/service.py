@@ -15,6 +15,7 @@ from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import Message, Reaction
 from outgate.messages.schemas import MessageEditRequest, MessageSchema, ReactionRequest
 from outgate.realtime.publish import publish_event
+from outgate.search.index import index_actions, index_message, unindex_message
 
 
 def record_message_change(conversation: Conversation, message: Message) -> None:
@@ -22,6 +23,7 @@ def record_message_change(conversation: Conversation, message: Message) -> None:
     conversation.revision += 1
     message.revision = conversation.revision
     db.session.flush()
+    index_actions(conversation.org_id, message)
     payload = MessageSchema.model_validate(message)
     publish_event("message:update", payload, list_reader_rooms(conversation))
 
@@ -40,6 +42,7 @@ def edit_message(user: Reader, message_id: UUID, request: MessageEditRequest) ->
     message.mention_ids = resolve_mention_ids(conversation, request.body, request.mention_ids)
     message.edited_at = get_utc_now()
     record_message_change(conversation, message)
+    index_message(conversation.org_id, message)
     return message
 
 
@@ -50,6 +53,7 @@ def delete_message(user: Reader, message_id: UUID) -> Message:
     if message.deleted:
         return message
     clear_attention_requests(message)
+    unindex_message(conversation.org_id, message)
     delete_files(message.files)
     message.deleted = True
     message.body = ""

@@ -13,6 +13,7 @@ from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.send import post_message
 from outgate.operators.directory import create_missing_operators, list_operators
+from outgate.search.index import index_loads
 from outgate.transaction import commit_transaction
 
 
@@ -62,7 +63,9 @@ def create_load(org, **fields):
         "at_risk": False,
         "updated_at": get_utc_now(),
     }
-    return save_record(Load(org_id=org.id, **defaults | fields))
+    load = save_record(Load(org_id=org.id, **defaults | fields))
+    index_loads(org.id, [load.id])
+    return save_record(load)
 
 
 def create_channel(creator, members=(), **fields):

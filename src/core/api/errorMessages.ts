@@ -47,6 +47,20 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   image_too_large: 'That photo is too large. The limit is 100 megapixels.',
   storage_full: 'Outgate is out of space for files. Tell your admin, then try again.',
   outbox_full: 'Too many messages are waiting to send. Try again once they go through.',
+
+  search_after_invalid: 'The after: filter needs a date, such as yesterday or 3/14.',
+  search_before_invalid: 'The before: filter needs a date, such as yesterday or 3/14.',
+  search_customer_invalid: 'No customer matches the customer: filter.',
+  search_from_invalid: 'Nobody matches the from: filter. Try a first name, or from:me.',
+  search_has_invalid: 'The has: filter works only as has:file.',
+  search_in_invalid: 'No conversation matches the in: filter.',
+  search_is_invalid: 'The is: filter works only as is:thread.',
+  search_kind_invalid: 'The kind: filter takes POD, BOL, ratecon, invoice or other.',
+  search_load_invalid: 'No load matches the load: filter. Try a reference or container number.',
+  search_on_invalid: 'The on: filter needs a date, such as yesterday or 3/14.',
+  search_query_too_long: 'A search can have up to 200 characters.',
+  search_status_invalid:
+    'The status: filter takes moving, stuck, at-risk, delivered, cancelled, done, failed or pending.',
 };
 
 /** Returns the code of an `ApiError`, and `internal_error` for any other value. */

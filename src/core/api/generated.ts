@@ -242,6 +242,36 @@ const injectedRtkApi = api.injectEndpoints({
     listOperators: build.query<ListOperatorsApiResponse, ListOperatorsApiArg>({
       query: () => ({url: `/operators`}),
     }),
+    searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
+      query: queryArg => ({
+        url: `/search`,
+        params: {
+          limit: queryArg.limit,
+          q: queryArg.q,
+          type: queryArg['type'],
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    countSearchResults: build.query<CountSearchResultsApiResponse, CountSearchResultsApiArg>({
+      query: queryArg => ({
+        url: `/search/counts`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+    listSearchSuggestions: build.query<
+      ListSearchSuggestionsApiResponse,
+      ListSearchSuggestionsApiArg
+    >({
+      query: queryArg => ({
+        url: `/search/suggestions`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
     listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
       query: queryArg => ({
         url: `/users`,
@@ -422,6 +452,22 @@ export type ListRepliesApiArg = {
 };
 export type ListOperatorsApiResponse = /** status 200 Successful response */ OperatorPage;
 export type ListOperatorsApiArg = void;
+export type SearchRecordsApiResponse = /** status 200 Successful response */ SearchPage;
+export type SearchRecordsApiArg = {
+  limit?: number;
+  q: string;
+  type?: SearchType;
+  cursor?: string | null;
+};
+export type CountSearchResultsApiResponse = /** status 200 Successful response */ SearchCounts;
+export type CountSearchResultsApiArg = {
+  q: string;
+};
+export type ListSearchSuggestionsApiResponse =
+  /** status 200 Successful response */ SearchSuggestions;
+export type ListSearchSuggestionsApiArg = {
+  q: string;
+};
 export type ListUsersApiResponse = /** status 200 Successful response */ UserPage;
 export type ListUsersApiArg = {
   limit?: number;
@@ -484,7 +530,19 @@ export type ErrorCode =
   | 'file_url_expired'
   | 'image_damaged'
   | 'image_too_large'
-  | 'storage_full';
+  | 'storage_full'
+  | 'search_after_invalid'
+  | 'search_before_invalid'
+  | 'search_customer_invalid'
+  | 'search_from_invalid'
+  | 'search_has_invalid'
+  | 'search_in_invalid'
+  | 'search_is_invalid'
+  | 'search_kind_invalid'
+  | 'search_load_invalid'
+  | 'search_on_invalid'
+  | 'search_query_too_long'
+  | 'search_status_invalid';
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -834,6 +892,34 @@ export type OperatorPage = {
   items: Operator[];
   nextCursor: string | null;
 };
+export type SearchPage = object;
+export type SearchType = 'messages' | 'files' | 'loads' | 'actions';
+export type SearchCounts = {
+  actions: number;
+  files: number;
+  loads: number;
+  maxCount: number;
+  messages: number;
+};
+export type SearchChannel = {
+  archived: boolean;
+  id: string;
+  linkType: LinkType;
+  name: string;
+  visibility: Visibility;
+};
+export type SearchPerson = {
+  active: boolean;
+  id: string;
+  kind: AuthorKind;
+  name: string;
+  /** Null for an operator */
+  role: Role | null;
+};
+export type SearchSuggestions = {
+  channels: SearchChannel[];
+  people: SearchPerson[];
+};
 export type UserPage = {
   items: User[];
   nextCursor: string | null;
@@ -876,5 +962,8 @@ export const {
   useSetReactionMutation,
   useListRepliesQuery,
   useListOperatorsQuery,
+  useSearchRecordsQuery,
+  useCountSearchResultsQuery,
+  useListSearchSuggestionsQuery,
   useListUsersQuery,
 } = injectedRtkApi;
