@@ -3,11 +3,12 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, func, select, tuple_
 
 from outgate.conversations.access import Reader, is_readable_by
 from outgate.conversations.models import (
     Conversation,
+    LinkType,
     Membership,
     NotifyLevel,
     NotifyPref,
@@ -31,6 +32,9 @@ _IS_TIMELINE_MESSAGE = and_(
     Message.conversation_id == Conversation.id, Message.parent_id.is_(None), ~Message.deleted
 )
 
+# Public names are unique in an org. Load channels, which outnumber the others, are last.
+_BROWSE_SORT_KEY = (Conversation.link_type == LinkType.LOAD, Conversation.folded_name)
+
 
 def get_conversation_summary(reader: Reader, conversation_id: UUID) -> ConversationSchema:
     statement = _select_summaries(reader).where(Conversation.id == conversation_id)
@@ -43,8 +47,9 @@ def get_conversation_summary(reader: Reader, conversation_id: UUID) -> Conversat
 def list_conversation_summaries(
     reader: Reader, query: ConversationListQuery
 ) -> list[ConversationSchema]:
-    """Order by id, because an order by activity would change between pages."""
-    statement = _select_summaries(reader).order_by(Conversation.id).limit(query.row_limit)
+    """No scope is ordered by activity, which would change between pages."""
+    sort_key = _BROWSE_SORT_KEY if query.scope == "public" else (Conversation.id,)
+    statement = _select_summaries(reader).order_by(*sort_key).limit(query.row_limit)
     if query.scope == "joined":
         statement = statement.where(Membership.user_id.is_not(None))
     if query.scope == "public":
@@ -52,13 +57,20 @@ def list_conversation_summaries(
     if name := fold_text(query.name):
         statement = statement.where(Conversation.folded_name.contains(name, autoescape=True))
     if query.cursor:
-        statement = statement.where(Conversation.id > query.cursor)
+        statement = statement.where(_is_after_cursor(reader, query.scope, query.cursor))
     return [ConversationSchema.model_validate(row) for row in db.session.execute(statement)]
 
 
 def list_joined_versions(reader: Reader) -> list[ConversationVersionSchema]:
     statement = _select_versions(reader).where(Membership.user_id.is_not(None))
     return [ConversationVersionSchema.model_validate(row) for row in db.session.execute(statement)]
+
+
+def _is_after_cursor(reader: Reader, scope: str, cursor: UUID) -> ColumnElement[bool]:
+    if scope != "public":
+        return Conversation.id > cursor
+    cursor_key = select(*_BROWSE_SORT_KEY).where(Conversation.id == cursor, is_readable_by(reader))
+    return tuple_(*_BROWSE_SORT_KEY) > cursor_key.correlate(None).scalar_subquery()
 
 
 def _select_versions(reader: Reader) -> Select[*tuple[Any, ...]]:

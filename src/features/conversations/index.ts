@@ -1,8 +1,15 @@
 export {ConversationIcon} from './components/ConversationIcon';
+export {ConversationRow} from './components/ConversationRow';
 export {MemberAvatar, OPERATOR_ICONS} from './components/MemberAvatar';
 export {useConversation} from './hooks/useConversation';
 export {useJoinChannel} from './hooks/useJoinChannel';
 export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
+export {BrowseChannelsScreen} from './screens/BrowseChannelsScreen';
+export {ConversationsScreen} from './screens/ConversationsScreen';
+export {MembersScreen} from './screens/MembersScreen';
+export {NewChannelScreen} from './screens/NewChannelScreen';
+export {NewDirectMessageScreen} from './screens/NewDirectMessageScreen';
+export {NotificationSettingsScreen} from './screens/NotificationSettingsScreen';
 export {registerConversationListeners} from './services/conversationListeners';
 export {refreshConversation, syncConversations} from './services/conversationSync';
 export {describeMember, getFirstName} from './services/memberLabels';

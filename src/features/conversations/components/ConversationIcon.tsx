@@ -14,7 +14,7 @@ import {useAppSelector} from '@shared/hooks/useAppStore';
 import {selectPeerId} from '../state/labelSelectors';
 import {MemberAvatar} from './MemberAvatar';
 
-export const LINK_ICONS: Record<LinkType, LucideIcon> = {
+const LINK_ICONS: Record<LinkType, LucideIcon> = {
   none: Hash,
   team: Hash,
   customer: Building,

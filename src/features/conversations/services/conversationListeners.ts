@@ -1,3 +1,4 @@
+import {api} from '@core/api/generated';
 import {getServerEventAction, syncRequested} from '@core/realtime/actions';
 import type {AppThunk, StartListening} from '@store/types';
 
@@ -53,6 +54,12 @@ export function registerConversationListeners(startListening: StartListening): v
         dispatch(refreshIfBehind(conversationId, 'lastReadSequence', lastReadSequence));
       }
     },
+  });
+
+  startListening({
+    predicate: api.endpoints.removeMember.matchFulfilled,
+    effect: ({meta}, {dispatch}) =>
+      dispatch(refreshConversation(meta.arg.originalArgs.conversationId)),
   });
 
   startListening({

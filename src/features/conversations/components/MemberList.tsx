@@ -1,0 +1,90 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {StyleSheet, View} from 'react-native';
+
+import type {Conversation} from '@core/api/generated';
+import {useCurrentUser} from '@features/auth';
+import {AppText} from '@shared/components/AppText';
+import {SPACING} from '@shared/constants/theme';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+import type {RootState} from '@store/types';
+
+import {useChannelActions} from '../hooks/useChannelActions';
+import {useOpenDirectMessage} from '../hooks/useOpenDirectMessage';
+import {canManageChannel} from '../services/channelRules';
+import {selectMembers} from '../state/directorySlice';
+import {selectPeerId} from '../state/labelSelectors';
+import {selectUserId} from '../state/selectors';
+import {ChannelSettingsCard} from './ChannelSettingsCard';
+import {MemberRow} from './MemberRow';
+import {MembersHeading} from './MembersHeading';
+import {SectionedCardList} from './SectionedCardList';
+
+const READ_ONLY_HINTS = {
+  channel: 'The channel’s creator, or an admin who is a member, can add and remove people.',
+  dm: 'To include someone else, start a new message.',
+};
+
+/** The user is first, then the others by name, then any ids that the directory lacks. */
+const selectMemberItems = createSelector(
+  [selectUserId, selectMembers, (_state: RootState, memberIds: string[]) => memberIds],
+  (userId, directoryMembers, memberIds) => {
+    const includedIds = new Set(memberIds);
+    const orderedIds = new Set([userId, ...directoryMembers.map(({id}) => id), ...memberIds]);
+    return [...orderedIds].filter(id => includedIds.has(id)).map(id => ({id}));
+  },
+);
+
+interface MemberListProps {
+  conversation: Conversation;
+  onRefresh: () => unknown;
+}
+
+export function MemberList({conversation, onRefresh}: MemberListProps) {
+  const {kind, memberIds, createdBy} = conversation;
+  const items = useAppSelector(state => selectMemberItems(state, memberIds));
+  const isOneToOne = useAppSelector(state => selectPeerId(state, conversation) !== undefined);
+  const canManage = canManageChannel(useCurrentUser(), conversation);
+  const {addMembers, removeMember} = useChannelActions(conversation);
+  const {openDirectMessage} = useOpenDirectMessage();
+
+  return (
+    <SectionedCardList
+      items={items}
+      renderRow={({id}) => (
+        <MemberRow
+          memberId={id}
+          isCreator={kind === 'channel' && id === createdBy}
+          onMessage={isOneToOne ? undefined : () => openDirectMessage([id])}
+          onRemove={canManage ? name => removeMember(id, name) : undefined}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          {kind === 'channel' && (
+            <View style={styles.settings}>
+              <ChannelSettingsCard channel={conversation} />
+            </View>
+          )}
+          <MembersHeading
+            memberIds={memberIds}
+            isInList
+            onAdd={canManage ? addMembers : undefined}
+          />
+        </>
+      }
+      ListFooterComponent={
+        canManage ? null : (
+          <AppText variant="caption" tone="neutral" style={styles.hint}>
+            {READ_ONLY_HINTS[kind]}
+          </AppText>
+        )
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: {paddingTop: SPACING.lg},
+  hint: {paddingTop: SPACING.md, paddingHorizontal: SPACING.xs},
+});

@@ -1,0 +1,50 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+import {AppText} from '@shared/components/AppText';
+import {Card} from '@shared/components/Card';
+import {OPACITY, SPACING} from '@shared/constants/theme';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+
+import {useOpenDirectMessage} from '../hooks/useOpenDirectMessage';
+import {selectEnabledOperators} from '../state/directorySlice';
+import {MemberAvatar} from './MemberAvatar';
+
+export function OperatorShortcuts() {
+  const operators = useAppSelector(selectEnabledOperators);
+  const {openDirectMessage, isOpening} = useOpenDirectMessage();
+
+  if (operators.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      {operators.map(({id, name}) => (
+        <Pressable
+          key={id}
+          role="button"
+          aria-label={`Message the ${name} operator`}
+          disabled={isOpening}
+          onPress={() => openDirectMessage([id])}
+          style={({pressed}) => [styles.shortcut, (pressed || isOpening) && styles.pressed]}>
+          <MemberAvatar memberId={id} size={44} />
+          <AppText variant="pill" style={styles.name}>
+            {name}
+          </AppText>
+        </Pressable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: SPACING.md, padding: SPACING.xs},
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '24%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  name: {fontWeight: '500'},
+  pressed: {opacity: OPACITY.pressed},
+});

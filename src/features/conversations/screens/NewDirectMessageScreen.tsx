@@ -1,0 +1,96 @@
+import Info from 'lucide-react-native/icons/info';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {BottomActionBar} from '@shared/components/BottomActionBar';
+import {Button} from '@shared/components/Button';
+import {CheckboxRow} from '@shared/components/CheckboxRow';
+import {Chip} from '@shared/components/Chip';
+import {ChipRow} from '@shared/components/ChipRow';
+import {EmptyListNotice} from '@shared/components/EmptyListNotice';
+import {NoticeBanner} from '@shared/components/NoticeBanner';
+import {Screen} from '@shared/components/Screen';
+
+import {ListFallback} from '../components/ListFallback';
+import {MemberAvatar} from '../components/MemberAvatar';
+import {SearchHeader} from '../components/SearchHeader';
+import {SectionedCardList} from '../components/SectionedCardList';
+import {useOpenDirectMessage} from '../hooks/useOpenDirectMessage';
+import {MAX_RECIPIENT_COUNT, useRecipientSelection} from '../hooks/useRecipientSelection';
+import {describeMember} from '../services/memberLabels';
+
+const LIMIT_MESSAGE = `A message can include ${MAX_RECIPIENT_COUNT} others. For more, use a channel.`;
+
+export function NewDirectMessageScreen() {
+  const insets = useSafeAreaInsets();
+  const {recipients, toggleRecipient, isSelected, isAtLimit, ...list} = useRecipientSelection();
+  const {openDirectMessage, isOpening} = useOpenDirectMessage();
+  const recipientIds = recipients.map(({id}) => id);
+
+  return (
+    <Screen
+      header={
+        <SearchHeader
+          title="New message"
+          searchLabel="Search people and operators"
+          query={list.query}
+          onQueryChange={list.setQuery}>
+          {isAtLimit && <NoticeBanner icon={Info} tone="info" message={LIMIT_MESSAGE} />}
+        </SearchHeader>
+      }>
+      {recipients.length > 0 && (
+        <ChipRow label="Recipients">
+          {recipients.map(member => (
+            <Chip
+              key={member.id}
+              label={member.name}
+              isSelected
+              trailingIcon={X}
+              onPress={() => toggleRecipient(member)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <SectionedCardList
+        items={list.candidates}
+        getSectionTitle={({kind}) => (kind === 'user' ? 'People' : 'AI operators')}
+        renderRow={member => (
+          <CheckboxRow
+            title={member.name}
+            subtitle={describeMember(member)}
+            maxLines={1}
+            leading={<MemberAvatar memberId={member.id} />}
+            isChecked={isSelected(member)}
+            isDisabled={isAtLimit && !isSelected(member)}
+            onChange={() => toggleRecipient(member)}
+          />
+        )}
+        ListEmptyComponent={
+          <ListFallback
+            isLoading={list.isLoading}
+            errorMessage={list.errorMessage}
+            onRetry={list.refetch}>
+            <EmptyListNotice
+              icon={SearchX}
+              title="Nobody matches"
+              message="Try another name, or a role such as “driver”."
+            />
+          </ListFallback>
+        }
+        onRefresh={list.refetch}
+      />
+      <KeyboardStickyView offset={{opened: insets.bottom}}>
+        <BottomActionBar>
+          <Button
+            label="Start conversation"
+            isDisabled={recipients.length === 0}
+            isBusy={isOpening}
+            onPress={() => openDirectMessage(recipientIds, {shouldReplace: true})}
+          />
+        </BottomActionBar>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
