@@ -1,10 +1,18 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {InactiveAccountScreen, selectIsSignedIn, SignInScreen} from '@features/auth';
+import {
+  BrowseChannelsScreen,
+  MembersScreen,
+  NewChannelScreen,
+  NewDirectMessageScreen,
+  NotificationSettingsScreen,
+} from '@features/conversations';
 import {ConversationScreen, ThreadScreen} from '@features/messages';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
+import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -18,6 +26,12 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="NewChannel" component={NewChannelScreen} />
+          <Stack.Screen name="NewDirectMessage" component={NewDirectMessageScreen} />
+          <Stack.Screen name="BrowseChannels" component={BrowseChannelsScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>

@@ -3,7 +3,12 @@ import {
   type BottomTabBarProps,
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 
+import {ConversationsScreen, selectUnreadConversationCount} from '@features/conversations';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+
+import {createTabIcon} from './createTabIcon';
 import {TabBar} from './TabBar';
 import {TabScreenHeader} from './TabScreenHeader';
 import type {TabParamList} from './types';
@@ -14,9 +19,15 @@ const renderHeader = (props: BottomTabHeaderProps) => <TabScreenHeader {...props
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  const unreadConversationCount = useAppSelector(selectUnreadConversationCount);
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{header: renderHeader}}>
-      {null}
+      <Tab.Screen
+        name="Conversations"
+        component={ConversationsScreen}
+        options={{tabBarIcon: createTabIcon(MessagesSquare), tabBarBadge: unreadConversationCount}}
+      />
     </Tab.Navigator>
   );
 }

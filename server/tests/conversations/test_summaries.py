@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.factories import build_auth_headers, create_channel, create_message, create_user
+from tests.support.factories import (
+    build_auth_headers,
+    create_channel,
+    create_load,
+    create_message,
+    create_user,
+)
 
 
 @pytest.fixture
@@ -129,8 +135,8 @@ def test_name_filter_ignores_case_and_accents(client, channel, user):
     assert [item["name"] for item in response.json["items"]] == ["Peña Produce"]
 
 
-def test_public_channels_are_paged_by_name_with_load_channels_last(client, user):
-    create_channel(user, name="DR-1001", link_type="load", link_id="L1")
+def test_public_channels_are_paged_by_name_with_load_channels_last(client, org, user):
+    create_channel(user, name="DR-1001", link_type="load", link_id=create_load(org).id)
     for name in ["Yard", "billing", "dispatch"]:
         create_channel(user, name=name)
     url = "/conversations?scope=public&limit=2"

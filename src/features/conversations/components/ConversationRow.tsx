@@ -25,10 +25,7 @@ interface ConversationRowProps {
   now: number;
 }
 
-export const ConversationRow = memo(function ConversationRow({
-  conversation,
-  now,
-}: ConversationRowProps) {
+function ConversationRowView({conversation, now}: ConversationRowProps) {
   const navigation = useNavigation();
   const title = useAppSelector(state => selectConversationTitle(state, conversation));
   const {marker, text} = useRowPreview(conversation);
@@ -79,7 +76,9 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={() => navigation.navigate('Conversation', {conversationId})}
     />
   );
-});
+}
+
+export const ConversationRow = memo(ConversationRowView);
 
 const styles = StyleSheet.create({
   status: {alignSelf: 'flex-start', alignItems: 'flex-end', gap: 2},
