@@ -12,6 +12,8 @@ export function buildEnvironment(options: StackOptions): Record<string, string> 
     ...loadSecrets(paths.secrets),
     PYTHONPATH: SERVER_DIRECTORY,
     PYTHONUNBUFFERED: '1',
+    // Container images often set this, and each process then recompiles every library on start.
+    PYTHONDONTWRITEBYTECODE: '',
     // CI containers run as root, where each Celery worker would print this five-line warning.
     PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
     DATABASE_URL: options.databaseUrl,

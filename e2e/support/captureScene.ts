@@ -2,7 +2,7 @@ import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Page, type ViewportSize} from '@playwright/test';
 import sharp from 'sharp';
 
 import {PROJECT_DIRECTORY} from '../../dev/runner/paths';
@@ -32,6 +32,16 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
+/** An open sheet repositions only when its own size changes, so the height is applied first. */
+async function resizeViewport(page: Page, viewport: ViewportSize): Promise<void> {
+  const previousViewport = page.viewportSize() ?? viewport;
+  if (previousViewport.height !== viewport.height) {
+    await page.setViewportSize({...previousViewport, height: viewport.height});
+    await takeStableScreenshot(page);
+  }
+  await page.setViewportSize(viewport);
+}
+
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
   const {violations} = await new AxeBuilder({page}).withTags(WCAG_TAGS).setLegacyMode().analyze();
   return violations.flatMap(({id, nodes}) =>
@@ -47,7 +57,7 @@ export async function captureScene(page: Page, name: string): Promise<void> {
   const images = [];
   for (const {colorScheme, viewport} of VARIANTS) {
     await page.emulateMedia({colorScheme});
-    await page.setViewportSize(viewport);
+    await resizeViewport(page, viewport);
     const image = await takeStableScreenshot(page);
     images.unshift(image);
 
