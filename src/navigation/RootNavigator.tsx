@@ -24,9 +24,9 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {isSignedIn ? (
         <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
-          <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="NewChannel" component={NewChannelScreen} />
           <Stack.Screen name="NewDirectMessage" component={NewDirectMessageScreen} />
           <Stack.Screen name="BrowseChannels" component={BrowseChannelsScreen} />
