@@ -6,7 +6,15 @@ from datetime import UTC, date, datetime
 from typing import Annotated, Any, TypeVar
 from zoneinfo import ZoneInfo
 
-from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, ValidationError
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationError,
+)
 from pydantic.alias_generators import to_camel
 
 from outgate.accounts.models import Role
@@ -22,7 +30,9 @@ ShortText = Annotated[Text, Field(max_length=200)]
 RecordId = Annotated[str, Field(max_length=200, pattern=r"^[^\x00/]+$")]
 # The bounds keep a conversion to any time zone inside the range of `datetime`.
 Timestamp = Annotated[
-    AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+    AwareDatetime,
+    Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda value: value.astimezone(UTC)),
 ]
 # Decoded JSON that `parse_records` has not validated yet.
 RawRecord = Any

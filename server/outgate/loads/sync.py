@@ -4,7 +4,22 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, case, literal, select, tuple_
+from pydantic import SerializeAsAny, TypeAdapter
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    Select,
+    Text,
+    any_,
+    case,
+    cast,
+    column,
+    func,
+    literal,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from outgate.accounts.sync import lock_org
@@ -15,6 +30,7 @@ from outgate.carrier_platform.records import (
     RecordReference,
     parse_records,
 )
+from outgate.database import Model
 from outgate.extensions import db
 from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.loads.publish import publish_load_changes
@@ -22,8 +38,9 @@ from outgate.search.index import index_customer_loads, index_loads
 
 LOAD_COLUMNS = [name for name in LoadRecord.model_fields if name != "id"]
 CUSTOMER_COLUMNS = [name for name in CustomerRecord.model_fields if name != "id"]
-# Without render_nulls, SQLAlchemy splits a batch wherever the set of null columns differs.
-UPSERT_OPTIONS = {"populate_existing": True, "render_nulls": True}
+RECORDS_ADAPTER = TypeAdapter(list[SerializeAsAny[RecordReference]])
+# Returned rows replace the stale instances that the session may hold.
+UPSERT_OPTIONS = {"populate_existing": True}
 
 
 @dataclass(frozen=True, slots=True)
@@ -55,17 +72,18 @@ def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChang
 
 def store_customers(org_id: str, raw_records: Iterable[RawRecord]) -> Sequence[Customer]:
     """Store a batch and return the customers that changed."""
-    rows = _build_rows(org_id, parse_records(CustomerRecord, raw_records))
-    if not rows:
+    records = parse_records(CustomerRecord, raw_records)
+    if not records:
         return []
     lock_org(org_id)
-    statement = insert(Customer)
+    rows = _select_records(Customer, org_id, records)
+    statement = insert(Customer).from_select(rows.selected_columns.keys(), rows)
     upsert = statement.on_conflict_do_update(
         index_elements=[Customer.org_id, Customer.id],
         set_={name: statement.excluded[name] for name in CUSTOMER_COLUMNS},
         where=_has_changes(statement, CUSTOMER_COLUMNS),
     ).returning(Customer)
-    customers = db.session.scalars(upsert, rows, execution_options=UPSERT_OPTIONS).all()
+    customers = db.session.scalars(upsert, execution_options=UPSERT_OPTIONS).all()
     index_customer_loads(org_id, [customer.id for customer in customers])
     return customers
 
@@ -85,8 +103,9 @@ def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, tuple[LoadSt
 
 
 def _upsert_loads(org_id: str, records: list[LoadRecord]) -> Sequence[Load]:
-    rows = [row | {"status_changed_at": row["updated_at"]} for row in _build_rows(org_id, records)]
-    statement = insert(Load)
+    rows = _select_records(Load, org_id, records)
+    rows = rows.add_columns(rows.selected_columns.updated_at.label("status_changed_at"))
+    statement = insert(Load).from_select(rows.selected_columns.keys(), rows)
     received = statement.excluded
     status_changed_at = case(
         (received.status == Load.status, Load.status_changed_at), else_=received.updated_at
@@ -100,13 +119,21 @@ def _upsert_loads(org_id: str, records: list[LoadRecord]) -> Sequence[Load]:
         # A platform with whole-second timestamps can report two changes with one `updated_at`.
         where=(received.updated_at >= Load.updated_at) & _has_changes(statement, LOAD_COLUMNS),
     )
-    return db.session.scalars(upsert.returning(Load), rows, execution_options=UPSERT_OPTIONS).all()
+    return db.session.scalars(upsert.returning(Load), execution_options=UPSERT_OPTIONS).all()
 
 
-def _build_rows(org_id: str, records: Iterable[RecordReference]) -> list[dict[str, Any]]:
-    """Keep the last record of each id, because an upsert cannot change a row twice."""
-    unique_records = {record.id: record for record in records}.values()
-    return [record.model_dump(by_alias=False) | {"org_id": org_id} for record in unique_records]
+def _select_records(
+    model: type[Model], org_id: str, records: Sequence[RecordReference]
+) -> Select[*tuple[Any, ...]]:
+    """Select `records` as rows of `model`. One JSON parameter binds faster than one per value."""
+    # An upsert cannot change a row twice, so only the last record of each id is kept.
+    unique_records = list({record.id: record for record in records}.values())
+    document = RECORDS_ADAPTER.dump_json(unique_records, by_alias=False).decode()
+    columns = [
+        column(name, model.__table__.columns[name].type) for name in type(records[0]).model_fields
+    ]
+    record_set = func.json_to_recordset(cast(literal(document), JSON)).table_valued(*columns)
+    return select(literal(org_id).label("org_id"), record_set.render_derived(with_types=True))
 
 
 def _has_changes(statement: Insert, column_names: list[str]) -> ColumnElement[bool]:

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from uuid import uuid4
 
 import pytest
@@ -24,7 +24,7 @@ JSON_SCALARS = st.one_of(
     st.integers(),
     st.floats(),
     st.text(st.characters()),
-    st.datetimes().map(lambda value: f"{value.isoformat()}-11:00"),
+    st.datetimes().map(lambda value: f"{value.isoformat()}-23:00"),
 )
 
 
@@ -70,6 +70,18 @@ def test_newest_duplicate_in_a_batch_is_stored(org):
     [change] = store_loads(org.id, records)
 
     assert change.load.status == "delivered"
+
+
+def test_optional_fields_are_stored(org):
+    record = build_load_record(
+        needsUserIds=["U1", "U2"], lastFreeDay="2025-03-04", arrivedAt="2025-03-01T08:00:00-05:00"
+    )
+
+    [change] = store_loads(org.id, [record])
+
+    assert change.load.needs_user_ids == ["U1", "U2"]
+    assert change.load.last_free_day == date(2025, 3, 4)
+    assert change.load.arrived_at == datetime(2025, 3, 1, 13, tzinfo=UTC)
 
 
 def test_omitted_optional_field_is_cleared(org):
