@@ -28,6 +28,7 @@ class Settings(DatabaseSettings):
     secret_key: Secret
     public_url: str
     browser_origins: list[str] = []
+    trusted_proxy_count: int = Field(default=0, ge=0)
     file_directory: Path
 
     platform_url: str

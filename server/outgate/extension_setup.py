@@ -5,6 +5,7 @@ from flask_cors import CORS
 from jwt import Key
 from kombu import Queue
 from socketio import Manager
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from outgate.accounts.sessions import load_token_user
 from outgate.config import Settings
@@ -49,6 +50,10 @@ def configure_rate_limits(app: Flask, settings: Settings) -> None:
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )
     limiter.init_app(app)
+    # Behind a proxy, every client would otherwise share the limit of the proxy's address.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
+    )
 
 
 def configure_sockets(app: Flask, settings: Settings, socket_manager: Manager) -> None:

@@ -2,6 +2,7 @@ from dataclasses import replace
 from threading import Event
 
 import pytest
+from flask import request, request_started
 from werkzeug import Response
 
 from outgate.accounts import sign_in
@@ -118,6 +119,18 @@ def test_repeated_failures_do_not_limit_another_user_at_the_address(client, acco
         post_login(client, unknown_account)
 
     assert post_login(client, account).status_code == 200
+
+
+def test_forwarded_address_is_ignored_without_a_trusted_proxy(app, client):
+    addresses = []
+
+    def record_address(_sender):
+        addresses.append(request.remote_addr)
+
+    with request_started.connected_to(record_address, app):
+        client.get("/health", headers={"X-Forwarded-For": "203.0.113.7"})
+
+    assert addresses == ["127.0.0.1"]
 
 
 def test_successful_logins_are_not_limited(client, account):
