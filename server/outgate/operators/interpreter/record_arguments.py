@@ -1,0 +1,170 @@
+"""Resolves the arguments that identify records. The text wins, then the thread, then the channel."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from outgate.operators.catalog import ToolDefinition
+from outgate.operators.interpreter.entities import EntityKind, KnownLoad, Mention
+from outgate.operators.interpreter.example_phrases import load_example_words
+from outgate.operators.interpreter.interface import InterpreterRequest
+from outgate.operators.interpreter.parser import ParsedText
+
+LOAD_KINDS = (EntityKind.LOAD, EntityKind.CONTAINER, EntityKind.INVOICE)
+RECORD_ARGUMENTS = (
+    "load_reference",
+    "customer",
+    "vendor",
+    "bill_number",
+    "driver",
+    "recipient",
+    "assignee",
+)
+MIN_IDENTIFIER_DIGITS = 3
+
+
+class Resolution(NamedTuple):
+    candidates: Sequence[str] = ()
+    # The typed identifier that matches no record.
+    unknown_text: str | None = None
+
+    @property
+    def is_empty(self) -> bool:
+        return not self.candidates and not self.unknown_text
+
+
+@dataclass(frozen=True)
+class RecordResolver:
+    tool: ToolDefinition
+    request: InterpreterRequest
+    parsed: ParsedText
+    # `parsed` without its free text.
+    command: ParsedText
+
+    def resolve_argument(self, name: str) -> Resolution:
+        match name:
+            case "load_reference":
+                return self._resolve_load()
+            case "bill_number":
+                return self._resolve_bill()
+            case "customer":
+                return self._resolve_customer()
+            case "vendor":
+                return self._resolve_mentions(self.command.list_mentions(EntityKind.VENDOR))
+            case _:
+                return self._resolve_person()
+
+    def _resolve_load(self) -> Resolution:
+        if not (named := self._resolve_named_load()).is_empty:
+            return named
+        reference = self._get_previous_value("load_reference")
+        load = self.request.entities.find_load(
+            reference or self.request.conversation_load_reference
+        )
+        customers = self.command.list_values(EntityKind.CUSTOMER)
+        if not load or self.request.has_unknown_record:
+            return Resolution()
+        # A named customer excludes another customer's load, and widens an optional load to all.
+        if customers and (
+            load.customer not in customers or not self.tool.requires_argument("load_reference")
+        ):
+            return Resolution()
+        return Resolution([load.reference])
+
+    def _resolve_named_load(self) -> Resolution:
+        if mentions := self.command.list_mentions(*LOAD_KINDS):
+            return self._resolve_mentions(mentions)
+        if not self.tool.accepts_argument("amount_cents"):
+            for number in self.command.list_values(EntityKind.NUMBER):
+                if len(number) >= MIN_IDENTIFIER_DIGITS:
+                    return Resolution(unknown_text=number)
+        if mentions := self.command.list_mentions(EntityKind.BILL):
+            return self._resolve_bill_load(mentions[0])
+        mentions = self.parsed.list_mentions(*LOAD_KINDS)
+        if not self.tool.requires_argument("load_reference"):
+            # A number in a dictated message may be a gate code or a booking.
+            mentions = [mention for mention in mentions if len(mention.values) == 1][:1]
+        return self._resolve_mentions(mentions)
+
+    def _resolve_bill_load(self, mention: Mention) -> Resolution:
+        references = [
+            bill.load_reference
+            for bill in self.request.entities.bills
+            if bill.number in mention.values and bill.load_reference
+        ]
+        typed_text = self.parsed.text[mention.start : mention.end]
+        return Resolution(references, None if references else f"a load for {typed_text}")
+
+    def _resolve_bill(self) -> Resolution:
+        if mentions := self.command.list_mentions(EntityKind.BILL):
+            return self._resolve_mentions(mentions)
+        vendors = self.command.list_values(EntityKind.VENDOR)
+        named_load = self._resolve_named_load()
+        if named_load.unknown_text:
+            return named_load
+        previous_number = self._get_previous_value("bill_number")
+        if previous_number and not vendors and named_load.is_empty:
+            return Resolution([previous_number])
+        bills = [
+            bill for bill in self.request.entities.bills if not vendors or bill.vendor in vendors
+        ]
+        references = self._resolve_load().candidates
+        load_bills = [bill for bill in bills if bill.load_reference in references]
+        if load_bills or named_load.candidates or not vendors:
+            bills = load_bills
+        return Resolution([bill.number for bill in bills])
+
+    def _resolve_customer(self) -> Resolution:
+        mentions = self.command.list_mentions(EntityKind.CUSTOMER)
+        if mentions or not self.tool.requires_argument("customer"):
+            return self._resolve_mentions(mentions)
+        if self._resolve_named_load().is_empty:
+            if unknown_name := self._find_unknown_name():
+                return Resolution(unknown_text=unknown_name)
+            if previous_customer := self._get_previous_value("customer"):
+                return Resolution([previous_customer])
+        load = self._find_load()
+        return Resolution([load.customer] if load and load.customer else [])
+
+    def _resolve_person(self) -> Resolution:
+        if mentions := self.command.list_mentions(EntityKind.PERSON):
+            return self._resolve_mentions(mentions)
+        roles = "dispatcher|driver" if self.tool.accepts_argument("recipient") else "dispatcher"
+        role = re.search(rf"\b(?:{roles})\b", self.command.template)
+        if role and (load := self._find_load()):
+            person = load.driver if role[0] == "driver" else load.dispatcher
+            return Resolution([person] if person else [])
+        return Resolution()
+
+    def _resolve_mentions(self, mentions: list[Mention]) -> Resolution:
+        candidates: list[str] = []
+        for mention in mentions:
+            if not mention.values:
+                return Resolution(unknown_text=self.parsed.text[mention.start : mention.end])
+            candidates += self._list_candidates(mention)
+        return Resolution(list(dict.fromkeys(candidates)))
+
+    def _list_candidates(self, mention: Mention) -> Sequence[str]:
+        """A container or an invoice number identifies its load."""
+        entities = self.request.entities
+        if mention.kind is EntityKind.CONTAINER:
+            return [load.reference for load in entities.loads if load.container in mention.values]
+        if mention.kind is EntityKind.INVOICE:
+            return [
+                item.load_reference for item in entities.invoices if item.number in mention.values
+            ]
+        return mention.values
+
+    def _find_unknown_name(self) -> str | None:
+        """Return a capitalized word, after the first word, that no example phrase contains."""
+        words: list[str] = re.findall(r"(?<= )[A-Z][a-z]+", self.command.text)
+        return next((word for word in words if word.lower() not in load_example_words()), None)
+
+    def _find_load(self) -> KnownLoad | None:
+        references = self._resolve_load().candidates
+        return self.request.entities.find_load(references[0]) if len(references) == 1 else None
+
+    def _get_previous_value(self, name: str) -> str | None:
+        call = self.request.previous_call
+        return str(call.arguments[name]) if call and name in call.arguments else None
