@@ -20,10 +20,9 @@ INVERSE_REGULARIZATION = 30
 
 TOKEN = re.compile(r"\{\w+\}|[^\W_]+")
 COURTESY = re.compile(
-    r"\b(?:please|pls|plz|kindly|for me|real quick|asap|(?:can|could|would|will) (?:you|u)|go ahead and)\b|^(?:hey|ok|okay|yo)\b"
+    r"\b(?:please|kindly|for me|real quick|asap|(?:can|could|would|will) you|go ahead and)\b"
+    r"|^(?:hey|yo|alright)\b"
 )
-
-Ranking = list[tuple[ToolName | None, float]]
 
 
 def list_training_examples() -> list[tuple[str, ToolName | None]]:
@@ -57,10 +56,10 @@ class ToolClassifier:
         with threadpool_limits(limits=1):
             self._pipeline.fit(templates, [self._tools.index(tool) for tool in tools])
 
-    def rank_tools(self, template: str) -> Ranking:
-        """Return every tool with its probability, highest first. None stands for no tool."""
+    def predict_probabilities(self, template: str) -> dict[ToolName | None, float]:
+        """Return each tool's probability. The key None stands for no tool."""
         probabilities = self._pipeline.predict_proba([template])[0].tolist()
-        return sorted(zip(self._tools, probabilities, strict=True), key=lambda pair: -pair[1])
+        return dict(zip(self._tools, probabilities, strict=True))
 
 
 def _remove_placeholders(template: str) -> str:

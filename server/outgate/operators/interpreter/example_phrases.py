@@ -6,6 +6,7 @@ A phrase may contain {load}, {bill}, {customer}, {vendor}, {person}, {amount}, {
 """
 
 import re
+from collections import Counter
 from functools import cache
 from pathlib import Path
 
@@ -24,6 +25,6 @@ def load_example_phrases() -> dict[ToolName | None, list[str]]:
 
 
 @cache
-def load_example_words() -> frozenset[str]:
+def count_example_words() -> Counter[str]:
     phrases = (phrase for group in load_example_phrases().values() for phrase in group)
-    return frozenset(re.findall(r"[a-z]+", " ".join(phrases)))
+    return Counter(re.findall(r"[a-z]+", " ".join(phrases)))

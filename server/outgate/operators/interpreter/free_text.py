@@ -17,21 +17,24 @@ MASK_CHARACTERS = {
     EntityKind.CONTAINER: "R",
     EntityKind.BILL: "R",
 }
-DELIMITER = re.compile(r'(?<=[a-z]).*?(: |(?<= )")')
+DELIMITER = re.compile(r'[^a-z]*[a-z].*?(: |(?<= )")')
 ADDRESSEE = re.compile(
     r"(?:N+|\b(?:driver|dispatcher|customer|cust|client|consignee|shipper|receiver|them|him|her)\b"
     r"|(?:(?<=\btell )|(?<=\blet ))(?!the\b|my\b|our\b)[a-z]+)"
-    r"(?: N+| know| posted| (?:an? |the )?(?:quick |status |eta )?(?:update|message|note|text|dm|email|heads up)"
-    r"| (?:on|for|about|of|re) (?:load )?(?:R+|this(?: load| one)?\b))*"
+    r"(?: N+| know\b| posted\b| in(?= on )| up to date\b"
+    r"| (?:an? |the )?(?:quick |status |eta )?(?:update|message|note|text|dm|email|heads up)\b"
+    r"| (?:on|for|about|of|re) (?:load )?(?:R+|this(?: load| one)?\b)| (?:please|pls)$)*"
     r"[\s,:;.?!-]*(?:(?:and (?:say|tell \w+|let \w+ know)|saying|to say|that|to) )*"
 )
 # "with the new ETA" describes the update instead of dictating it.
 UPDATE_TOPIC = re.compile(
-    r"(?:about|with|on|where|of|re)\b|(?:the|an?) (?:\w+ )?(?:eta|status|latest)(?: (?:on|for) .*)?$",
-    re.I,
+    r"(?:about|with|on|where|of|re)\b"
+    r"|(?:the|an?) (?:\w+ ){0,2}(?:eta|status|latest|time)(?: (?:on|for) .*)?$",
+    re.IGNORECASE,
 )
 REASON_SEPARATOR = re.compile(
-    r"[,;.] | - | (?:because|since|cause|cuz|bc|due to|(?=they\b)|(?=we\b)|for (?!R|N|me\b|this\b|load\b))\s*"
+    r"[,;.] | - | (?:because|since|cause|cuz|bc|due to) "
+    r"| (?=they\b|we\b)| for (?!R|N|me\b|this\b|load\b)"
 )
 # The record in "escalate 1004 driver broke down".
 UNPUNCTUATED_SUBJECT = re.compile(
@@ -42,9 +45,10 @@ REASON_VERB = re.compile(
     r"\b(?:es[ck]\w+|disp[ut]\w+|contest|challenge|fight|push|flag|raise|kick|bump|reject)\b"
 )
 QUERY_PREFIX = re.compile(
-    r"(?:(?:can|could|you|please|pls|i|need|search|serach|find|look|lookup|locate|pull|dig|show|get|up|for|me|the|a|an|any"
-    r"|anything|anyone|anybody|someone|everything|all|that|where|where'?s|is|are|was|what|who|did|do|we|have|in|through"
-    r"|about|with|of|on|from|named|called|containing|regarding|records|number|there)\b[\s,]*)*",
+    r"(?:(?:can|could|you|please|pls|i|need|search|find|look|lookup|locate|pull|dig|show|get|up"
+    r"|for|me|the|an?|any\w*|some\w*|everything|all|that|where(?:'?s)?|is|are|was|what|who|did|do"
+    r"|we|have|in|through|about|with|of|on|from|named|called|containing|regarding|records|number"
+    r"|there)\b[\s,]*)*",
     re.IGNORECASE,
 )
 QUERY_SUFFIX = re.compile(r"(?: (?:in|the|our|please|pls|for me))*[ ?.()]*$", re.IGNORECASE)
@@ -69,7 +73,7 @@ def split_free_text(tool: ToolDefinition, parsed: ParsedText) -> tuple[ParsedTex
 
 def split_at_delimiter(parsed: ParsedText) -> tuple[ParsedText, str] | None:
     """Split at a colon or an opening quote that follows a command word."""
-    match = DELIMITER.search(_mask_mentions(parsed)) if re.search('[:"]', parsed.text) else None
+    match = DELIMITER.match(_mask_mentions(parsed))
     if not match:
         return None
     return _split_at(parsed, match.start(1) if match[1] == '"' else match.end())
@@ -87,9 +91,8 @@ def _split_reason(parsed: ParsedText) -> tuple[ParsedText, str]:
     masked_text = _mask_mentions(parsed)
     verb = REASON_VERB.search(masked_text)
     offset = verb.end() if verb else 0
-    separator = UNPUNCTUATED_SUBJECT.match(masked_text, offset) or REASON_SEPARATOR.search(
-        masked_text, offset
-    )
+    subject = UNPUNCTUATED_SUBJECT.match(masked_text, offset)
+    separator = subject or REASON_SEPARATOR.search(masked_text, offset)
     if separator:
         return _split_at(parsed, separator.end())
     # The reason may come first: "driver broke down, escalate this".

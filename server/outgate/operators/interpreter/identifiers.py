@@ -9,6 +9,7 @@ from outgate.operators.interpreter.entities import (
     Mention,
     compact_identifier,
 )
+from outgate.operators.interpreter.spoken_numbers import find_spoken_numbers
 
 MAX_WINDOW_WORDS = 4
 MIN_CONTAINER_SUFFIX_LENGTH = 4
@@ -36,6 +37,8 @@ def list_word_windows(text: str) -> list[tuple[int, int]]:
 
 def find_identifiers(text: str, entities: KnownEntities) -> Iterator[Mention]:
     """Yield candidates in priority order: complete, unknown with a prefix, then bare numbers."""
+    for digits, start, end in find_spoken_numbers(text):
+        yield from _resolve_number(digits, text[:start], end, entities)
     if not any(map(str.isdigit, text)):
         return
     for start, end in list_word_windows(text):
@@ -48,7 +51,7 @@ def find_identifiers(text: str, entities: KnownEntities) -> Iterator[Mention]:
     for match in PREFIXED_NUMBER.finditer(text):
         yield from _resolve_prefixed_number(match, entities)
     for match in NUMBER.finditer(text):
-        yield from _resolve_number(match, entities)
+        yield from _resolve_number(match[0], text[: match.start()], match.end(), entities)
     for match in MISTYPED_NUMBER.finditer(text):
         yield Mention(EntityKind.LOAD, *match.span(), ())
 
@@ -68,27 +71,29 @@ def _resolve_prefixed_number(match: re.Match[str], entities: KnownEntities) -> I
         yield Mention(EntityKind.LOAD, *match.span(), ())
 
 
-def _resolve_number(match: re.Match[str], entities: KnownEntities) -> list[Mention]:
-    digits = match[0]
-    preceding_text = match.string[: match.start()].lower()
+def _resolve_number(
+    digits: str, preceding_text: str, end: int, entities: KnownEntities
+) -> list[Mention]:
+    span = (len(preceding_text), end)
+    preceding_text = preceding_text.lower()
     follows_load_noun = preceding_text.endswith(LOAD_NOUNS)
     if len(digits) < 3 and not follows_load_noun:
-        return [Mention(EntityKind.NUMBER, *match.span(), (digits,))]
+        return [Mention(EntityKind.NUMBER, *span, (digits,))]
     mentions = [
-        Mention(kind, *match.span(), tuple(values))
+        Mention(kind, *span, tuple(values))
         for kind in (EntityKind.LOAD, EntityKind.BILL, EntityKind.INVOICE)
         if (values := entities.identifiers[kind].by_serial_number.get(digits.lstrip("0")))
     ]
     if mentions and not preceding_text.endswith(CONTAINER_NOUNS):
         return mentions
     if containers := _find_containers_by_suffix(digits, entities):
-        return [Mention(EntityKind.CONTAINER, *match.span(), containers)]
+        return [Mention(EntityKind.CONTAINER, *span, containers)]
     if mentions:
         return mentions
     load_number_lengths = entities.identifiers[EntityKind.LOAD].serial_number_lengths
     if follows_load_noun or (digits.isdigit() and len(digits) in load_number_lengths):
-        return [Mention(EntityKind.LOAD, *match.span(), ())]
-    return [Mention(EntityKind.NUMBER, *match.span(), (digits,))]
+        return [Mention(EntityKind.LOAD, *span, ())]
+    return [Mention(EntityKind.NUMBER, *span, (digits,))]
 
 
 def _find_containers_by_suffix(digits: str, entities: KnownEntities) -> tuple[str, ...]:

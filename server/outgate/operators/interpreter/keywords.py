@@ -44,15 +44,16 @@ KEYWORD_PATTERNS: dict[str, dict[str, str]] = {
     "filter": {
         LoadFilter.LAST_FREE_DAY: r"lfds?|last free|free (?:time|days?)|demurrage",
         LoadFilter.EMPTY_RETURN: r"empty|empties",
-        LoadFilter.STUCK: r"stuck|held|holds?|blocked|stalled|stopped|hung up|(?:not|isnt|arent) moving",
+        LoadFilter.STUCK: r"stuck|held|holds?|blocked|stalled|stopped|hung up|\w*no?t moving",
         LoadFilter.AT_RISK: r"risky?|late|behind|jeopardy|danger|miss|delayed|slipping",
-        LoadFilter.NEEDS_ME: r"(?:needs?|needing|waiting (?:on|for)) (?:me|my)|my (?:loads|plate)|mine",
+        LoadFilter.NEEDS_ME: r"(?:need\w*|waiting (?:on|for)) m[ey]|my (?:loads|plate)|mine",
         LoadFilter.NEEDS_ATTENTION: r"attention|problems?|trouble|issues?|fires?|hot",
         LoadFilter.MOVING: r"moving|rolling|transit|on the road|en ?route",
         LoadFilter.DELIVERED: r"delivered|completed|finished",
     },
     "record_type": {
-        RecordType.MESSAGES: r"messages?|msgs?|chats?|threads?|conversations?|said|say|mention\w*|talk\w*",
+        RecordType.MESSAGES: r"(?:message|msg|chat|thread|conversation)s?"
+        r"|said|say|mention\w*|talk\w*",
         RecordType.ACTIONS: r"(?:operator )?actions?",
         RecordType.FILES: "|".join(
             [r"files?|docs?|documents?|pdfs?|photos?|pictures?|attachments?|paperwork"]

@@ -1,13 +1,15 @@
 """The `Interpreter` that runs in process, on a classifier trained from the example phrases."""
 
+import re
 from functools import cache
 
-from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolDefinition, ToolName
+from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolDefinition
 from outgate.operators.interpreter import guards
 from outgate.operators.interpreter.calls import complete_call
-from outgate.operators.interpreter.classifier import Ranking, ToolClassifier
+from outgate.operators.interpreter.classifier import ToolClassifier
 from outgate.operators.interpreter.follow_ups import interpret_follow_up
 from outgate.operators.interpreter.free_text import split_free_text
+from outgate.operators.interpreter.imperatives import has_imperative
 from outgate.operators.interpreter.interface import (
     Choice,
     Choices,
@@ -22,17 +24,19 @@ from outgate.operators.interpreter.interface import (
     ToolCall,
 )
 from outgate.operators.interpreter.parser import ParsedText, parse_text
-from outgate.operators.interpreter.sentences import find_sentence_tool, format_sentence
+from outgate.operators.interpreter.ranking import Ranking, is_confident, rank_tools
+from outgate.operators.interpreter.sentences import format_sentence
 
-MIN_CALL_PROBABILITY = 0.5
-MIN_READ_PROBABILITY = 0.25
-# The ratio of the highest probability to the second highest.
-MIN_READ_LEAD = 1.5
-MIN_NO_TOOL_PROBABILITY = 0.5
 MIN_CHOICE_PROBABILITY = 0.08
-# The prior of a colleague's tool, relative to one of the addressed operator's own.
-COLLEAGUE_TOOL_WEIGHT = 0.3
 MAX_CHOICES = 3
+
+# One clause of several that rules out an action or a record: "don't pay it, dispute it".
+EXCLUSION_CLAUSE = re.compile(
+    r"(?:^|,? but |[,;.] | and )(?:do ?n[o']?t|dnt|no need to) (?!forget)"
+    r"(?P<action>[^,;.]+?)(?:[,;.] | (?=just )|\.?$)"
+    r"|,? (?:not|instead of) (?:(?:this|that) (?:one|load)|\S*\d{3}\S*)\.?$",
+    re.IGNORECASE,
+)
 
 
 class LocalInterpreter:
@@ -56,43 +60,51 @@ class LocalInterpreter:
     def _interpret_text(self, parsed: ParsedText, request: InterpreterRequest) -> Interpretation:
         if guards.ACKNOWLEDGEMENT.match(parsed.template):
             return NoTool(reason=NoToolReason.ACKNOWLEDGEMENT)
-        ranking = self._rank_tools(parsed.template, request)
-        name, probability = ranking[0]
+        parsed = self._remove_exclusion(parsed, request)
+        ranking = rank_tools(self._classifier, parsed, request.operator)
+        name = ranking[0][0]
         if name is None:
-            if probability >= MIN_NO_TOOL_PROBABILITY:
-                return _explain_no_tool(parsed)
-        elif objection := _find_objection(TOOLS[name], parsed):
-            if not guards.QUESTION.match(parsed.template):
-                return NoTool(reason=objection)
-        elif _is_confident(ranking):
+            return (
+                _explain_no_tool(parsed)
+                if is_confident(ranking)
+                else _offer_choices(ranking, parsed, request)
+            )
+        objection = _find_objection(TOOLS[name], parsed)
+        if objection and not guards.QUESTION.match(parsed.template):
+            return NoTool(reason=objection)
+        is_ordered = name not in WRITE_TOOLS or has_imperative(name, parsed.template)
+        if is_confident(ranking) and is_ordered and not objection:
             return complete_call(ToolCall(tool=name), parsed, request)
         return _offer_choices(ranking, parsed, request)
 
-    def _rank_tools(self, template: str, request: InterpreterRequest) -> Ranking:
-        if sentence_tool := find_sentence_tool(template):
-            return [(sentence_tool, 1.0)]
-        weights: dict[ToolName | None, float] = {}
-        for name, probability in self._classifier.rank_tools(template):
-            is_colleague_tool = name and not TOOLS[name].is_available_to(request.operator)
-            weights[name] = probability * (COLLEAGUE_TOOL_WEIGHT if is_colleague_tool else 1)
-        total = sum(weights.values())
-        ranking = [(name, weight / total) for name, weight in weights.items()]
-        return sorted(ranking, key=lambda pair: -pair[1])
+    def _remove_exclusion(self, parsed: ParsedText, request: InterpreterRequest) -> ParsedText:
+        """Drop a negated clause when the remainder clearly asks for a different action."""
+        match = EXCLUSION_CLAUSE.search(parsed.text)
+        if not match or match[0] == parsed.text:
+            return parsed
+        text = f"{parsed.text[: match.start()]} {parsed.text[match.end() :]}"
+        remainder = parse_text(text, request.entities, request.today)
+        if match["action"] and not remainder.mentions:
+            # "it" refers to the records of the dropped clause.
+            records = [parsed.text[mention.start : mention.end] for mention in parsed.mentions]
+            remainder = parse_text(" ".join([*records, text]), request.entities, request.today)
+        ranking = rank_tools(self._classifier, remainder, request.operator)
+        name = ranking[0][0]
+        if name is None or not is_confident(ranking) or TOOLS[name].accepts_argument("message"):
+            return parsed
+        if not match["action"]:
+            return remainder if remainder.mentions else parsed
+        action = match["action"].lower()
+        is_other_action = name not in WRITE_TOOLS or (
+            guards.WRITE_WORD.match(action) and not has_imperative(name, action)
+        )
+        return remainder if is_other_action else parsed
 
 
 @cache
 def get_interpreter() -> Interpreter:
     """Return the process's interpreter. The first call trains the classifier."""
     return LocalInterpreter(ToolClassifier())
-
-
-def _is_confident(ranking: Ranking) -> bool:
-    name, probability = ranking[0]
-    if probability >= MIN_CALL_PROBABILITY:
-        return True
-    # A wrong read changes nothing, so a clear lead is enough.
-    has_lead = probability >= max(MIN_READ_PROBABILITY, MIN_READ_LEAD * ranking[1][1])
-    return has_lead and name not in WRITE_TOOLS
 
 
 def _find_objection(tool: ToolDefinition, parsed: ParsedText) -> NoToolReason | None:
@@ -130,6 +142,8 @@ def _offer_choices(
 
 
 def _explain_no_tool(parsed: ParsedText) -> NoTool:
+    if parsed.template.startswith("thank"):
+        return NoTool(reason=NoToolReason.ACKNOWLEDGEMENT)
     names_write = guards.WRITE_WORD.search(parsed.template)
     objection = guards.find_write_objection(parsed.template) if names_write else None
     return NoTool(reason=objection or NoToolReason.OUT_OF_SCOPE)

@@ -12,7 +12,7 @@ from outgate.operators.interpreter.entities import (
     Mention,
     compact_identifier,
 )
-from outgate.operators.interpreter.example_phrases import load_example_words
+from outgate.operators.interpreter.example_phrases import count_example_words
 from outgate.operators.interpreter.identifiers import WORD, list_word_windows
 from outgate.text import fold_text
 
@@ -25,7 +25,7 @@ def find_names(text: str, entities: KnownEntities) -> list[Mention]:
     scored_mentions = []
     for start, end in list_word_windows(text):
         words = WORD.findall(fold_text(text[start:end]))
-        is_vocabulary = load_example_words().issuperset(words)
+        is_vocabulary = all(word in count_example_words() for word in words)
         # "price" or "bill" alone is a name only where the sentence marks it as one.
         if is_vocabulary and len(words) == 1 and not _is_marked_as_name(text, start, end):
             continue

@@ -4,10 +4,11 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 from itertools import chain
 
 from outgate.operators.interpreter.entities import EntityKind, KnownEntities, Mention
-from outgate.operators.interpreter.identifiers import find_identifiers
+from outgate.operators.interpreter.identifiers import WORD, find_identifiers
 from outgate.operators.interpreter.names import find_names
 from outgate.operators.interpreter.values import find_values
 from outgate.operators.models import OperatorDomain
@@ -18,6 +19,40 @@ OPERATOR_MENTION = re.compile(rf"(?<!\w)@(?:{'|'.join(OperatorDomain)})\b[,:]?",
 ASCII_PUNCTUATION = str.maketrans(
     "\u2018\u2019\u201c\u201d\u2010\u2013\u2014", "''\"\"---", "\u200b"
 )
+ABBREVIATIONS = {
+    "abt": "about",
+    "b4": "before",
+    "bc": "because",
+    "cuz": "because",
+    "cust": "customer",
+    "dnt": "dont",
+    "dotn": "dont",
+    "dint": "didnt",
+    "inv": "invoice",
+    "jk": "kidding",
+    "lemme": "let me",
+    "gimme": "give me",
+    "nevermind": "never mind",
+    "nvm": "never mind",
+    "nxt": "next",
+    "pls": "please",
+    "plz": "please",
+    "pmt": "payment",
+    "req": "request",
+    "esc": "escalate",
+    "shd": "should",
+    "shld": "should",
+    "shud": "should",
+    "teh": "the",
+    "thx": "thanks",
+    "ty": "thanks",
+    "u": "you",
+    "wat": "what",
+    "wats": "whats",
+    "wen": "when",
+    "wht": "what",
+    "wk": "week",
+}
 PLACEHOLDER_KINDS = {
     EntityKind.CONTAINER: EntityKind.LOAD,
     EntityKind.INVOICE: EntityKind.LOAD,
@@ -40,7 +75,7 @@ class ParsedText:
     def truncate_at(self, end: int) -> "ParsedText":
         return ParsedText(self.text[:end], [item for item in self.mentions if item.end <= end])
 
-    @property
+    @cached_property
     def template(self) -> str:
         """The folded text with placeholders and without apostrophes: "wheres {load}?"."""
         parts = []
@@ -51,7 +86,8 @@ class ParsedText:
                 parts += [self.text[offset : mention.start], f"{{{kind}}}"]
                 offset = mention.end
         template = fold_text("".join(parts) + self.text[offset:])
-        return template.replace("}'s", "}").replace("'", "")
+        template = template.replace("}'s", "}").replace("'", "")
+        return WORD.sub(lambda word: ABBREVIATIONS.get(word[0], word[0]), template)
 
 
 def normalize_text(text: str) -> str:

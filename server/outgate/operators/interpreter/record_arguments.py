@@ -1,4 +1,4 @@
-"""Resolves the arguments that identify records. The text wins, then the thread, then the channel."""
+"""Resolves record arguments from the text, else the thread, else the conversation's load."""
 
 import re
 from collections.abc import Sequence
@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from outgate.operators.catalog import ToolDefinition
 from outgate.operators.interpreter.entities import EntityKind, KnownLoad, Mention
-from outgate.operators.interpreter.example_phrases import load_example_words
+from outgate.operators.interpreter.example_phrases import count_example_words
 from outgate.operators.interpreter.interface import InterpreterRequest
 from outgate.operators.interpreter.parser import ParsedText
 
@@ -159,7 +159,7 @@ class RecordResolver:
     def _find_unknown_name(self) -> str | None:
         """Return a capitalized word, after the first word, that no example phrase contains."""
         words: list[str] = re.findall(r"(?<= )[A-Z][a-z]+", self.command.text)
-        return next((word for word in words if word.lower() not in load_example_words()), None)
+        return next((word for word in words if word.lower() not in count_example_words()), None)
 
     def _find_load(self) -> KnownLoad | None:
         references = self._resolve_load().candidates

@@ -21,7 +21,8 @@ RECORD_PHRASES = {
     "assignee": " to {}",
 }
 SENTENCE = re.compile(
-    r"(?P<label>[a-z ]+?)(?:(?: for| from| to| with)? \{(?:load|bill|vendor|customer|person)\})*(?: \([^)]*\))?(?::.*)?"
+    r"(?P<label>[a-z ]+?)(?:(?: for| from| to| with)? \{(?:load|bill|vendor|customer|person)\})*"
+    r"(?: \([^)]*\))?(?::.*)?"
 )
 TOOLS_BY_LABEL = {tool.label.lower(): tool.name for tool in TOOLS.values()}
 KEYWORD_LABELS = {"pod": "POD", "bol": "BOL"}

@@ -7,27 +7,13 @@ from decimal import Decimal
 
 from outgate.operators.interpreter.entities import EntityKind, Mention
 
-NUMBER_WORDS = {
-    "half an": 0.5,
-    "a half": 0.5,
-    "half": 0.5,
-    "an": 1,
-    "one": 1,
-    "two": 2,
-    "three": 3,
-    "four": 4,
-    "five": 5,
-    "six": 6,
-    "seven": 7,
-    "eight": 8,
-    "nine": 9,
-    "ten": 10,
-    "fifteen": 15,
-    "thirty": 30,
-    "forty five": 45,
-    "sixty": 60,
-    "ninety": 90,
-}
+UNITS = "zero one two three four five six seven eight nine"
+TEENS = "ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen"
+TENS = "twenty thirty forty fifty sixty seventy eighty ninety"
+NUMBER_WORDS = dict(
+    zip(f"{UNITS} {TEENS} {TENS}".split(), [*range(20), *range(20, 100, 10)], strict=True)
+)
+COUNT_WORDS = NUMBER_WORDS | {"forty five": 45, "half an": 0.5, "a half": 0.5, "half": 0.5, "an": 1}
 WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 # By the first two letters of the unit.
@@ -50,7 +36,7 @@ AMOUNT = re.compile(
 # Matches where AMOUNT does not: a negative, abbreviated or malformed amount.
 INVALID_AMOUNT = re.compile(r"-?\$ ?-?[\d.,]*\dk?", re.IGNORECASE)
 DURATION = re.compile(
-    rf"{START}(?:(?P<digits>\d{{1,3}}(?:\.\d+)?|\.\d+)\+?[ -]?|(?P<word>{'|'.join(NUMBER_WORDS)}) )"
+    rf"{START}(?:(?P<digits>\d{{1,3}}(?:\.\d+)?|\.\d+)\+?[ -]?|(?P<word>{'|'.join(COUNT_WORDS)}) )"
     r"(?P<half>and a half |1/2 )?(?P<unit>h(?:(?:ou)?rs?)?|min(?:ute)?s?|days?|weeks?|months?)\b"
     r"(?:(?P<trailing_half> and a half)|(?: and)? (?P<minutes>\d\d?) ?m(?:in(?:ute)?s?)?\b)?",
     re.IGNORECASE,
@@ -58,8 +44,9 @@ DURATION = re.compile(
 CLOCK_TIME = re.compile(rf"{START}\d\d?(?:(?::?\d\d)? ?[ap]m|:\d\d)\b", re.IGNORECASE)
 DATE = re.compile(
     rf"{START}(?:(?P<today>today|tonight)|(?P<tomorrow>tomm?orr?ow|tmrw?|tmw)"
-    r"|(?P<next>next )?(?P<weekday>(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thurs?|fri)"
-    r"|(?P<week>this|next) week|(?:(?P<month_number>\d\d?)/"
+    r"|(?P<next>next )?"
+    r"(?P<weekday>(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thurs?|fri)"
+    r"|(?P<week>this|next) (?:week|wk)|(?:(?P<month_number>\d\d?)/"
     rf"|(?P<month>{'|'.join(MONTHS)})(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)? )"
     r"(?P<day>\d\d?)(?:st|nd|rd|th)?)(?![\w/-])",
     re.IGNORECASE,
@@ -89,7 +76,7 @@ def find_values(text: str, today: date) -> Iterator[Mention]:
 
 
 def _parse_duration(match: re.Match[str]) -> Mention:
-    count = float(match["digits"] or NUMBER_WORDS.get(match["word"].lower(), 0))
+    count = float(match["digits"] or COUNT_WORDS.get(match["word"].lower(), 0))
     if match["half"] or match["trailing_half"]:
         count += 0.5
     kind, factor = DURATION_UNITS.get(match["unit"][:2].lower(), (EntityKind.HOURS, 1))

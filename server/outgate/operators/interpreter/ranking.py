@@ -1,0 +1,48 @@
+"""Adjusts the classifier's probabilities for the addressed operator and for dictated text."""
+
+import re
+
+from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolName
+from outgate.operators.interpreter.classifier import ToolClassifier
+from outgate.operators.interpreter.parser import ParsedText
+from outgate.operators.interpreter.sentences import find_sentence_tool
+from outgate.operators.models import OperatorDomain
+
+MIN_CONFIDENT_PROBABILITY = 0.5
+MIN_READ_PROBABILITY = 0.25
+# The ratio of the highest probability to the second highest.
+MIN_READ_LEAD = 1.5
+# The prior of a colleague's tool, relative to one of the addressed operator's own.
+COLLEAGUE_TOOL_WEIGHT = 0.3
+
+DICTATION_OPENING = re.compile(
+    r"\b(?:tell|message|msg|text|dm|notify) \{person\}|\blet \{person\} know"
+)
+
+Ranking = list[tuple[ToolName | None, float]]
+
+
+def rank_tools(classifier: ToolClassifier, parsed: ParsedText, operator: OperatorDomain) -> Ranking:
+    """Return tools with their probabilities, highest first. None stands for no tool."""
+    if sentence_tool := find_sentence_tool(parsed.template):
+        return [(sentence_tool, 1.0)]
+    weights = classifier.predict_probabilities(parsed.template)
+    # A dictated message may be about any tool, so its opening is weighed separately.
+    if opening := DICTATION_OPENING.search(parsed.template):
+        for name, probability in classifier.predict_probabilities(opening[0]).items():
+            weights[name] *= probability
+    for tool in TOOLS.values():
+        if not tool.is_available_to(operator):
+            weights[tool.name] *= COLLEAGUE_TOOL_WEIGHT
+    total = sum(weights.values())
+    ranking = [(name, weight / total) for name, weight in weights.items()]
+    return sorted(ranking, key=lambda pair: -pair[1])
+
+
+def is_confident(ranking: Ranking) -> bool:
+    name, probability = ranking[0]
+    if probability >= MIN_CONFIDENT_PROBABILITY:
+        return True
+    # A wrong read changes nothing, so a clear lead is enough.
+    has_lead = probability >= max(MIN_READ_PROBABILITY, MIN_READ_LEAD * ranking[1][1])
+    return has_lead and name is not None and name not in WRITE_TOOLS
