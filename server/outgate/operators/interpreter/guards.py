@@ -75,7 +75,7 @@ CANCELLATION = re.compile(
 )
 NEGATED_READ = re.compile(
     rf"{FILLER}(?:(?:i |we )?(?:dont|do not|shouldnt|wont) (?!know|see|remember|think)"
-    r"|no need|never mind|stop\b)"
+    r"|no need|never mind|(?:stop|pause|hold off|cancel|skip|delete|remove|void|waive|undo)\b)"
 )
 ACKNOWLEDGEMENT = re.compile(
     r"(?:(?:thanks?|you|so much|a lot|ok|okay|k|yes|yep|great|perfect|cool|nice|awesome|got it"
@@ -87,11 +87,20 @@ AFFIRMATIVE_IDIOM = re.compile(
 )
 
 
+def list_command_clauses(template: str) -> list[str]:
+    """Return the clauses that are not background, or all clauses when there is none."""
+    clauses = CLAUSE_SEPARATOR.split(template)
+    return [clause for clause in clauses if not BACKGROUND_CLAUSE.match(clause)] or clauses
+
+
+def is_question(template: str) -> bool:
+    return all(map(QUESTION.match, list_command_clauses(template)))
+
+
 def find_write_objection(template: str) -> NoToolReason | None:
     """Return why `template` must not propose a write, or None when nothing objects."""
     template = AFFIRMATIVE_IDIOM.sub("", template).strip(" ,.!")
-    clauses = CLAUSE_SEPARATOR.split(template)
-    commands = [clause for clause in clauses if not BACKGROUND_CLAUSE.match(clause)] or clauses
+    commands = list_command_clauses(template)
     if all(QUESTION.match(clause) or REPORT.match(clause) for clause in commands):
         return NoToolReason.NOT_A_COMMAND
     for reason, strong_cue in STRONG_CUES.items():

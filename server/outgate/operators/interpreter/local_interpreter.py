@@ -69,11 +69,10 @@ class LocalInterpreter:
                 if is_confident(ranking)
                 else _offer_choices(ranking, parsed, request)
             )
-        objection = _find_objection(TOOLS[name], parsed)
-        if objection and not guards.QUESTION.match(parsed.template):
+        if objection := _find_objection(TOOLS[name], parsed):
             return NoTool(reason=objection)
         is_ordered = name not in WRITE_TOOLS or has_imperative(name, parsed.template)
-        if is_confident(ranking) and is_ordered and not objection:
+        if is_confident(ranking) and is_ordered:
             return complete_call(ToolCall(tool=name), parsed, request)
         return _offer_choices(ranking, parsed, request)
 

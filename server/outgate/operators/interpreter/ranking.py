@@ -1,9 +1,10 @@
-"""Adjusts the classifier's probabilities for the addressed operator and for dictated text."""
+"""Adjusts the classifier's probabilities for the addressed operator and the sentence's form."""
 
 import re
 
 from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolName
 from outgate.operators.interpreter.classifier import ToolClassifier
+from outgate.operators.interpreter.guards import is_question, list_command_clauses
 from outgate.operators.interpreter.parser import ParsedText
 from outgate.operators.interpreter.sentences import find_sentence_tool
 from outgate.operators.models import OperatorDomain
@@ -31,8 +32,14 @@ def rank_tools(classifier: ToolClassifier, parsed: ParsedText, operator: Operato
     if opening := DICTATION_OPENING.search(parsed.template):
         for name, probability in classifier.predict_probabilities(opening[0]).items():
             weights[name] *= probability
+    elif (command := ", ".join(list_command_clauses(parsed.template))) != parsed.template:
+        for name, probability in classifier.predict_probabilities(command).items():
+            weights[name] += probability
+    excludes_writes = is_question(parsed.template)
     for tool in TOOLS.values():
-        if not tool.is_available_to(operator):
+        if tool.is_write and excludes_writes:
+            weights[tool.name] = 0
+        elif not tool.is_available_to(operator):
             weights[tool.name] *= COLLEAGUE_TOOL_WEIGHT
     total = sum(weights.values())
     ranking = [(name, weight / total) for name, weight in weights.items()]
