@@ -7,9 +7,13 @@ import {App} from '../src/App';
 import {createNativeServices} from '../src/core/native/createNativeServices';
 import {FakePushService} from './fakes/FakePushService';
 
+const ANDROID_EMULATOR_HOST = '10.0.2.2';
+
 // The API runs on the machine that served this bundle.
 const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
-const serverUrl = `http://${metroHost}:8000`;
+// The socket's origin check and the SSO cookie need the server's own host name, so the emulator
+// uses localhost, through `adb reverse`.
+const serverUrl = `http://${metroHost === ANDROID_EMULATOR_HOST ? 'localhost' : metroHost}:8000`;
 
 function createPushService(source) {
   const pushService = new FakePushService(source);
