@@ -21,7 +21,9 @@ export function RootNavigator() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      initialRouteName={isSignedIn ? 'Tabs' : 'SignIn'}
+      screenOptions={{headerShown: false}}>
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
