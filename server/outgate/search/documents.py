@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import PurePosixPath
+from typing import Any
 from uuid import UUID
 
 from outgate.files.models import FileKind, FileRecord
@@ -13,7 +14,7 @@ from outgate.search import lexemes
 from outgate.search.folding import compact_text, fold_characters
 from outgate.search.lexemes import Tag, build_tag
 from outgate.search.models import SearchType
-from outgate.search.tokenizer import tokenize_text
+from outgate.search.tokenizer import stem_word, tokenize_text
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,8 +29,8 @@ class Document:
     tags: list[str]
 
 
-def analyze_document(document: Document) -> tuple[str, list[str]]:
-    """Return the document's tsvector and its words for the lexicon."""
+def build_document_row(document: Document) -> dict[str, Any]:
+    """Return the columns of a SearchDocument, with `words` and `stems` for the lexicon."""
     positions = lexemes.collect_positions(
         tokenize_text(fold_characters(text)) for text in document.texts
     )
@@ -37,7 +38,17 @@ def analyze_document(document: Document) -> tuple[str, list[str]]:
     if document.load_id:
         tags.append(build_tag(Tag.LOAD, document.load_id))
     words = [lexeme for lexeme in positions if lexeme.isalnum() and not lexeme.isdecimal()]
-    return lexemes.format_vector(document.org_id, tags, positions), words
+    return {
+        "org_id": document.org_id,
+        "type": document.type.value,
+        "source_id": document.source_id,
+        "conversation_id": document.conversation_id,
+        "load_id": document.load_id,
+        "occurred_at": document.occurred_at,
+        "vector": lexemes.format_vector(document.org_id, tags, positions),
+        "words": " ".join(words),
+        "stems": " ".join(map(stem_word, words)),
+    }
 
 
 def build_message_document(org_id: str, message: Message) -> Document:

@@ -24,6 +24,7 @@ from outgate.search.ranking import Rank
 from outgate.search.retrieval import find_hits
 from outgate.search.scope import Scope
 from outgate.search.spelling import list_corrections
+from outgate.search.synonyms import list_trade_term_corrections
 from outgate.search.tokenizer import stem_word, stem_words
 
 MAX_FALLBACK_TERM_COUNT = 8
@@ -73,8 +74,8 @@ def correct_query(
     for typed in fallback.mistyped_words:
         stems = set(stem_words(list_corrections(typed)))
         candidates = [
-            (OSA.distance(typed, word), -count, word)
-            for word, count in word_counts.items()
+            (OSA.distance(typed, word), -word_counts[word], word)
+            for word in [*word_counts, *list_trade_term_corrections(typed)]
             if stem_word(word) in stems
         ]
         if candidates:

@@ -65,6 +65,10 @@ def build_reference_lexeme(letters: str, digits: str) -> str | None:
     """
     if len(letters) > MAX_REFERENCE_LETTERS or len(digits) < MIN_REFERENCE_DIGITS:
         return None
+    return format_reference_lexeme(letters, digits)
+
+
+def format_reference_lexeme(letters: str, digits: str) -> str:
     return f"{REFERENCE_MARKER}{letters}{digits.lstrip('0')}"
 
 

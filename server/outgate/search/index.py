@@ -4,26 +4,23 @@ Read access is not indexed. Queries check it, so a membership change needs no wr
 """
 
 from collections.abc import Collection, Iterable
-from typing import Any
 
-from sqlalchemy import ColumnElement, delete, text
+from sqlalchemy import ARRAY, SQLColumnExpression, Text, any_, delete, literal, text
 
 from outgate.extensions import db
-from outgate.files.models import FileRecord
 from outgate.loads.models import Load
 from outgate.loads.schemas import LoadSchema
 from outgate.loads.summaries import select_load_summaries
 from outgate.messages.models import Message
 from outgate.search.documents import (
     Document,
-    analyze_document,
     build_action_document,
+    build_document_row,
     build_file_document,
     build_load_document,
     build_message_document,
 )
 from outgate.search.models import SearchDocument, SearchType
-from outgate.search.tokenizer import stem_word
 
 # One statement for the document and its new words. It locks only the document's own row.
 UPSERT_DOCUMENT = text("""
@@ -59,22 +56,15 @@ def index_actions(org_id: str, message: Message) -> None:
         )
 
 
-def index_file(file: FileRecord) -> None:
-    """Index a file whose text, kind or load changed. A file without a message is not indexed."""
-    message = db.session.get(Message, file.message_id) if file.message_id else None
-    if message and not message.deleted:
-        write_documents([build_file_document(message, file)])
-
-
 def index_loads(org_id: str, load_ids: Collection[str]) -> None:
     if load_ids:
-        _index_matching_loads(org_id, Load.id.in_(load_ids))
+        _index_matching_loads(org_id, Load.id, load_ids)
 
 
 def index_customer_loads(org_id: str, customer_ids: Collection[str]) -> None:
     """Index the loads of new or renamed customers, because a load is found by that name."""
     if customer_ids:
-        _index_matching_loads(org_id, Load.customer_id.in_(customer_ids))
+        _index_matching_loads(org_id, Load.customer_id, customer_ids)
 
 
 def unindex_message(org_id: str, message: Message) -> None:
@@ -100,26 +90,15 @@ def list_message_documents(org_id: str, message: Message) -> list[Document]:
 
 
 def write_documents(documents: Iterable[Document]) -> None:
-    if parameters := [_build_parameters(document) for document in documents]:
+    if parameters := [build_document_row(document) for document in documents]:
         db.session.connection().execute(UPSERT_DOCUMENT, parameters)
 
 
-def _index_matching_loads(org_id: str, condition: ColumnElement[bool]) -> None:
+def _index_matching_loads(
+    org_id: str, column: SQLColumnExpression[str], values: Collection[str]
+) -> None:
+    # One array parameter, because a statement takes at most 65,535 parameters.
+    condition = column == any_(literal(list(values), ARRAY(Text)))
     rows = db.session.execute(select_load_summaries(org_id).where(condition).order_by(Load.id))
     loads = (LoadSchema.model_validate(row._asdict()) for row in rows)
     write_documents(build_load_document(org_id, load) for load in loads)
-
-
-def _build_parameters(document: Document) -> dict[str, Any]:
-    vector, words = analyze_document(document)
-    return {
-        "org_id": document.org_id,
-        "type": document.type.value,
-        "source_id": document.source_id,
-        "conversation_id": document.conversation_id,
-        "load_id": document.load_id,
-        "occurred_at": document.occurred_at,
-        "vector": vector,
-        "words": " ".join(words),
-        "stems": " ".join(map(stem_word, words)),
-    }

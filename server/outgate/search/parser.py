@@ -40,10 +40,12 @@ IDENTIFIER_INTRODUCTION = re.compile(
     (?<!\S) (?:the\s+)?
     (?: (?:(?:box|can|container|load|one)\s+)? (?:that\s+)? end(?:s|ing) (?:\s+(?:in|with))?
       | (?:box|container|load|ref|reference) (?:\s+(?:number|no\.?))? )
-    \s+ (?= \#?[ ]? \d{4} | [a-z]{1,4}-?\d{3} | [a-z]{3}u[ ]\d{3} )
+    \s+ (?= \#?[ ]? \d{4} | [a-z]{1,4}-?\d{3} | [a-z]{3}[uz][ ]\d{3} )
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+# Every term is required anyway, and a record may have "&" for it.
+CONJUNCTION = re.compile(r"(?<=\s)and(?=\s)", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -100,7 +102,7 @@ def parse_query(query_text: str) -> ParsedQuery:
 
 
 def _add_unquoted_terms(query: ParsedQuery, text: str) -> None:
-    text = IDENTIFIER_INTRODUCTION.sub("", text)
+    text = CONJUNCTION.sub("", IDENTIFIER_INTRODUCTION.sub("", text))
     previous = None
     for token in tokenize_text(text):
         if previous and _continues_term(token, gap=text[previous.end : token.start]):

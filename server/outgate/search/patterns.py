@@ -3,12 +3,22 @@
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass, replace
 
-from outgate.search.identifiers import NO_CHECK_DIGIT, SERIAL_LENGTH, build_reference_lexeme
+from outgate.search.identifiers import (
+    NO_CHECK_DIGIT,
+    SERIAL_LENGTH,
+    build_reference_lexeme,
+    format_reference_lexeme,
+)
 from outgate.search.parser import Term
-from outgate.search.synonyms import MAX_SYNONYM_WORD_COUNT, list_synonyms
+from outgate.search.synonyms import (
+    MAX_SYNONYM_WORD_COUNT,
+    list_synonyms,
+    list_trade_term_corrections,
+)
 from outgate.search.tokens import Token
 
 OWNER_CODE_LENGTH = 4
+NUMBER_LABELS = ["no", "number"]
 COMPOUND_WORD_LENGTHS = range(4, 21)
 
 
@@ -37,7 +47,7 @@ def build_clauses(
     for index in prefix_indexes:
         clauses[index] += [_allow_prefix(pattern) for pattern in _list_spellings(terms[index])]
     for index in typo_indexes:
-        clauses[index].append((Slot(terms[index].tokens[0].text, allows_typo=True),))
+        clauses[index] += _list_typo_patterns(terms[index].tokens[0].text)
 
     # A pattern that replaces several terms satisfies the clause of each of them.
     for start in range(len(terms)):
@@ -57,24 +67,48 @@ def _list_term_patterns(term: Term) -> Clause:
     patterns += [_build_phrase(words) + rest_slots for words in list_synonyms([first.text])]
     if term.word:
         patterns += map(_build_phrase, _list_word_splits(term.word))
+    elif _get_reference_lexeme(term):
+        patterns += _list_reference_wordings(first.text, rest[0].text)
     return patterns
+
+
+def _list_reference_wordings(letters: str, digits: str) -> Clause:
+    """`BOL-4471` finds `bill of lading no. 4471`, and `DR-1001` finds `load #1001`."""
+    synonyms = list_synonyms([letters])
+    if not synonyms:
+        return [(Slot(format_reference_lexeme("load", digits), is_word=False),)]
+    return [
+        (*_build_phrase([*words, label]), Slot(digits, is_word=False))
+        for words in [(letters,), *synonyms]
+        for label in NUMBER_LABELS
+    ]
+
+
+def _get_reference_lexeme(term: Term) -> str | None:
+    match term.tokens:
+        case [Token(letters, is_number=False), Token(digits, is_number=True)]:
+            is_owner_code = len(letters) == OWNER_CODE_LENGTH and letters.endswith(("u", "z"))
+            return None if is_owner_code else build_reference_lexeme(letters, digits)
+    return None
 
 
 def _list_spellings(term: Term) -> Clause:
     """List the patterns that differ from the typed term only in spacing or a check digit."""
+    if reference := _get_reference_lexeme(term):
+        return [(Slot(reference, is_word=False),)]
     phrase = tuple(_build_slot(token, term) for token in term.tokens)
-    first, last = term.tokens[0], term.tokens[-1]
+    last = term.tokens[-1]
     patterns = [phrase, *_join_tokens(term.tokens, allows_forms=not term.is_quoted)]
     if last.text.isdecimal() and len(last.text) == SERIAL_LENGTH + 1:
         serial = Slot(last.text[:SERIAL_LENGTH] + NO_CHECK_DIGIT, is_word=False)
         patterns.append((*phrase[:-1], serial))
-
-    is_reference = len(phrase) == 2 and not first.is_number and last.is_number
-    is_owner_code = len(first.text) == OWNER_CODE_LENGTH and first.text.endswith("u")
-    reference = build_reference_lexeme(first.text, last.text)
-    if is_reference and reference and not is_owner_code:
-        return [(Slot(reference, is_word=False),)]
     return patterns
+
+
+def _list_typo_patterns(word: str) -> Clause:
+    corrections = list_trade_term_corrections(word)
+    synonyms = [words for correction in corrections for words in list_synonyms([correction])]
+    return [(Slot(word, allows_typo=True),), *map(_build_phrase, synonyms)]
 
 
 def _list_span_patterns(terms: Sequence[Term], allows_prefix: bool) -> Clause:

@@ -1,7 +1,9 @@
 """Trade terms that mean the same. They apply at query time, so a change needs no rebuild."""
 
 from collections.abc import Sequence
+from itertools import chain
 
+from outgate.search.spelling import list_corrections
 from outgate.search.tokenizer import stem_word, tokenize_text
 
 SYNONYM_GROUPS = [
@@ -47,19 +49,28 @@ SYNONYM_GROUPS = [
 Phrase = tuple[str, ...]
 
 
-def _index_groups() -> dict[Phrase, list[Phrase]]:
-    synonyms_by_stems = {}
-    for group in SYNONYM_GROUPS:
-        phrases = [tuple(token.text for token in tokenize_text(item)) for item in group.split(",")]
-        for phrase in phrases:
-            others = [other for other in phrases if other != phrase]
-            synonyms_by_stems[tuple(map(stem_word, phrase))] = others
-    return synonyms_by_stems
-
-
-SYNONYMS_BY_STEMS = _index_groups()
+PHRASE_GROUPS = [
+    [tuple(token.text for token in tokenize_text(phrase)) for phrase in group.split(",")]
+    for group in SYNONYM_GROUPS
+]
+SYNONYMS_BY_STEMS = {
+    tuple(map(stem_word, phrase)): [other for other in phrases if other != phrase]
+    for phrases in PHRASE_GROUPS
+    for phrase in phrases
+}
+# Too many words are one edit from an abbreviation, so only longer terms serve as corrections.
+MAX_ABBREVIATION_LENGTH = 5
+CORRECTABLE_TERMS = {
+    word
+    for word, *other_words in chain(*PHRASE_GROUPS)
+    if not other_words and len(word) > MAX_ABBREVIATION_LENGTH
+}
 MAX_SYNONYM_WORD_COUNT = max(map(len, SYNONYMS_BY_STEMS))
 
 
 def list_synonyms(words: Sequence[str]) -> list[Phrase]:
     return SYNONYMS_BY_STEMS.get(tuple(map(stem_word, words)), [])
+
+
+def list_trade_term_corrections(word: str) -> list[str]:
+    return sorted(CORRECTABLE_TERMS & list_corrections(word))

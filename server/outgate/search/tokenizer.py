@@ -16,7 +16,7 @@ MAX_TOKEN_LENGTH = 40
 IDEOGRAPHS = r"\u3040-\u30ff\u3400-\u9fff"
 TOKEN_PATTERN = re.compile(
     rf"""
-    (?P<owner_code>[A-Za-z]{{3}}[Uu]) [-_.\# ]{{0,3}}
+    (?P<owner_code>[A-Za-z]{{3}}[UuZz]) [-_.\# ]{{0,3}}
         (?P<serial>\d{{3}}[- ]?\d{{3}} (?: (?:[-/_ ]|[ ]-[ ])? \d (?![:/.,]\d) )? ) (?!\d)
     | (?P<word>[^\W\d_{IDEOGRAPHS}]{{1,{MAX_TOKEN_LENGTH}}} | [{IDEOGRAPHS}])
     | (?P<phone>(?:1[-. ]?)? (?:\(\d{{3}}\)|\d{{3}}) [-. ]? \d{{3}} [-. ]? \d{{4}}) (?!\d)

@@ -18,7 +18,7 @@ from tests.support.factories import (
 from tests.support.search import SearchClient, create_indexed_action, create_indexed_file
 
 CASE_DIRECTORY = Path(__file__).parent / "cases"
-COLLECTION_NAMES = ["core"]
+COLLECTION_NAMES = ["core", "extended"]
 
 
 def read_json_lines(name):
