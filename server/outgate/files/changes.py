@@ -8,6 +8,7 @@ from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.access import find_file_message
 from outgate.files.models import FileRecord
+from outgate.files.schemas import FileRecordSchema
 from outgate.messages.access import lock_message
 from outgate.messages.service import record_message_change
 
@@ -21,9 +22,12 @@ def edit_file(file_id: UUID) -> Iterator[FileRecord]:
     file = db.session.get(FileRecord, file_id, with_for_update=True, populate_existing=True)
     if file is None:
         raise NotFoundError(f"file_id={file_id} was not found")
+    previous_record = FileRecordSchema.model_validate(file)
 
     yield file
 
+    if FileRecordSchema.model_validate(file) == previous_record:
+        return
     # Queried again, because the file can be attached while this waits for its lock.
     if message := find_file_message(file_id):
         record_message_change(lock_message(message), message)

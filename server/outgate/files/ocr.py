@@ -2,6 +2,8 @@
 
 import logging
 import os
+import re
+from dataclasses import dataclass
 
 import numpy
 import pytesseract
@@ -10,7 +12,8 @@ from PIL import Image, ImageFilter, ImageOps
 logger = logging.getLogger(__name__)
 
 OCR_EDGE_PIXELS = 2048
-PAGE_TIMEOUT_SECONDS = 30
+TESSERACT_TIMEOUT_SECONDS = 30
+PAGE_ANGLES = (0, 90, 270, 180)
 BACKGROUND_BLUR_RADIUS = 30
 SKEW_SAMPLE_EDGE_PIXELS = 600
 # Ordered by magnitude, so that a tie leaves the page unrotated.
@@ -18,26 +21,70 @@ SKEW_ANGLES = sorted((step / 2 for step in range(-20, 21)), key=abs)
 # Mode 11 finds sparse text in any order, which suits forms.
 TESSERACT_OPTIONS = "--psm 11"
 
+HIGH_CONFIDENCE = 80
+LOW_CONFIDENCE = 50
+MIN_LEGIBLE_WORD_COUNT = 5
+CODE_PATTERN = re.compile(r"[A-Z]{3}|[0-9]")
+
 # Tesseract's own threads would compete with the other worker processes.
 os.environ.setdefault("OMP_THREAD_LIMIT", "1")
 
 
+@dataclass(frozen=True)
+class Word:
+    text: str
+    # From 0 to 100.
+    confidence: float
+
+
 def recognize_text(image: Image.Image) -> str:
-    """Return an empty string if Tesseract exceeds `PAGE_TIMEOUT_SECONDS`."""
-    page = _correct_skew(_remove_shadows(image.convert("L")))
+    """Read a page, trying each quarter turn until one is legible.
+
+    A phone that is held flat over paper cannot sense which way is up, so EXIF is often wrong.
+    """
+    page = _remove_shadows(image.convert("L"))
+    best_words: list[Word] = []
+    try:
+        for angle in PAGE_ANGLES:
+            words = _run_tesseract(_correct_skew(page.rotate(angle, expand=True)))
+            best_words = max(best_words, words, key=_count_confident_words)
+            if _is_legible(words):
+                break
+    except TimeoutError as error:
+        logger.warning("OCR stopped: %s", error)
+    return " ".join(word.text for word in best_words if not _is_noise(word))
+
+
+def _run_tesseract(page: Image.Image) -> list[Word]:
     # pytesseract passes the page in this format, which takes no time to compress.
     page.format = "BMP"
     try:
-        text: str = pytesseract.image_to_string(
-            page, config=TESSERACT_OPTIONS, timeout=PAGE_TIMEOUT_SECONDS
+        columns = pytesseract.image_to_data(
+            page,
+            config=TESSERACT_OPTIONS,
+            output_type=pytesseract.Output.DICT,
+            timeout=TESSERACT_TIMEOUT_SECONDS,
         )
     except pytesseract.TesseractError:
         raise
-    except RuntimeError:
+    except RuntimeError as error:
         # pytesseract reports a timeout with the base class of TesseractError.
-        logger.warning("OCR exceeded PAGE_TIMEOUT_SECONDS=%s", PAGE_TIMEOUT_SECONDS)
-        return ""
-    return text
+        raise TimeoutError(f"Tesseract exceeded timeout={TESSERACT_TIMEOUT_SECONDS} s") from error
+    return [word for word in map(Word, columns["text"], columns["conf"]) if word.text.strip()]
+
+
+def _count_confident_words(words: list[Word]) -> int:
+    """Short words do not count, because stray marks are read as one or two characters."""
+    return sum(len(word.text) > 2 and word.confidence >= HIGH_CONFIDENCE for word in words)
+
+
+def _is_legible(words: list[Word]) -> bool:
+    return _count_confident_words(words) >= max(MIN_LEGIBLE_WORD_COUNT, len(words) / 3)
+
+
+def _is_noise(word: Word) -> bool:
+    """Codes in capitals and digits are kept, because they score low even when they are right."""
+    return word.confidence < LOW_CONFIDENCE and not CODE_PATTERN.search(word.text)
 
 
 def _remove_shadows(page: Image.Image) -> Image.Image:
@@ -48,7 +95,8 @@ def _remove_shadows(page: Image.Image) -> Image.Image:
 
 
 def _correct_skew(page: Image.Image) -> Image.Image:
-    sample = ImageOps.invert(page)
+    # The margins are left out, because a dark edge of the frame would outweigh the text.
+    sample = ImageOps.invert(ImageOps.crop(page, border=min(page.size) // 10))
     sample.thumbnail((SKEW_SAMPLE_EDGE_PIXELS, SKEW_SAMPLE_EDGE_PIXELS))
     angle = max(SKEW_ANGLES, key=lambda candidate: _measure_row_contrast(sample.rotate(candidate)))
     return page.rotate(angle, Image.Resampling.BICUBIC, expand=True, fillcolor="white")

@@ -15,14 +15,22 @@ CONFUSED_DIGITS = "015"
 PREFIX_LENGTH = 10
 MAX_CANDIDATE_COUNT = 200
 
-CONTAINER_PATTERN = re.compile(r"[a-z015]{3}[a-z](?:[ .-]{0,3}[0-9]){6,7}(?![0-9])")
+# The lookahead lets matches overlap, so that a false match cannot hide the number after it.
+CONTAINER_PATTERN = re.compile(
+    r"""(?=(
+        [a-z015]{3}[a-z] [ .-]{0,3}       # owner code
+        [0-9ois]{3} [ ]? [0-9ois]{3}      # serial number
+        (?: [ ./-]{0,3} [0-9ois] )? \b    # check digit
+    ))""",
+    re.VERBOSE,
+)
 
 
 def extract_container_keys(text: str) -> list[str]:
     """Return the distinct container numbers of `text` in order, in their comparison form."""
-    folded_text = text.lower().translate(str.maketrans(CONFUSED_LETTERS, CONFUSED_DIGITS))
-    keys = (re.sub(r"\W", "", match) for match in CONTAINER_PATTERN.findall(folded_text))
-    return list(dict.fromkeys(keys))
+    translation = str.maketrans(CONFUSED_LETTERS, CONFUSED_DIGITS, " ./-")
+    matches = CONTAINER_PATTERN.findall(text.lower())
+    return list(dict.fromkeys(match.translate(translation) for match in matches))
 
 
 def find_load_id_by_container(org_id: str, text: str) -> str | None:
