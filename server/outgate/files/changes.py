@@ -1,4 +1,4 @@
-"""Changes a stored file, and publishes the change with its message."""
+"""Changes a stored file, then indexes and publishes the change with its message."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -11,6 +11,7 @@ from outgate.files.models import FileRecord
 from outgate.files.schemas import FileRecordSchema
 from outgate.messages.access import lock_message
 from outgate.messages.service import record_message_change
+from outgate.search.index import index_message
 
 
 @contextmanager
@@ -26,8 +27,9 @@ def edit_file(file_id: UUID) -> Iterator[FileRecord]:
 
     yield file
 
-    if FileRecordSchema.model_validate(file) == previous_record:
-        return
     # Queried again, because the file can be attached while this waits for its lock.
     if message := find_file_message(file_id):
-        record_message_change(lock_message(message), message)
+        conversation = lock_message(message)
+        index_message(file.org_id, message)
+        if FileRecordSchema.model_validate(file) != previous_record:
+            record_message_change(conversation, message)

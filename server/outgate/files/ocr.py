@@ -3,6 +3,7 @@
 import logging
 import os
 import re
+import time
 from dataclasses import dataclass
 
 import numpy
@@ -12,7 +13,7 @@ from PIL import Image, ImageFilter, ImageOps
 logger = logging.getLogger(__name__)
 
 OCR_EDGE_PIXELS = 2048
-TESSERACT_TIMEOUT_SECONDS = 30
+PAGE_TIMEOUT_SECONDS = 60
 PAGE_ANGLES = (0, 90, 270, 180)
 BACKGROUND_BLUR_RADIUS = 30
 SKEW_SAMPLE_EDGE_PIXELS = 600
@@ -42,11 +43,12 @@ def recognize_text(image: Image.Image) -> str:
 
     A phone that is held flat over paper cannot sense which way is up, so EXIF is often wrong.
     """
+    deadline = time.monotonic() + PAGE_TIMEOUT_SECONDS
     page = _remove_shadows(image.convert("L"))
     best_words: list[Word] = []
     try:
         for angle in PAGE_ANGLES:
-            words = _run_tesseract(_correct_skew(page.rotate(angle, expand=True)))
+            words = _run_tesseract(_correct_skew(page.rotate(angle, expand=True)), deadline)
             best_words = max(best_words, words, key=_count_confident_words)
             if _is_legible(words):
                 break
@@ -55,7 +57,7 @@ def recognize_text(image: Image.Image) -> str:
     return " ".join(word.text for word in best_words if not _is_noise(word))
 
 
-def _run_tesseract(page: Image.Image) -> list[Word]:
+def _run_tesseract(page: Image.Image, deadline: float) -> list[Word]:
     # pytesseract passes the page in this format, which takes no time to compress.
     page.format = "BMP"
     try:
@@ -63,13 +65,15 @@ def _run_tesseract(page: Image.Image) -> list[Word]:
             page,
             config=TESSERACT_OPTIONS,
             output_type=pytesseract.Output.DICT,
-            timeout=TESSERACT_TIMEOUT_SECONDS,
+            timeout=deadline - time.monotonic(),
         )
     except pytesseract.TesseractError:
         raise
     except RuntimeError as error:
         # pytesseract reports a timeout with the base class of TesseractError.
-        raise TimeoutError(f"Tesseract exceeded timeout={TESSERACT_TIMEOUT_SECONDS} s") from error
+        raise TimeoutError(
+            f"The page exceeded PAGE_TIMEOUT_SECONDS={PAGE_TIMEOUT_SECONDS}"
+        ) from error
     return [word for word in map(Word, columns["text"], columns["conf"]) if word.text.strip()]
 
 

@@ -54,7 +54,7 @@ def test_rotated_and_skewed_photo_with_a_shadow_is_read(extract_texts):
 
 
 @pytest.mark.parametrize(
-    "limit_name", ["ocr.TESSERACT_TIMEOUT_SECONDS", "text_extraction.MAX_OCR_SECONDS"]
+    "limit_name", ["ocr.PAGE_TIMEOUT_SECONDS", "text_extraction.MAX_OCR_SECONDS"]
 )
 def test_ocr_stops_at_its_time_limit(extract_texts, monkeypatch, limit_name):
     monkeypatch.setattr(f"outgate.files.{limit_name}", 1e-9)
@@ -96,3 +96,27 @@ def test_sending_with_a_load_removes_an_earlier_suggestion(upload_file, socket, 
     ack = socket.send_message(channel, fileIds=file_ids, loadId=load.id)
 
     assert ack["message"]["files"][0]["suggestedLoadId"] is None
+
+
+def search_file_ids(client, headers, query):
+    response = client.get("/search", query_string={"q": query, "type": "files"}, headers=headers)
+    return [item["id"] for item in response.json["items"]]
+
+
+@pytest.mark.parametrize("is_read_before_sending", [True, False])
+def test_text_is_searchable(client, headers, upload_file, socket, channel, is_read_before_sending):
+    file_ids = [upload_file(build_pdf("Seal 88213")).json["id"]]
+    if is_read_before_sending:
+        run_pending_jobs()
+
+    socket.send_message(channel, fileIds=file_ids)
+    run_pending_jobs()
+
+    assert search_file_ids(client, headers, "88213") == file_ids
+
+
+@pytest.mark.parametrize("query", ["Peña", "提单", "4471"])
+def test_each_part_of_the_name_is_searchable(client, headers, send_file, channel, query):
+    file = send_file(channel, name="Peña 提单 4471.pdf")
+
+    assert search_file_ids(client, headers, query) == [file["id"]]
