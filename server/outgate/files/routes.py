@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -20,6 +21,9 @@ from outgate.files.schemas import (
 from outgate.messages.schemas import MessageSchema
 
 MAX_UPLOADS_PER_MINUTE = 600
+BINARY_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"description": "File data", "content": {"*/*": {}}}
+}
 
 blueprint = APIBlueprint("files", __name__)
 
@@ -58,7 +62,7 @@ def get_file(file_id: UUID) -> FileDetailSchema:
 @blueprint.get("/files/<uuid:file_id>/content")
 @allow_anonymous
 @blueprint.input(SignedUrlQuery, location="query", arg_name="query")
-@blueprint.doc(responses={200: {"description": "The file's data", "content": {"*/*": {}}}})
+@blueprint.doc(responses=BINARY_RESPONSES)
 def download_file(file_id: UUID, query: SignedUrlQuery) -> Response:
     """Serve a signed URL, if its session can still read the file."""
     return downloads.send_variant(file_id, query.variant, query.token)
