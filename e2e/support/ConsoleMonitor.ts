@@ -2,11 +2,13 @@ import type {BrowserContext} from '@playwright/test';
 
 // Chromium reports this error only while a test has taken the page offline.
 const OFFLINE_ERROR_PATTERN = /net::ERR_INTERNET_DISCONNECTED/;
+// Animations use the native driver, which exists on a phone but not in react-native-web.
+const NATIVE_DRIVER_WARNING_PATTERN = /native animated module is missing/;
 
 /** Collects the uncaught errors and the console errors and warnings of a test's pages. */
 export class ConsoleMonitor {
   private readonly messages: string[] = [];
-  private readonly allowedPatterns = [OFFLINE_ERROR_PATTERN];
+  private readonly allowedPatterns = [OFFLINE_ERROR_PATTERN, NATIVE_DRIVER_WARNING_PATTERN];
 
   watchContext(context: BrowserContext): void {
     context.on('weberror', event => this.messages.push(event.error().stack || `${event.error()}`));
