@@ -33,7 +33,7 @@ def complete_call(
         arguments |= dict.fromkeys(filter(tool.accepts_argument, FREE_TEXT_ARGUMENTS), free_text)
     arguments = partial_call.arguments | arguments
 
-    resolver = RecordResolver(tool, request, parsed, command)
+    resolver = RecordResolver(tool, request, parsed, command, partial_call.arguments)
     unresolved: dict[str, Resolution] = {}
     for name in RECORD_ARGUMENTS:
         if tool.accepts_argument(name) and name not in arguments:
@@ -62,9 +62,11 @@ def _list_required_arguments(tool: ToolDefinition) -> list[str]:
 def _classify_charge_number(text: str, mention: Mention) -> Mention:
     """In a charge, digits that match no load are an unknown load after "to", else a value."""
     digits = text[mention.start : mention.end]
-    if mention.kind not in (EntityKind.NUMBER, EntityKind.BILL) or not digits.isdecimal():
-        return mention
     preceding_text = text[: mention.start].lower()
+    is_added_number = not mention.values and preceding_text.endswith(("add ", " of "))
+    may_be_value = is_added_number or mention.kind in (EntityKind.NUMBER, EntityKind.BILL)
+    if not may_be_value or not digits.isdecimal():
+        return mention
     if preceding_text.endswith((" to ", " on ", " onto ")) and not preceding_text.endswith(
         ("tack on ", "add on ")
     ):

@@ -15,6 +15,7 @@ from outgate.operators.interpreter.example_phrases import load_example_phrases
 from outgate.operators.interpreter.guards import QUESTION
 from outgate.operators.interpreter.keywords import KEYWORD_PATTERNS, find_keyword
 from outgate.operators.interpreter.parser import parse_text
+from outgate.operators.interpreter.spelling import correct_spelling
 
 INVERSE_REGULARIZATION = 30
 
@@ -58,7 +59,7 @@ class ToolClassifier:
 
     def predict_probabilities(self, template: str) -> dict[ToolName | None, float]:
         """Return each tool's probability. The key None stands for no tool."""
-        probabilities = self._pipeline.predict_proba([template])[0].tolist()
+        probabilities = self._pipeline.predict_proba([correct_spelling(template)])[0].tolist()
         return dict(zip(self._tools, probabilities, strict=True))
 
 

@@ -21,7 +21,7 @@ DELIMITER = re.compile(r'[^a-z]*[a-z].*?(: |(?<= )")')
 ADDRESSEE = re.compile(
     r"(?:N+|\b(?:driver|dispatcher|customer|cust|client|consignee|shipper|receiver|them|him|her)\b"
     r"|(?:(?<=\btell )|(?<=\blet ))(?!the\b|my\b|our\b)[a-z]+)"
-    r"(?: N+| know\b| posted\b| in(?= on )| up to date\b"
+    r"(?: (?:and )?N+| know\b| posted\b| in(?= on )| up to date\b"
     r"| (?:an? |the )?(?:quick |status |eta )?(?:update|message|note|text|dm|email|heads up)\b"
     r"| (?:on|for|about|of|re) (?:load )?(?:R+|this(?: load| one)?\b)| (?:please|pls)$)*"
     r"[\s,:;.?!-]*(?:(?:and (?:say|tell \w+|let \w+ know)|saying|to say|that|to) )*"

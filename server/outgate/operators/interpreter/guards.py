@@ -24,7 +24,7 @@ BACKGROUND_CLAUSE = re.compile(
 # Applied to every clause.
 STRONG_CUES = {
     NoToolReason.NEGATED: re.compile(
-        r"\b(?:(?:dont|not|never|(?:sh|w)ouldnt|wont|no need)"
+        r"\b(?:(?<!did )(?<!they )(?<!still )(?:dont|not|never|(?:sh|w)ouldnt|wont|no need)"
         rf"(?: (?:want|need|have|you|to|be|for|think|we|should))* {WRITE_STEM}(?:e|ing)?"
         r"|never mind|scratch that|forget (?:it|that)|kidding|(?:actually|wait),? (?:no|dont))\b"
     ),
@@ -39,7 +39,8 @@ WEAK_CUES = {
     NoToolReason.NEGATED: re.compile(
         r"\b(?:dont|not(?! paid)|never|(?:sh|w)ouldnt|wont|cant|no (?:need|more|reason)"
         r"|(?<!extra )stop(?![ -]?off| charge| fee)|quit|cancel|undo|void|skip|remove|delete"
-        r"|waive|reverse|withdraw|de-escalate|forget|avoid|get rid)\b|^no \w|\btake\b.* off\b"
+        r"|waive|reverse|withdraw|de-escalate|forget|avoid|get rid|drop th(?:e|at|is))\b"
+        rf"|\bun{WRITE_STEM}e?\b|^no \w|\btake\b.* off\b"
     ),
     NoToolReason.CONDITIONAL: re.compile(
         r"\b(?:(?<!ask them )(?<!ask \{customer\} )when(?:ever)?|once(?! more| again)|after"
@@ -73,9 +74,13 @@ CANCELLATION = re.compile(
     rf"{FILLER}(?:no|nope|nah|neither|none|stop|cancel|never mind|forget|scratch|dont)"
     r"(?:,? (?:it|that|thanks|send))*\W*$"
 )
+TYPED_APPROVAL = re.compile(
+    rf"{FILLER}(?:yes|yep|yeah|approved?|confirm(?:ed)?|go ahead|do)(?:,? (?:it|that|please))*\W*$"
+)
 NEGATED_READ = re.compile(
-    rf"{FILLER}(?:(?:i |we )?(?:dont|do not|shouldnt|wont) (?!know|see|remember|think)"
-    r"|no need|never mind|(?:stop|pause|hold off|cancel|skip|delete|remove|void|waive|undo)\b)"
+    rf"{FILLER}(?:(?:i |we )?(?:dont|do not|(?:sh|w)ouldnt|wont) (?!know|see|remember|think)"
+    rf"|no need|never|(?:un|cant ){WRITE_STEM}e?\b"
+    r"|(?:stop|pause|hold off|cancel|skip|delete|remove|void|waive|undo)\b)"
 )
 ACKNOWLEDGEMENT = re.compile(
     r"(?:(?:thanks?|you|so much|a lot|ok|okay|k|yes|yep|great|perfect|cool|nice|awesome|got it"

@@ -21,6 +21,8 @@ PREFIXED_NUMBER = re.compile(
 )
 NUMBER = re.compile(r"(?<!\w)(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d\d?)?(?!\w)")
 MISTYPED_NUMBER = re.compile(r"\b\d{3,}[a-z]\w*", re.IGNORECASE)
+NUMBERED_KINDS = [EntityKind.LOAD, EntityKind.BILL, EntityKind.INVOICE]
+NOUN_PREFIXES = {"load", "bol", "pod", "po"}
 LOAD_NOUNS = ("load ", "ref ", "order ", "#")
 CONTAINER_NOUNS = ("container ", "box ", "ending ", "ending in ")
 
@@ -67,7 +69,7 @@ def _resolve_prefixed_number(match: re.Match[str], entities: KnownEntities) -> I
             values = tuple(value for value in candidates if value.lower().startswith(prefix))
             yield Mention(kind, *match.span(), values)
             return
-    if is_attached and prefix != "load" and sum(map(str.isdigit, match[0])) >= 3:
+    if is_attached and prefix not in NOUN_PREFIXES and sum(map(str.isdigit, match[0])) >= 3:
         yield Mention(EntityKind.LOAD, *match.span(), ())
 
 
@@ -81,7 +83,7 @@ def _resolve_number(
         return [Mention(EntityKind.NUMBER, *span, (digits,))]
     mentions = [
         Mention(kind, *span, tuple(values))
-        for kind in (EntityKind.LOAD, EntityKind.BILL, EntityKind.INVOICE)
+        for kind in ([EntityKind.LOAD] if preceding_text.endswith("load ") else NUMBERED_KINDS)
         if (values := entities.identifiers[kind].by_serial_number.get(digits.lstrip("0")))
     ]
     if mentions and not preceding_text.endswith(CONTAINER_NOUNS):

@@ -39,7 +39,7 @@ NON_IMPERATIVE_PREFIX = re.compile(
 # After the verb, these make it a subject: "invoice went out", "dispute resolved".
 NON_IMPERATIVE_SUFFIX = re.compile(
     r"(?: (?:for |on )?\{(?:load|bill)\})? (?:was|were|looks?|went|came|got|sent|paid)\b"
-    r"| (?:is|has|\w\w+ed$)"
+    r"| (?:is|has|(?!signed|updated|revised|corrected|need)\w\w+ed)\b"
 )
 # Orders that need no verb: "$85 chassis split on 1004".
 VERBLESS_CHARGE = re.compile(r"(?:[\w-]+ ){0,2}\{(?:amount|hours|days)\}|\{load\} .*\{amount\}")
@@ -64,5 +64,7 @@ def _is_verb(word: str, verbs: list[str]) -> bool:
     if count_example_words()[word] > 1 or INFLECTED_WORD.fullmatch(word):
         return word in verbs
     return any(
-        OSA.distance(word, verb) <= int(len(verb) >= MIN_MISTYPED_VERB_LENGTH) for verb in verbs
+        word[0] == verb[0]
+        and OSA.distance(word, verb) <= int(len(verb) >= MIN_MISTYPED_VERB_LENGTH)
+        for verb in verbs
     )

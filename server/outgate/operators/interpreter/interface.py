@@ -71,6 +71,8 @@ class NoToolReason(StrEnum):
     POSTPONED = auto()
     # A question or a statement about a write, such as "I already sent it".
     NOT_A_COMMAND = auto()
+    # "yes" or "approve" after a proposed write, which only the Approve button decides.
+    TYPED_APPROVAL = auto()
 
 
 class NoTool(BaseModel):

@@ -25,7 +25,7 @@ from outgate.operators.interpreter.interface import (
 )
 from outgate.operators.interpreter.parser import ParsedText, parse_text
 from outgate.operators.interpreter.ranking import Ranking, is_confident, rank_tools
-from outgate.operators.interpreter.sentences import format_sentence
+from outgate.operators.interpreter.sentences import find_sentence_tool, format_sentence
 
 MIN_CHOICE_PROBABILITY = 0.08
 MAX_CHOICES = 3
@@ -47,6 +47,10 @@ class LocalInterpreter:
         parsed = parse_text(request.text, request.entities, request.today)
         if guards.CANCELLATION.match(parsed.template):
             return NoTool(reason=NoToolReason.NEGATED)
+        previous = request.previous
+        follows_proposal = isinstance(previous, ToolCall) and previous.tool in WRITE_TOOLS
+        if follows_proposal and guards.TYPED_APPROVAL.match(parsed.template):
+            return NoTool(reason=NoToolReason.TYPED_APPROVAL)
         result = interpret_follow_up(parsed, request) or self._interpret_text(parsed, request)
         if isinstance(result, ToolCall | Question):
             call = result.call if isinstance(result, Question) else result
@@ -60,6 +64,8 @@ class LocalInterpreter:
     def _interpret_text(self, parsed: ParsedText, request: InterpreterRequest) -> Interpretation:
         if guards.ACKNOWLEDGEMENT.match(parsed.template):
             return NoTool(reason=NoToolReason.ACKNOWLEDGEMENT)
+        if sentence_tool := find_sentence_tool(parsed.template):
+            return complete_call(ToolCall(tool=sentence_tool), parsed, request)
         parsed = self._remove_exclusion(parsed, request)
         ranking = rank_tools(self._classifier, parsed, request.operator)
         name = ranking[0][0]
@@ -71,7 +77,8 @@ class LocalInterpreter:
             )
         if objection := _find_objection(TOOLS[name], parsed):
             return NoTool(reason=objection)
-        is_ordered = name not in WRITE_TOOLS or has_imperative(name, parsed.template)
+        command, _ = split_free_text(TOOLS[name], parsed)
+        is_ordered = name not in WRITE_TOOLS or has_imperative(name, command.template)
         if is_confident(ranking) and is_ordered:
             return complete_call(ToolCall(tool=name), parsed, request)
         return _offer_choices(ranking, parsed, request)

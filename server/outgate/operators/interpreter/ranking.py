@@ -6,7 +6,6 @@ from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolName
 from outgate.operators.interpreter.classifier import ToolClassifier
 from outgate.operators.interpreter.guards import is_question, list_command_clauses
 from outgate.operators.interpreter.parser import ParsedText
-from outgate.operators.interpreter.sentences import find_sentence_tool
 from outgate.operators.models import OperatorDomain
 
 MIN_CONFIDENT_PROBABILITY = 0.5
@@ -15,6 +14,8 @@ MIN_READ_PROBABILITY = 0.25
 MIN_READ_LEAD = 1.5
 # The prior of a colleague's tool, relative to one of the addressed operator's own.
 COLLEAGUE_TOOL_WEIGHT = 0.3
+# The prior of a tool that acts on a load when the request names a vendor bill.
+OTHER_RECORD_WEIGHT = 0.3
 
 DICTATION_OPENING = re.compile(
     r"\b(?:tell|message|msg|text|dm|notify) \{person\}|\blet \{person\} know"
@@ -25,8 +26,6 @@ Ranking = list[tuple[ToolName | None, float]]
 
 def rank_tools(classifier: ToolClassifier, parsed: ParsedText, operator: OperatorDomain) -> Ranking:
     """Return tools with their probabilities, highest first. None stands for no tool."""
-    if sentence_tool := find_sentence_tool(parsed.template):
-        return [(sentence_tool, 1.0)]
     weights = classifier.predict_probabilities(parsed.template)
     # A dictated message may be about any tool, so its opening is weighed separately.
     if opening := DICTATION_OPENING.search(parsed.template):
@@ -41,6 +40,8 @@ def rank_tools(classifier: ToolClassifier, parsed: ParsedText, operator: Operato
             weights[tool.name] = 0
         elif not tool.is_available_to(operator):
             weights[tool.name] *= COLLEAGUE_TOOL_WEIGHT
+        if "{bill}" in parsed.template and tool.requires_argument("load_reference"):
+            weights[tool.name] *= OTHER_RECORD_WEIGHT
     total = sum(weights.values())
     ranking = [(name, weight / total) for name, weight in weights.items()]
     return sorted(ranking, key=lambda pair: -pair[1])

@@ -8,8 +8,9 @@ from typing import NamedTuple
 from outgate.operators.catalog import ToolDefinition
 from outgate.operators.interpreter.entities import EntityKind, KnownLoad, Mention
 from outgate.operators.interpreter.example_phrases import count_example_words
-from outgate.operators.interpreter.interface import InterpreterRequest
+from outgate.operators.interpreter.interface import Arguments, InterpreterRequest
 from outgate.operators.interpreter.parser import ParsedText
+from outgate.operators.interpreter.spelling import correct_spelling
 
 LOAD_KINDS = (EntityKind.LOAD, EntityKind.CONTAINER, EntityKind.INVOICE)
 RECORD_ARGUMENTS = (
@@ -22,6 +23,10 @@ RECORD_ARGUMENTS = (
     "assignee",
 )
 MIN_IDENTIFIER_DIGITS = 3
+NAME_POSITION = re.compile(
+    r"\b(?:(?:does|is|has|for|to|from|with|remind|chase|nudge|send|email|ask|tell) "
+    r"|the (?=\w+ (?:bill|invoice))|^(?=\w+ balance))(?=([a-z]{3,}))"
+)
 
 
 class Resolution(NamedTuple):
@@ -41,6 +46,8 @@ class RecordResolver:
     parsed: ParsedText
     # `parsed` without its free text.
     command: ParsedText
+    # The arguments that earlier messages supplied.
+    partial_arguments: Arguments
 
     def resolve_argument(self, name: str) -> Resolution:
         match name:
@@ -63,6 +70,10 @@ class RecordResolver:
             reference or self.request.conversation_load_reference
         )
         customers = self.command.list_values(EntityKind.CUSTOMER)
+        if "customer" in self.partial_arguments:
+            customers = [str(self.partial_arguments["customer"])]
+        if not customers and not reference and (customer := self._get_previous_value("customer")):
+            customers = [customer]
         if not load or self.request.has_unknown_record:
             return Resolution()
         # A named customer excludes another customer's load, and widens an optional load to all.
@@ -103,9 +114,11 @@ class RecordResolver:
         named_load = self._resolve_named_load()
         if named_load.unknown_text:
             return named_load
-        previous_number = self._get_previous_value("bill_number")
-        if previous_number and not vendors and named_load.is_empty:
-            return Resolution([previous_number])
+        if not vendors and named_load.is_empty:
+            if unknown_name := self._find_unknown_name():
+                return Resolution(unknown_text=unknown_name)
+            if previous_number := self._get_previous_value("bill_number"):
+                return Resolution([previous_number])
         bills = [
             bill for bill in self.request.entities.bills if not vendors or bill.vendor in vendors
         ]
@@ -135,7 +148,7 @@ class RecordResolver:
         if role and (load := self._find_load()):
             person = load.driver if role[0] == "driver" else load.dispatcher
             return Resolution([person] if person else [])
-        return Resolution()
+        return Resolution(unknown_text=self._find_unknown_name() if self.tool.is_write else None)
 
     def _resolve_mentions(self, mentions: list[Mention]) -> Resolution:
         candidates: list[str] = []
@@ -157,9 +170,9 @@ class RecordResolver:
         return mention.values
 
     def _find_unknown_name(self) -> str | None:
-        """Return a capitalized word, after the first word, that no example phrase contains."""
-        words: list[str] = re.findall(r"(?<= )[A-Z][a-z]+", self.command.text)
-        return next((word for word in words if word.lower() not in count_example_words()), None)
+        """Return a word that stands where a name would and that is not in the vocabulary."""
+        words: list[str] = NAME_POSITION.findall(correct_spelling(self.command.template))
+        return next((word.title() for word in words if word not in count_example_words()), None)
 
     def _find_load(self) -> KnownLoad | None:
         references = self._resolve_load().candidates

@@ -13,7 +13,17 @@ TENS = "twenty thirty forty fifty sixty seventy eighty ninety"
 NUMBER_WORDS = dict(
     zip(f"{UNITS} {TEENS} {TENS}".split(), [*range(20), *range(20, 100, 10)], strict=True)
 )
-COUNT_WORDS = NUMBER_WORDS | {"forty five": 45, "half an": 0.5, "a half": 0.5, "half": 0.5, "an": 1}
+COUNT_WORDS = {
+    **{
+        f"{tens} {unit}": NUMBER_WORDS[tens] + NUMBER_WORDS[unit]
+        for tens in TENS.split()
+        for unit in UNITS.split()
+    },
+    **NUMBER_WORDS,
+    "half an": 0.5,
+    "half": 0.5,
+    "an": 1,
+}
 WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 # By the first two letters of the unit.
