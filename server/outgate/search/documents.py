@@ -1,5 +1,6 @@
 """Defines the text and tags that each kind of record is found by."""
 
+import string
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import PurePosixPath
@@ -14,7 +15,7 @@ from outgate.search import lexemes
 from outgate.search.folding import compact_text, fold_characters
 from outgate.search.lexemes import Tag, build_tag
 from outgate.search.models import SearchType
-from outgate.search.tokenizer import stem_word, tokenize_text
+from outgate.search.tokenizer import tokenize_text
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,7 +31,7 @@ class Document:
 
 
 def build_document_row(document: Document) -> dict[str, Any]:
-    """Return the columns of a SearchDocument, with `words` and `stems` for the lexicon."""
+    """Return the columns of a SearchDocument, with `words` for the lexicon."""
     positions = lexemes.collect_positions(
         tokenize_text(fold_characters(text)) for text in document.texts
     )
@@ -46,8 +47,7 @@ def build_document_row(document: Document) -> dict[str, Any]:
         "load_id": document.load_id,
         "occurred_at": document.occurred_at,
         "vector": lexemes.format_vector(document.org_id, tags, positions),
-        "words": " ".join(words),
-        "stems": " ".join(map(stem_word, words)),
+        "words": words,
     }
 
 
@@ -105,10 +105,10 @@ def build_action_document(org_id: str, message: Message, action: OperatorAction)
 
 
 def build_load_document(org_id: str, load: LoadSchema) -> Document:
-    reference_digits = "".join(filter(str.isdecimal, load.reference))
+    reference_number = load.reference.lstrip(string.ascii_letters)
     user_ids = filter(None, [load.dispatcher_id, load.driver_id])
     tags = [
-        *_list_key_tags(load.reference, reference_digits, load.container),
+        *_list_key_tags(load.reference, reference_number, load.container),
         *(build_tag(Tag.AUTHOR, user_id) for user_id in user_ids),
         build_tag(Tag.STATUS, load.status),
     ]

@@ -41,12 +41,13 @@ def build_snippet(full_text: str, patterns: Patterns) -> HighlightedTextSchema:
 
 
 def _choose_snippet_span(text: str, spans: list[Span]) -> Span:
-    def count_distinct_matches(index: int) -> int:
+    def count_matched_words(index: int) -> int:
         limit = spans[index][0] + SNIPPET_LENGTH - SNIPPET_LEAD_LENGTH
         nearby_spans = takewhile(lambda span: span[1] <= limit, spans[index:])
-        return len({text[left:right].casefold() for left, right in nearby_spans})
+        matched_text = " ".join(text[left:right] for left, right in nearby_spans)
+        return len(set(matched_text.casefold().split()))
 
-    anchor = spans[max(range(len(spans)), key=count_distinct_matches)] if spans else (0, 0)
+    anchor = spans[max(range(len(spans)), key=count_matched_words)] if spans else (0, 0)
     start = 0
     if anchor[0] > SNIPPET_LEAD_LENGTH:
         space_index = text.find(" ", anchor[0] - SNIPPET_LEAD_LENGTH, anchor[0])

@@ -25,6 +25,7 @@ def build_serial_token(owner_code: str, written: str, start: int) -> Token:
     digits = "".join(groups)
     serial = digits[:SERIAL_LENGTH]
     aliases = [serial, *groups, *_list_suffixes(serial), *_list_suffixes(digits)]
+    aliases.append(format_reference_lexeme(owner_code, digits))
     # In "MSKU123456 2 pallets" the last digit is probably not a check digit.
     if digits == serial or (written[-2] == " " and not iso6346.is_valid(owner_code + digits)):
         last_four_digits = serial[-3:] + iso6346.calc_check_digit(owner_code + serial)
@@ -61,7 +62,8 @@ def build_number_token(written: str, start: int) -> Token:
 def build_reference_lexeme(letters: str, digits: str) -> str | None:
     """Join the parts of a reference such as DR-1001 into one lexeme, or return None.
 
-    One rare lexeme is faster to look up than a phrase that starts with a frequent one.
+    One rare lexeme is faster to look up than a phrase. A phrase can also miss in a long file,
+    because a tsvector keeps only the first 256 positions of a lexeme.
     """
     if len(letters) > MAX_REFERENCE_LETTERS or len(digits) < MIN_REFERENCE_DIGITS:
         return None

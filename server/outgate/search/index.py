@@ -5,6 +5,7 @@ Read access is not indexed. Queries check it, so a membership change needs no wr
 
 from collections.abc import Collection, Iterable
 
+from pydantic_core import to_json
 from sqlalchemy import ARRAY, SQLColumnExpression, Text, any_, delete, literal, text
 
 from outgate.extensions import db
@@ -21,9 +22,10 @@ from outgate.search.documents import (
     build_message_document,
 )
 from outgate.search.models import SearchDocument, SearchType
+from outgate.search.tokenizer import stem_word
 
-# One statement for the document and its new words. It locks only the document's own row.
-UPSERT_DOCUMENT = text("""
+# One statement for the documents and their new words. It locks only the documents' own rows.
+UPSERT_DOCUMENTS = text("""
     WITH new_words AS (
         INSERT INTO search_words (org_id, word, stem)
         SELECT :org_id, word, stem
@@ -34,10 +36,8 @@ UPSERT_DOCUMENT = text("""
     )
     INSERT INTO search_documents
         (org_id, type, source_id, conversation_id, load_id, occurred_at, vector)
-    VALUES (
-        :org_id, :type, :source_id, :conversation_id, :load_id, :occurred_at,
-        CAST(:vector AS tsvector)
-    )
+    SELECT org_id, type, source_id, conversation_id, load_id, occurred_at, vector
+    FROM json_populate_recordset(NULL::search_documents, :documents)
     ON CONFLICT (source_id, org_id, type) DO UPDATE
     SET load_id = excluded.load_id, occurred_at = excluded.occurred_at, vector = excluded.vector
 """)
@@ -45,14 +45,15 @@ UPSERT_DOCUMENT = text("""
 
 def index_message(org_id: str, message: Message) -> None:
     """Index a flushed message with its files and operator actions."""
-    write_documents(list_message_documents(org_id, message))
+    write_documents(org_id, list_message_documents(org_id, message))
 
 
 def index_actions(org_id: str, message: Message) -> None:
     """Index the operator actions of a flushed message, after one was added or changed."""
     if not message.deleted:
+        actions = message.operator_actions
         write_documents(
-            build_action_document(org_id, message, action) for action in message.operator_actions
+            org_id, (build_action_document(org_id, message, action) for action in actions)
         )
 
 
@@ -89,9 +90,18 @@ def list_message_documents(org_id: str, message: Message) -> list[Document]:
     ]
 
 
-def write_documents(documents: Iterable[Document]) -> None:
-    if parameters := [build_document_row(document) for document in documents]:
-        db.session.connection().execute(UPSERT_DOCUMENT, parameters)
+def write_documents(org_id: str, documents: Iterable[Document]) -> None:
+    rows = [build_document_row(document) for document in documents]
+    if not rows:
+        return
+    words = {word for row in rows for word in row.pop("words")}
+    parameters = {
+        "org_id": org_id,
+        "documents": to_json(rows).decode(),
+        "words": " ".join(words),
+        "stems": " ".join(map(stem_word, words)),
+    }
+    db.session.connection().execute(UPSERT_DOCUMENTS, parameters)
 
 
 def _index_matching_loads(
@@ -101,4 +111,4 @@ def _index_matching_loads(
     condition = column == any_(literal(list(values), ARRAY(Text)))
     rows = db.session.execute(select_load_summaries(org_id).where(condition).order_by(Load.id))
     loads = (LoadSchema.model_validate(row._asdict()) for row in rows)
-    write_documents(build_load_document(org_id, load) for load in loads)
+    write_documents(org_id, (build_load_document(org_id, load) for load in loads))

@@ -90,10 +90,6 @@ def join_with_or(expressions: Iterable[str]) -> str:
     return f"({' | '.join(expressions)})"
 
 
-def join_with_and(expressions: Iterable[str]) -> str:
-    return f"({' & '.join(expressions)})"
-
-
 def format_any_lexeme(org_id: str, lexemes: Iterable[str]) -> str:
     return join_with_or(quote_lexeme(org_id, lexeme) for lexeme in lexemes)
 

@@ -1,5 +1,6 @@
 """Finds people, conversations, loads and customers by a name as it was typed."""
 
+import re
 from collections.abc import Sequence
 from functools import lru_cache
 from uuid import UUID
@@ -20,7 +21,8 @@ from outgate.search.tokenizer import tokenize_text
 from outgate.text import fold_text
 
 MAX_FILTER_MATCH_COUNT = 50
-NAME_SEPARATORS = " -_#/.,'&"
+NAME_SEPARATORS = " -_#/.,'&\N{EN DASH}\N{EM DASH}\N{RIGHT SINGLE QUOTATION MARK}"
+NAME_WORD = re.compile(f"[^{re.escape(NAME_SEPARATORS)}]+")
 
 
 def rank_people(org_id: str, name: str) -> list[tuple[int, SearchPersonSchema]]:
@@ -42,7 +44,7 @@ def rank_people(org_id: str, name: str) -> list[tuple[int, SearchPersonSchema]]:
 
 def select_ranked_channels(reader: Reader, name: str) -> Select[Conversation, int]:
     """Select readable channels whose name has every word of `name`, whole names first."""
-    words = fold_text(name).translate(dict.fromkeys(map(ord, NAME_SEPARATORS), " ")).split()
+    words = NAME_WORD.findall(fold_text(name))
     compact_name = func.translate(Conversation.folded_name, NAME_SEPARATORS, "", type_=Text)
     rank = case((compact_name == "".join(words), 0), else_=1)
     has_words = [compact_name.contains(word, autoescape=True) for word in words or [" "]]

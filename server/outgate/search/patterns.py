@@ -102,6 +102,8 @@ def _list_spellings(term: Term) -> Clause:
     if last.text.isdecimal() and len(last.text) == SERIAL_LENGTH + 1:
         serial = Slot(last.text[:SERIAL_LENGTH] + NO_CHECK_DIGIT, is_word=False)
         patterns.append((*phrase[:-1], serial))
+    if last.is_container_serial and len(phrase) == 2:
+        patterns.append((Slot(format_reference_lexeme(phrase[0].text, last.text), is_word=False),))
     return patterns
 
 

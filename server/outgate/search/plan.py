@@ -1,21 +1,14 @@
-"""Compiles a parsed query to one tsquery per rank."""
+"""Compiles a parsed query to tsquery conditions and highlight patterns."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from itertools import chain, pairwise
+from itertools import chain
 
-from outgate.search.folding import compact_text
-from outgate.search.identifiers import build_reference_lexeme
 from outgate.search.lexemes import (
-    Tag,
-    build_tag,
-    format_any_lexeme,
-    join_with_and,
     join_with_or,
     quote_lexeme,
 )
 from outgate.search.lexicon import Expansion, expand_slots
-from outgate.search.models import SearchType
 from outgate.search.parser import ParsedQuery, Term
 from outgate.search.patterns import Clause, Slot, build_clauses
 from outgate.search.ranking import Rank
@@ -28,17 +21,9 @@ ExpandedClause = list[ExpandedPattern]
 class QueryPlan:
     org_id: str
     terms: list[Term]
-    # Each tsquery includes the matches of the better ranks. An empty one matches everything.
-    tsqueries: dict[Rank, str]
+    # One tsquery per term, then one for the exclusions. A rank that cannot match is left out.
+    conditions: dict[Rank, list[str]]
     highlight_patterns: set[ExpandedPattern]
-
-    def get_tsqueries(self, search_type: SearchType) -> dict[Rank, str]:
-        """Add the rank of whole identifiers, which depends on `search_type`."""
-        lexemes = _list_identifier_lexemes(self.terms, search_type)
-        if not lexemes or Rank.WORD not in self.tsqueries:
-            return self.tsqueries
-        parts = [self.tsqueries[Rank.WORD], format_any_lexeme(self.org_id, lexemes)]
-        return {Rank.IDENTIFIER: join_with_and(parts), **self.tsqueries}
 
 
 def build_plan(
@@ -61,7 +46,7 @@ def build_plan(
         expanded_clauses = [expand_clause(clause, expansions) for clause in clauses]
         if all(expanded_clauses):
             parts = [format_clause(org_id, clause) for clause in expanded_clauses]
-            plan.tsqueries[rank] = " & ".join(parts + exclusions)
+            plan.conditions[rank] = parts + exclusions
             plan.highlight_patterns.update(*expanded_clauses)
     return plan
 
@@ -88,17 +73,3 @@ def _format_expansion(org_id: str, expansion: Expansion) -> str:
     if expansion.prefix:
         operands.append(f"{quote_lexeme(org_id, expansion.prefix)}:*")
     return join_with_or(operands)
-
-
-def _list_identifier_lexemes(terms: list[Term], search_type: SearchType) -> list[str]:
-    """List references typed with a space, and the keys of loads and files that the query names."""
-    lexemes = [
-        build_reference_lexeme(left.word, right.tokens[0].text)
-        for left, right in pairwise(terms)
-        if left.word and right.tokens[0].is_number
-    ]
-    if terms and search_type in (SearchType.LOADS, SearchType.FILES):
-        keys = [compact_text("".join(token.text for token in term.tokens)) for term in terms]
-        identifier_keys = [key for key in keys if not key.isalpha()]
-        lexemes += [build_tag(Tag.KEY, key) for key in {"".join(keys), *identifier_keys}]
-    return list(filter(None, lexemes))

@@ -4,6 +4,7 @@ Each batch locks its records against edits, so the caller commits after every ba
 """
 
 from collections.abc import Iterator, Sequence
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import Select, Text, cast, delete, func, select
@@ -68,9 +69,7 @@ def _reindex_messages(org_id: str, message_ids: Sequence[UUID]) -> None:
         .options(selectinload(Message.files).selectinload(FileRecord.pages))
         .with_for_update(read=True, of=Message)
     )
-    write_documents(
-        document for message in messages for document in list_message_documents(org_id, message)
-    )
+    write_documents(org_id, chain(*(list_message_documents(org_id, item) for item in messages)))
 
 
 def _select_message_ids(org_id: str) -> Select[UUID]:

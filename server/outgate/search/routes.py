@@ -15,7 +15,7 @@ from outgate.search.schemas import (
 # Per user and route. A fast typist without debouncing stays below it.
 SEARCH_RATE_LIMIT = "600 per minute"
 
-blueprint = APIBlueprint("search", __name__)
+blueprint = APIBlueprint("search", __name__, cli_group="search")
 blueprint.cli.add_command(rebuild_index)
 limit_search_rate = limiter.limit(lambda: SEARCH_RATE_LIMIT, key_func=lambda: current_user.id)
 

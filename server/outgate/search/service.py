@@ -7,8 +7,9 @@ from outgate.search.fallback import build_fallback, correct_query
 from outgate.search.filters import build_scope
 from outgate.search.identifiers import MIN_SUFFIX_LENGTH
 from outgate.search.models import SearchType
-from outgate.search.parser import ParsedQuery, parse_query
+from outgate.search.parser import STRAIGHT_QUOTES, ParsedQuery, parse_query
 from outgate.search.plan import QueryPlan, build_plan
+from outgate.search.rank_queries import build_rank_queries
 from outgate.search.ranking import Hit, format_cursor, parse_cursor
 from outgate.search.results import build_results
 from outgate.search.retrieval import START_CURSOR, find_hits
@@ -34,7 +35,7 @@ def search_records(reader: Reader, request: SearchQuery) -> SearchPageSchema:
     cursor, is_fallback = parse_cursor(request.cursor) if request.cursor else (START_CURSOR, False)
 
     def find_page_hits(plan: QueryPlan) -> list[Hit]:
-        tsqueries = plan.get_tsqueries(request.type)
+        tsqueries = build_rank_queries(scope.reader, plan, request.type)
         return find_hits(scope, request.type, tsqueries, request.row_limit, cursor)
 
     plan = build_plan(reader.org_id, query, prefix_indexes)
@@ -74,7 +75,7 @@ def find_suggestions(reader: Reader, query_text: str) -> SearchSuggestionsSchema
     query = parse_query(query_text)
     if query.filters or not query.terms:
         return SearchSuggestionsSchema(channels=[], people=[])
-    name = " ".join("".join(token.text for token in term.tokens) for term in query.terms)
+    name = query_text.translate(STRAIGHT_QUOTES).replace('"', " ")
     channels = names.select_ranked_channels(reader, name).limit(MAX_SUGGESTION_COUNT)
     people = [person for _, person in names.rank_people(reader.org_id, name) if person.active]
     return SearchSuggestionsSchema(
@@ -92,7 +93,7 @@ def _choose_prefix_indexes(query: ParsedQuery) -> set[int]:
 
 
 def _count_hits(scope: Scope, search_type: SearchType, plan: QueryPlan) -> int:
-    if not plan.tsqueries:
+    if not (tsqueries := build_rank_queries(scope.reader, plan, search_type)):
         return 0
-    rank = max(plan.tsqueries)
-    return len(find_hits(scope, search_type, {rank: plan.tsqueries[rank]}, MAX_RESULT_COUNT))
+    rank = max(tsqueries)
+    return len(find_hits(scope, search_type, {rank: tsqueries[rank]}, MAX_RESULT_COUNT))
