@@ -20,6 +20,8 @@ import {syncConversation} from './syncConversation';
 
 const MAX_PREFETCHED_CONVERSATIONS = 15;
 
+const isFetchResult = isAnyOf(cacheReplaced, changesReceived, rangeExtended, rangeLoaded);
+
 function selectOutdatedIds(state: RootState): string[] {
   return Object.entries(selectCaches(state))
     .filter(([conversationId, {cursor, latestRevision}]) => {
@@ -97,7 +99,7 @@ export function registerMessageListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: isAnyOf(cacheReplaced, changesReceived, rangeExtended, rangeLoaded),
+    predicate: isFetchResult,
     effect: ({payload}, {dispatch}) => {
       dispatch(storedMessagesFetched(payload.items));
     },
