@@ -42,15 +42,15 @@ function fetchAnchoredRange(
   anchorId: string,
 ): AppThunk<Promise<LoadedRange>> {
   return async dispatch => {
-    const {sequence} = await dispatch(fetchMessage(anchorId));
+    const anchor = await dispatch(fetchMessage(anchorId));
     const [olderPage, newerPage] = await Promise.all([
-      dispatch(fetchPage(location, 'older', sequence + 1)),
-      dispatch(fetchPage(location, 'newer', sequence)),
+      dispatch(fetchPage(location, 'older', anchor.sequence + 1)),
+      dispatch(fetchPage(location, 'newer', anchor.sequence)),
     ]);
     return {
       location,
       range: {first: getPageBound(olderPage), last: getPageBound(newerPage)},
-      items: [...olderPage.items, ...newerPage.items],
+      items: [anchor, ...olderPage.items, ...newerPage.items],
       revision: Math.min(olderPage.revision, newerPage.revision),
     };
   };
