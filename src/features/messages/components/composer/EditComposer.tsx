@@ -1,4 +1,3 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 
@@ -8,7 +7,7 @@ import {selectMembersById} from '@features/conversations';
 import {EMPTY_DRAFT, validateBody, type Draft} from '@features/outbox';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 import {useAppSelector} from '@shared/hooks/useAppStore';
-import {useConfirm} from '@shared/hooks/useConfirm';
+import {useDiscardConfirmation} from '@shared/hooks/useDiscardConfirmation';
 
 import {listMentionIds} from '../../services/mentions';
 import {ComposerBar} from './ComposerBar';
@@ -21,8 +20,6 @@ interface EditComposerProps {
 
 /** Edits a stored message, and leaves the conversation's draft untouched. */
 export function EditComposer({message, conversation, onClose}: EditComposerProps) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const membersById = useAppSelector(selectMembersById);
   const [editMessage, {isLoading}] = useEditMessageMutation();
   const [draft, setDraft] = useState<Draft>({
@@ -32,13 +29,7 @@ export function EditComposer({message, conversation, onClose}: EditComposerProps
   });
   const isChanged = draft.text.trim() !== message.body;
 
-  usePreventRemove(isChanged, async ({data}) => {
-    if (
-      await confirm({title: 'Discard your edit?', confirmLabel: 'Discard', isDestructive: true})
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardConfirmation(isChanged, 'Discard your edit?');
 
   async function requestEdit() {
     const messageEditRequest = {body: draft.text, mentionIds: listMentionIds(draft)};
