@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 
 import type {ApiError} from '@core/api/ApiError';
 import {selectIsConnected} from '@core/realtime/connectionSlice';
@@ -56,12 +56,14 @@ export function useMessageList(
     };
   }, [dispatch, location]);
 
-  // A change of `isConnected` repeats a first request that failed.
-  useEffect(() => {
+  const loadMissingPage = useEffectEvent(() => {
     if (!isLoaded) {
       loadPage();
+    } else if (failedRequest?.direction) {
+      loadPage(failedRequest.direction);
     }
-  }, [isLoaded, isConnected, loadPage]);
+  });
+  useEffect(() => loadMissingPage(), [isLoaded, isConnected, location]);
 
   // A background sync may load the list after its own first request failed.
   const isFailureCurrent = isLoaded === (failedRequest?.direction !== undefined);

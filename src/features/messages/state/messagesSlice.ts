@@ -1,4 +1,5 @@
 import {createSlice, current, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {createTransform} from 'redux-persist';
 
 import {api, type Message} from '@core/api/generated';
@@ -132,7 +133,9 @@ const messagesSlice = createSlice({
       })
       .addCase(syncRequested, state => {
         const {cachesById, openIds} = current(state);
-        state.cachesById = limitForMemory(cachesById, openIds);
+        // Unchanged caches keep their identity, so that they are not written to storage again.
+        const limitedCaches = limitForMemory(cachesById, openIds);
+        state.cachesById = copyWithStructuralSharing(cachesById, limitedCaches);
       })
       .addCase(getServerEventAction('message:ack'), (state, {payload}) => {
         if ('message' in payload) {
