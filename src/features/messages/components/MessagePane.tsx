@@ -41,7 +41,8 @@ export function MessagePane({
     anchorId,
   );
   const scroll = useListScroll(destination, list, anchorId, onClearAnchor);
-  const visibleSequence = scroll.isAtLatest ? list.messages.at(-1)?.sequence : undefined;
+  const latestSequence = list.messages.at(-1)?.sequence ?? 0;
+  const visibleSequence = list.isLoaded && scroll.isAtLatest ? latestSequence : undefined;
   const unreadAfter = useReadMarking(isInThread ? undefined : conversation, visibleSequence);
   const rows = useListRows(destination, list, unreadAfter);
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
