@@ -33,7 +33,7 @@ function MessageRowContent({
 }: MessageRowProps) {
   const styles = useStyles();
   const isStored = isStoredMessage(entry);
-  const showsAuthor = isStored && !isOwn && startsGroup;
+  const showsAuthor = isStored && !isOwn && (startsGroup || isHighlighted);
 
   return (
     <View testID="message-row">
@@ -54,7 +54,7 @@ function MessageRowContent({
             {showsAuthor && <AuthorLine message={entry} />}
             <MessageBubble entry={entry} isOwn={isOwn} />
             {isStored ? <MessageFooter message={entry} /> : <UnsentStatus item={entry} />}
-            {isStored && isOwn && (endsGroup || showsReceipt) && (
+            {isStored && isOwn && (endsGroup || showsReceipt || isHighlighted) && (
               <SentStatus message={entry} showsReceipt={showsReceipt} />
             )}
           </View>
