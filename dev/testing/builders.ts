@@ -34,6 +34,9 @@ export function buildOperator(fields?: Partial<Operator>): Operator {
     name: 'Billing',
     domain: 'billing',
     enabled: true,
+    introduction: 'I add charges and send invoices.',
+    exampleRequests: ['Send an invoice'],
+    loadRequests: ['Invoice status'],
     ...fields,
   };
 }
@@ -75,6 +78,8 @@ export function buildMessage({sequence = 1, ...fields}: Partial<Message> = {}): 
     fileIds: [],
     files: [],
     operatorActions: [],
+    pendingOperatorIds: [],
+    suggestions: [],
     reactions: [],
     sequence,
     revision: sequence,

@@ -18,6 +18,7 @@ from outgate.carrier_platform import routes as platform_routes
 from outgate.config import Settings
 from outgate.conversations import routes as conversation_routes
 from outgate.errors import ApiError, handle_api_error, handle_http_error
+from outgate.extensions import mail
 from outgate.files import routes as file_routes
 from outgate.loads import routes as load_routes
 from outgate.messages import routes as message_routes
@@ -74,4 +75,5 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     extension_setup.configure_sockets(app, settings, socket_manager)
     extension_setup.configure_celery(app, settings)
     configure_sso(app, settings)
+    mail.init_app(app)
     return app

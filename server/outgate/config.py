@@ -35,6 +35,13 @@ class Settings(DatabaseSettings):
     platform_api_key: SecretStr
     platform_webhook_secret: Secret
 
+    mail_server: str | None = None
+    mail_port: int = 587
+    mail_username: str | None = None
+    mail_password: SecretStr = SecretStr("")
+    # Defaults to no-reply at the host of `public_url`.
+    mail_sender: str | None = None
+
     oidc_issuer: str | None = None
     oidc_client_id: str | None = None
     oidc_client_secret: SecretStr | None = None

@@ -54,6 +54,10 @@ class ErrorCode(StrEnum):
     IMAGE_TOO_LARGE = auto()
     STORAGE_FULL = auto()
 
+    ACTION_ALREADY_DECIDED = auto()
+    ACTION_NOT_RETRYABLE = auto()
+    REQUESTER_REQUIRED = auto()
+
     SEARCH_AFTER_INVALID = auto()
     SEARCH_BEFORE_INVALID = auto()
     SEARCH_CUSTOMER_INVALID = auto()

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from outgate.files.schemas import PostedFileSchema
 from outgate.loads.models import LoadStatus
-from outgate.operators.schemas import OperatorActionSchema
+from outgate.operators.schemas import PostedActionSchema
 from outgate.paging import Page, PageQuery
 from outgate.schemas import OutputSchema
 
@@ -62,19 +62,12 @@ class LoadPageSchema(Page[LoadSchema]):
     )
 
 
-class LoadActionSchema(OperatorActionSchema):
-    """An operator action with the location of its message."""
-
-    conversation_id: UUID
-    parent_id: UUID | None
-
-
 class LoadDetailSchema(LoadSchema):
     """Files and actions are those that the user can read, newest first."""
 
     channel_id: UUID | None
     files: list[PostedFileSchema]
-    operator_actions: list[LoadActionSchema]
+    operator_actions: list[PostedActionSchema]
 
 
 class LoadsRefreshSchema(OutputSchema):

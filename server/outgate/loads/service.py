@@ -3,8 +3,7 @@
 from sqlalchemy import select, tuple_
 
 from outgate.accounts.models import Org
-from outgate.conversations.access import Reader, is_readable_by
-from outgate.conversations.models import Conversation
+from outgate.conversations.access import Reader
 from outgate.conversations.service import find_load_channel
 from outgate.errors import NotFoundError
 from outgate.extensions import db
@@ -13,16 +12,13 @@ from outgate.loads.models import Customer, Load, build_match_key
 from outgate.loads.schemas import (
     CustomerSchema,
     LaneSchema,
-    LoadActionSchema,
     LoadDetailSchema,
     LoadListQuery,
     LoadPageSchema,
     NameListQuery,
 )
 from outgate.loads.summaries import get_load_summary, list_load_summaries
-from outgate.messages.models import Message
-from outgate.operators.models import OperatorAction
-from outgate.operators.schemas import OperatorActionSchema
+from outgate.operators.listing import list_load_actions
 
 
 def get_load(org_id: str, load_id: str) -> Load:
@@ -48,7 +44,7 @@ def get_load_detail(reader: Reader, load_id: str) -> LoadDetailSchema:
         **dict(summary),
         channel_id=channel.id if channel else None,
         files=list_load_files(reader, load_id),
-        operator_actions=_list_load_actions(reader, load_id),
+        operator_actions=list_load_actions(reader, load_id),
     )
 
 
@@ -72,21 +68,3 @@ def list_lanes(org_id: str, query: NameListQuery) -> list[LaneSchema]:
     )
     names = db.session.scalars(statement.distinct().order_by(Load.lane).limit(query.row_limit))
     return [LaneSchema(name=name) for name in names]
-
-
-def _list_load_actions(reader: Reader, load_id: str) -> list[LoadActionSchema]:
-    rows = db.session.execute(
-        select(OperatorAction, Message.conversation_id, Message.parent_id)
-        .join_from(OperatorAction, Message)
-        .join(Conversation)
-        .where(OperatorAction.load_id == load_id, is_readable_by(reader))
-        .order_by(OperatorAction.created_at.desc())
-    )
-    return [
-        LoadActionSchema(
-            **dict(OperatorActionSchema.model_validate(action)),
-            conversation_id=conversation_id,
-            parent_id=parent_id,
-        )
-        for action, conversation_id, parent_id in rows
-    ]

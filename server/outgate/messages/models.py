@@ -3,6 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from outgate.database import CreatedAt, Model, UuidPrimaryKey
@@ -40,6 +41,11 @@ class Message(Model):
         UniqueConstraint("conversation_id", "revision"),
         Index(None, "conversation_id", "sequence", postgresql_where=text("parent_id IS NULL")),
         Index(None, "parent_id", "sequence", postgresql_where=text("parent_id IS NOT NULL")),
+        Index(
+            "ix_messages_pending_requests",
+            "conversation_id",
+            postgresql_where=text("pending_operator_ids <> '{}'"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -61,6 +67,10 @@ class Message(Model):
     created_at: Mapped[CreatedAt]
     edited_at: Mapped[datetime | None]
     deleted: Mapped[bool] = mapped_column(default=False)
+    # The operators that have not answered this message yet.
+    pending_operator_ids: Mapped[list[str]] = mapped_column(default=list, server_default="{}")
+    # The chips of an operator's reply.
+    suggestions: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
 
     files: Mapped[list[FileRecord]] = relationship(lazy="selectin", order_by=FileRecord.created_at)
     operator_actions: Mapped[list[OperatorAction]] = relationship(

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 from outgate.errors import ErrorCode, InvalidRequestError
 from outgate.files.schemas import FileRecordSchema
 from outgate.messages.models import AuthorKind, ReactionKind
-from outgate.operators.schemas import OperatorActionSchema
+from outgate.operators.schemas import OperatorActionSchema, SuggestionSchema
 from outgate.paging import Page, PageSizeQuery
 from outgate.schemas import Identifier, InputSchema, OutputSchema, Revision
 
@@ -80,6 +80,8 @@ class MessageSchema(OutputSchema):
     file_ids: list[UUID]
     files: list[FileRecordSchema]
     operator_actions: list[OperatorActionSchema]
+    pending_operator_ids: list[str] = Field(description="Operators still working on this message")
+    suggestions: list[SuggestionSchema]
     reactions: list[ReactionSchema]
     sequence: int
     revision: int

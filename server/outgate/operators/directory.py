@@ -7,6 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from outgate.extensions import db
 from outgate.operators.models import Operator, OperatorDomain
+from outgate.operators.profiles import PROFILES
+from outgate.operators.schemas import OperatorSchema
 
 
 def create_missing_operators(org_id: str) -> None:
@@ -24,3 +26,14 @@ def list_operators(org_id: str) -> Sequence[Operator]:
 
 def list_enabled_operators(org_id: str) -> list[Operator]:
     return [operator for operator in list_operators(org_id) if operator.enabled]
+
+
+def serialize_operator(operator: Operator) -> OperatorSchema:
+    return OperatorSchema(
+        id=operator.id,
+        org_id=operator.org_id,
+        name=operator.name,
+        domain=operator.domain,
+        enabled=operator.enabled,
+        **PROFILES[operator.domain]._asdict(),
+    )

@@ -1,10 +1,13 @@
+from datetime import datetime
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from outgate.database import CreatedAt, Model, OrgId, UuidPrimaryKey
+from outgate.files.models import FileKind
 
 
 class OperatorDomain(StrEnum):
@@ -18,6 +21,11 @@ class ActionResult(StrEnum):
     DONE = auto()
     FAILED = auto()
     NEEDS_APPROVAL = auto()
+
+
+class Decision(StrEnum):
+    APPROVED = auto()
+    REJECTED = auto()
 
 
 class Operator(Model):
@@ -41,7 +49,42 @@ class OperatorAction(Model):
     operator_id: Mapped[str] = mapped_column(ForeignKey("operators.id"))
     load_id: Mapped[str | None] = mapped_column(index=True)
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), index=True)
-    requested_by: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    requested_by: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
     summary: Mapped[str]
     result: Mapped[ActionResult]
     created_at: Mapped[CreatedAt]
+
+    # The interpreter's ToolCall, which runs again at approval and at a retry.
+    call: Mapped[dict[str, Any]] = mapped_column(server_default="{}")
+    # The fields of ActionCardSchema.
+    card_fields: Mapped[dict[str, Any]] = mapped_column(server_default="{}")
+    decision: Mapped[Decision | None]
+    decided_at: Mapped[datetime | None]
+    is_running: Mapped[bool] = mapped_column(default=False, server_default="false")
+    failure_reason: Mapped[str | None]
+    can_retry: Mapped[bool] = mapped_column(default=False, server_default="false")
+
+    @property
+    def card(self) -> dict[str, Any]:
+        return {"title": self.summary} | self.card_fields
+
+
+class OperatorTurn(Model):
+    """The context that an operator's reply, `message_id`, gives the next request in its thread."""
+
+    __tablename__ = "operator_turns"
+
+    message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
+    interpretation: Mapped[dict[str, Any]]
+
+
+class DocumentRequest(Model):
+    """An open request for a load's paperwork. `message_id` is the message that asks the driver."""
+
+    __tablename__ = "document_requests"
+
+    message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
+    org_id: Mapped[OrgId]
+    load_id: Mapped[str] = mapped_column(index=True)
+    kind: Mapped[FileKind]
+    requested_by: Mapped[str] = mapped_column(ForeignKey("users.id"))

@@ -37,6 +37,10 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   message_deleted: 'That message was deleted.',
   nested_reply: 'A reply can’t have its own thread. Reply to the first message instead.',
 
+  action_already_decided: 'This was already approved or rejected.',
+  action_not_retryable: 'This can’t be tried again. Send the operator a new request.',
+  requester_required: 'Only the person who asked can do this.',
+
   file_already_attached: 'That file was already sent. Attach it again to send another copy.',
   file_empty: 'That file is empty. Choose another one.',
   file_expired: 'The file needs to be uploaded again. Tap Retry.',
