@@ -100,6 +100,8 @@ class EchoServer:
             sequence=revision,
             revision=revision,
             reply_count=0,
+            pending_operator_ids=[],
+            suggestions=[],
             created_at=get_utc_now(),
             deleted=False,
         )

@@ -357,6 +357,15 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column(
+            "pending_operator_ids", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "suggestions",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
         ),
@@ -380,6 +389,13 @@ def upgrade() -> None:
         ["parent_id", "sequence"],
         unique=False,
         postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_pending_requests",
+        "messages",
+        ["conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("pending_operator_ids <> '{}'"),
     )
     op.create_table(
         "notify_prefs",
@@ -416,6 +432,38 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_attention_requests_user_id"), "attention_requests", ["user_id"], unique=False
+    )
+    op.create_table(
+        "document_requests",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "pod",
+                "invoice",
+                "rate_con",
+                "bol",
+                "other",
+                name="filekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("requested_by", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_document_requests_message_id")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_document_requests_org_id")),
+        sa.ForeignKeyConstraint(
+            ["requested_by"], ["users.id"], name=op.f("fk_document_requests_requested_by")
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_document_requests")),
+    )
+    op.create_index(
+        op.f("ix_document_requests_load_id"), "document_requests", ["load_id"], unique=False
     )
     op.create_table(
         "files",
@@ -500,6 +548,24 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "call", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "card_fields",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column(
+            "decision",
+            sa.Enum("approved", "rejected", name="decision", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_running", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("can_retry", sa.Boolean(), server_default="false", nullable=False),
         sa.ForeignKeyConstraint(
             ["message_id"], ["messages.id"], name=op.f("fk_operator_actions_message_id")
         ),
@@ -516,6 +582,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_operator_actions_message_id"), "operator_actions", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_operator_actions_requested_by"), "operator_actions", ["requested_by"], unique=False
+    )
+    op.create_table(
+        "operator_turns",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("interpretation", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_operator_turns_message_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_operator_turns")),
     )
     op.create_table(
         "reactions",
@@ -558,6 +636,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("file_pages")
     op.drop_table("reactions")
+    op.drop_table("operator_turns")
+    op.drop_index(op.f("ix_operator_actions_requested_by"), table_name="operator_actions")
     op.drop_index(op.f("ix_operator_actions_message_id"), table_name="operator_actions")
     op.drop_index(op.f("ix_operator_actions_load_id"), table_name="operator_actions")
     op.drop_table("operator_actions")
@@ -565,10 +645,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_files_org_id_load_id"), table_name="files")
     op.drop_index(op.f("ix_files_message_id"), table_name="files")
     op.drop_table("files")
+    op.drop_index(op.f("ix_document_requests_load_id"), table_name="document_requests")
+    op.drop_table("document_requests")
     op.drop_index(op.f("ix_attention_requests_user_id"), table_name="attention_requests")
     op.drop_index(op.f("ix_attention_requests_load_id"), table_name="attention_requests")
     op.drop_table("attention_requests")
     op.drop_table("notify_prefs")
+    op.drop_index(
+        "ix_messages_pending_requests",
+        table_name="messages",
+        postgresql_where=sa.text("pending_operator_ids <> '{}'"),
+    )
     op.drop_index(
         op.f("ix_messages_parent_id_sequence"),
         table_name="messages",

@@ -239,6 +239,25 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listWaitingApprovals: build.query<ListWaitingApprovalsApiResponse, ListWaitingApprovalsApiArg>({
+      query: () => ({url: `/operator-actions/waiting`}),
+    }),
+    decideOperatorAction: build.mutation<
+      DecideOperatorActionApiResponse,
+      DecideOperatorActionApiArg
+    >({
+      query: queryArg => ({
+        url: `/operator-actions/${encodeURIComponent(String(queryArg.actionId))}/decision`,
+        method: 'POST',
+        body: queryArg.decisionRequest,
+      }),
+    }),
+    retryOperatorAction: build.mutation<RetryOperatorActionApiResponse, RetryOperatorActionApiArg>({
+      query: queryArg => ({
+        url: `/operator-actions/${encodeURIComponent(String(queryArg.actionId))}/retry`,
+        method: 'POST',
+      }),
+    }),
     listOperators: build.query<ListOperatorsApiResponse, ListOperatorsApiArg>({
       query: () => ({url: `/operators`}),
     }),
@@ -450,6 +469,18 @@ export type ListRepliesApiArg = {
   cursor?: number | null;
   direction?: 'older' | 'newer';
 };
+export type ListWaitingApprovalsApiResponse =
+  /** status 200 Successful response */ PostedActionPage;
+export type ListWaitingApprovalsApiArg = void;
+export type DecideOperatorActionApiResponse = /** status 200 Successful response */ OperatorAction;
+export type DecideOperatorActionApiArg = {
+  actionId: string;
+  decisionRequest: DecisionRequest;
+};
+export type RetryOperatorActionApiResponse = /** status 200 Successful response */ OperatorAction;
+export type RetryOperatorActionApiArg = {
+  actionId: string;
+};
 export type ListOperatorsApiResponse = /** status 200 Successful response */ OperatorPage;
 export type ListOperatorsApiArg = void;
 export type SearchRecordsApiResponse = /** status 200 Successful response */ SearchPage;
@@ -531,6 +562,9 @@ export type ErrorCode =
   | 'image_damaged'
   | 'image_too_large'
   | 'storage_full'
+  | 'action_already_decided'
+  | 'action_not_retryable'
+  | 'requester_required'
   | 'search_after_invalid'
   | 'search_before_invalid'
   | 'search_customer_invalid'
@@ -638,10 +672,64 @@ export type FileRecord = {
   uploadedBy: string;
   width: number | null;
 };
+export type ActionAttachment = {
+  /** Null until the file exists */
+  fileId: string | null;
+  name: string;
+};
+export type StepState = 'done' | 'warning' | 'pending' | 'failed';
+export type ActionStep = {
+  detail: string | null;
+  state: StepState;
+  title: string;
+};
+export type ActionColumn = {
+  isNumeric: boolean;
+  title: string;
+};
+export type MessageLocation = {
+  conversationId: string;
+  messageId: string;
+  parentId: string | null;
+  sequence: number;
+};
+export type ActionRow = {
+  cells: string[];
+  /** A second line under the cells */
+  detail: string | null;
+  /** The load that the row opens */
+  loadId: string | null;
+  /** The message that the row opens */
+  message: MessageLocation | null;
+};
+export type ActionTable = {
+  columns: ActionColumn[];
+  omittedRowCount: number;
+  rows: ActionRow[];
+};
+export type ActionCard = {
+  amountCents: number | null;
+  attachments: ActionAttachment[];
+  recipient: string | null;
+  steps: ActionStep[];
+  table: ActionTable | null;
+  /** The exact text that the action sends */
+  text: string | null;
+  title: string;
+};
+export type Decision = 'approved' | 'rejected';
 export type ActionResult = 'done' | 'failed' | 'needs_approval';
 export type OperatorAction = {
+  /** Whether `requestedBy` can try the action again */
+  canRetry: boolean;
+  card: ActionCard;
   createdAt: string;
+  decidedAt: string | null;
+  decision: Decision | null;
+  failureReason: string | null;
   id: string;
+  /** Approved or retried; `result` changes when it finishes */
+  isRunning: boolean;
   loadId: string | null;
   messageId: string;
   operatorId: string;
@@ -653,6 +741,11 @@ export type ReactionKind = 'thumbs_up' | 'check_mark' | 'eyes' | 'thanks' | 'hea
 export type Reaction = {
   kind: ReactionKind;
   userId: string;
+};
+export type Suggestion = {
+  label: string;
+  /** The message to send, with any mention that it needs */
+  text: string;
 };
 export type Message = {
   authorId: string;
@@ -671,10 +764,13 @@ export type Message = {
   mentionIds: string[];
   operatorActions: OperatorAction[];
   parentId: string | null;
+  /** Operators still working on this message */
+  pendingOperatorIds: string[];
   reactions: Reaction[];
   replyCount: number;
   revision: number;
   sequence: number;
+  suggestions: Suggestion[];
 };
 export type MessageChanges = {
   hasMore: boolean;
@@ -833,16 +929,26 @@ export type LoadPage = {
   /** The org's last successful sync with the platform */
   syncedAt: string | null;
 };
-export type LoadAction = {
+export type PostedAction = {
+  /** Whether `requestedBy` can try the action again */
+  canRetry: boolean;
+  card: ActionCard;
   conversationId: string;
   createdAt: string;
+  decidedAt: string | null;
+  decision: Decision | null;
+  failureReason: string | null;
   id: string;
+  /** Approved or retried; `result` changes when it finishes */
+  isRunning: boolean;
   loadId: string | null;
+  loadReference: string | null;
   messageId: string;
   operatorId: string;
   parentId: string | null;
   requestedBy: string;
   result: ActionResult;
+  sequence: number;
   summary: string;
 };
 export type LoadDetail = {
@@ -864,7 +970,7 @@ export type LoadDetail = {
   lane: string;
   lastFreeDay: string | null;
   needsUserIds: string[];
-  operatorActions: LoadAction[];
+  operatorActions: PostedAction[];
   outGateAt: string | null;
   reference: string;
   status: LoadStatus;
@@ -880,11 +986,22 @@ export type ReactionRequest = {
   kind: ReactionKind;
   selected: boolean;
 };
+export type PostedActionPage = {
+  items: PostedAction[];
+  nextCursor: string | null;
+};
+export type DecisionRequest = {
+  decision: Decision;
+};
 export type OperatorDomain = 'command' | 'billing' | 'payables' | 'collections';
 export type Operator = {
   domain: OperatorDomain;
   enabled: boolean;
+  exampleRequests: string[];
   id: string;
+  introduction: string;
+  /** Examples for a conversation that has a load */
+  loadRequests: string[];
   name: string;
   orgId: string;
 };
@@ -961,6 +1078,9 @@ export const {
   useEditMessageMutation,
   useSetReactionMutation,
   useListRepliesQuery,
+  useListWaitingApprovalsQuery,
+  useDecideOperatorActionMutation,
+  useRetryOperatorActionMutation,
   useListOperatorsQuery,
   useSearchRecordsQuery,
   useCountSearchResultsQuery,
