@@ -99,3 +99,14 @@ def test_archived_channel_refuses_messages(client, user, connect_socket):
     update_channel(client, user, channel, archived=True)
 
     assert connect_socket(user).send_message(channel)["error"]["code"] == "channel_archived"
+
+
+def test_change_event_lists_the_current_members(client, org, user, connect_socket):
+    channel = create_channel(user)
+    member = create_user(org)
+    socket = connect_socket(member)
+
+    add_member(client, user, channel, member)
+
+    [change] = socket.list_payloads("conversation:update")
+    assert set(change["memberUserIds"]) == {user.id, member.id}
