@@ -5,11 +5,10 @@ import {expect, test} from './support/fixtures';
 test('acceptance check 2, channel half: only its members see a new private channel', async ({
   org,
   openApp,
+  connectUser,
 }) => {
-  const [creator, member, nonMember] = await Promise.all(
-    [org.dispatcher, org.billing, org.admin].map(user => openApp(user)),
-  );
-  await Promise.all([creator, member, nonMember].map(openConversationsTab));
+  const [creator, member] = await Promise.all([openApp(org.dispatcher), openApp(org.billing)]);
+  await Promise.all([creator, member].map(openConversationsTab));
 
   await clickButton(creator, 'Create your first channel');
   await creator.getByLabel('Name', {exact: true}).fill('Lane-Newark');
@@ -22,10 +21,15 @@ test('acceptance check 2, channel half: only its members see a new private chann
 
   await expect(creator.getByRole('heading', {name: 'Lane-Newark'}).first()).toBeVisible();
   await expect(getConversationRow(member, 'Lane-Newark')).toBeVisible();
-  await expect(nonMember.getByText('No conversations yet')).toBeVisible();
-  await clickButton(nonMember, 'New conversation');
-  await nonMember.getByRole('button', {name: 'Browse channels'}).click();
-  await expect(nonMember.getByText('No public channels yet')).toBeVisible();
+
+  // A public channel with a similar name shows that the non-member's search did run.
+  await (await connectUser(org.dispatcher)).createChannel({name: 'Lane-Edison'});
+  const nonMember = await openApp(org.admin);
+  await openConversationsTab(nonMember);
+  await clickButton(nonMember, 'Browse channels');
+  await expect(nonMember.getByText(/^Lane-/)).toHaveText(['Lane-Edison']);
+  await nonMember.getByRole('searchbox').fill('Lane-Newark');
+  await expect(nonMember.getByText('No channels match')).toBeVisible();
 });
 
 test('a driver finds a public channel and joins it', async ({org, openApp, connectUser}) => {

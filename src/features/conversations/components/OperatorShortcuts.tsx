@@ -37,9 +37,14 @@ export function OperatorShortcuts() {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: SPACING.md, padding: SPACING.xs},
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    marginBottom: SPACING.md,
+    padding: SPACING.xs,
+  },
   shortcut: {
-    flexGrow: 1,
     minWidth: '24%',
     alignItems: 'center',
     gap: SPACING.xs,

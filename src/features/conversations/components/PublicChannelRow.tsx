@@ -20,10 +20,12 @@ interface PublicChannelRowProps {
 
 export function PublicChannelRow({listedChannel}: PublicChannelRowProps) {
   const navigation = useNavigation();
-  // Only the cached copy follows joins and live events.
-  const channel = useAppSelector(
-    state => selectConversation(state, listedChannel.id) ?? listedChannel,
-  );
+  const cachedChannel = useAppSelector(state => selectConversation(state, listedChannel.id));
+  // A join updates only the cached copy.
+  const channel =
+    cachedChannel && cachedChannel.revision > listedChannel.revision
+      ? cachedChannel
+      : listedChannel;
   const subtitle = useAppSelector(state => selectConversationSubtitle(state, channel));
   const isMember = channel.memberIds.includes(useAppSelector(selectUserId));
   const {joinChannel, isJoining} = useJoinChannel();

@@ -41,7 +41,6 @@ export function ConversationsScreen() {
     return (
       <ScrollScreen header={banner} onRefresh={refresh}>
         <NoConversationsNotice />
-        <NewConversationButton />
       </ScrollScreen>
     );
   }
