@@ -43,10 +43,10 @@ test('new channel', async ({openApp}) => {
   await page.getByRole('button', {name: 'New channel'}).click();
   await page.getByRole('radio', {name: 'Private'}).click();
   await page.getByRole('radio', {name: 'Load', exact: true}).click();
-  await page.getByRole('radio', {name: 'DR-1001'}).waitFor();
+  await page.getByRole('radio', {name: 'DR-1040'}).waitFor();
   await captureScene(page, 'new-channel-load-picker');
 
-  await page.getByRole('radio', {name: 'DR-1001'}).click();
+  await page.getByRole('radio', {name: 'DR-1040'}).click();
   await clickButton(page, 'Add');
   await page.getByRole('checkbox', {name: 'Aisha Bello'}).click();
   await clickButton(page, 'Done');
