@@ -1,7 +1,7 @@
 import Hash from 'lucide-react-native/icons/hash';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, useRef} from 'react';
-import {StyleSheet, View, type TextInput} from 'react-native';
+import type {TextInput} from 'react-native';
 
 import {OfflineBanner, useCurrentUser} from '@features/auth';
 import type {RootScreenProps} from '@navigation/types';
@@ -11,7 +11,6 @@ import {FormScreen} from '@shared/components/FormScreen';
 import {RowGroup} from '@shared/components/RowGroup';
 import {StackHeader} from '@shared/components/StackHeader';
 import {TextField} from '@shared/components/TextField';
-import {SPACING} from '@shared/constants/theme';
 
 import {ChannelLinkField} from '../components/ChannelLinkField';
 import {MemberRow} from '../components/MemberRow';
@@ -40,10 +39,10 @@ export function NewChannelScreen({navigation}: RootScreenProps<'NewChannel'>) {
         </>
       }
       footer={
-        <View style={styles.footer}>
+        <>
           {errors.form ? <FieldError message={errors.form} /> : null}
           <Button label="Create channel" isBusy={isSubmitting} onPress={submitForm} />
-        </View>
+        </>
       }>
       <TextField
         ref={nameInputRef}
@@ -81,7 +80,3 @@ export function NewChannelScreen({navigation}: RootScreenProps<'NewChannel'>) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {gap: SPACING.sm},
-});

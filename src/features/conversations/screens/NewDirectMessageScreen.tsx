@@ -40,19 +40,6 @@ export function NewDirectMessageScreen() {
           {isAtLimit && <NoticeBanner icon={Info} tone="info" message={LIMIT_MESSAGE} />}
         </SearchHeader>
       }>
-      {recipients.length > 0 && (
-        <ChipRow label="Recipients">
-          {recipients.map(member => (
-            <Chip
-              key={member.id}
-              label={member.name}
-              isSelected
-              trailingIcon={X}
-              onPress={() => toggleRecipient(member)}
-            />
-          ))}
-        </ChipRow>
-      )}
       <SectionedCardList
         items={list.candidates}
         getSectionTitle={({kind}) => (kind === 'user' ? 'People' : 'AI operators')}
@@ -83,6 +70,19 @@ export function NewDirectMessageScreen() {
       />
       <KeyboardStickyView offset={{opened: insets.bottom}}>
         <BottomActionBar>
+          {recipients.length > 0 && (
+            <ChipRow label="Recipients" isFullBleed>
+              {recipients.map(member => (
+                <Chip
+                  key={member.id}
+                  label={member.name}
+                  isSelected
+                  trailingIcon={X}
+                  onPress={() => toggleRecipient(member)}
+                />
+              ))}
+            </ChipRow>
+          )}
           <Button
             label="Start conversation"
             isDisabled={recipients.length === 0}

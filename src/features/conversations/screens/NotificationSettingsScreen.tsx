@@ -26,7 +26,7 @@ const LEVEL_OPTIONS = [
     level: 'all',
     icon: Bell,
     title: 'All messages',
-    subtitle: 'Every message, and replies in your threads',
+    subtitle: 'Including replies in your threads',
   },
   {
     level: 'mentions',
@@ -38,7 +38,7 @@ const LEVEL_OPTIONS = [
     level: 'muted',
     icon: BellOff,
     title: 'Muted',
-    subtitle: 'No notifications. Mentions still show a badge.',
+    subtitle: 'Mentions still show a badge',
   },
 ] as const;
 
