@@ -1,41 +1,31 @@
 """Chooses the page of a file that a result shows."""
 
-import re
 from collections.abc import Sequence
-from functools import lru_cache
 
 from outgate.files.models import FilePage
-from outgate.search.folding import compact_text
-from outgate.search.highlights import Patterns, build_snippet
-from outgate.search.plan import ExpandedPattern
+from outgate.search.folding import fold_characters
+from outgate.search.highlights import build_snippet
+from outgate.search.plan import QueryPlan
 from outgate.search.schemas import HighlightedTextSchema
-from outgate.search.tokenizer import repair_misread_digits
 
-MAX_SNIPPET_PAGE_COUNT = 5
+# Tokenizing every page of a long file is slow, so only the likeliest pages are tried.
+MAX_TOKENIZED_PAGE_COUNT = 10
+NUMBER_SEPARATORS = str.maketrans("", "", " -,()")
 
 
 def find_page_snippet(
-    pages: Sequence[FilePage], patterns: Patterns
+    pages: Sequence[FilePage], plan: QueryPlan
 ) -> tuple[int, HighlightedTextSchema] | tuple[None, None]:
-    """Tokenizing every page is slow, so substring tests choose the pages to try."""
-    likely_pages = sorted(pages, key=lambda page: -_count_likely_matches(page.text, patterns))
-    for page in likely_pages[:MAX_SNIPPET_PAGE_COUNT]:
-        snippet = build_snippet(page.text, patterns)
+    """Return the number and snippet of the matching page that has the most of the typed text."""
+    # The expanded patterns must not order the pages, because they can include private words.
+    typed_texts = {token.text for term in plan.terms for token in term.tokens}
+
+    def count_typed_texts(page: FilePage) -> int:
+        page_text = fold_characters(page.text).casefold().translate(NUMBER_SEPARATORS)
+        return sum(typed_text in page_text for typed_text in typed_texts)
+
+    for page in sorted(pages, key=count_typed_texts, reverse=True)[:MAX_TOKENIZED_PAGE_COUNT]:
+        snippet = build_snippet(page.text, plan.highlight_patterns)
         if snippet.highlights:
             return page.page_number, snippet
     return None, None
-
-
-def _count_likely_matches(text: str, patterns: Patterns) -> int:
-    compacted_text = compact_text(repair_misread_digits(text))
-    return sum(bool(_compile_pattern(pattern).search(compacted_text)) for pattern in patterns)
-
-
-@lru_cache(maxsize=256)
-def _compile_pattern(pattern: ExpandedPattern) -> re.Pattern[str]:
-    """Compile a regular expression that finds `pattern` in a compacted text."""
-    groups = (
-        "|".join(map(compact_text, filter(None, [*expansion.lexemes, expansion.prefix])))
-        for expansion in pattern
-    )
-    return re.compile("".join(f"(?:{group})" for group in groups))

@@ -25,7 +25,7 @@ def build_rank_queries(
         if lexemes := _list_identifier_lexemes(plan.terms, search_type):
             has_identifier = format_any_lexeme(plan.org_id, lexemes)
             conditions[Rank.IDENTIFIER] = [*conditions[Rank.WORD], has_identifier]
-        if search_type == SearchType.FILES:
+        if search_type == SearchType.FILES and plan.terms:
             conditions[Rank.PREFIX] = _include_linked_loads(reader, plan)
     return {rank: " & ".join(parts) for rank, parts in conditions.items()}
 

@@ -11,9 +11,10 @@ from outgate.loads.models import Load
 from outgate.loads.summaries import fetch_load_summaries, select_load_summaries
 from outgate.search import sources
 from outgate.search.documents import list_load_details
-from outgate.search.highlights import Patterns, build_snippet, highlight_text
+from outgate.search.highlights import build_snippet, highlight_text
 from outgate.search.models import SearchType
 from outgate.search.page_snippets import find_page_snippet
+from outgate.search.plan import QueryPlan
 from outgate.search.schemas import HighlightedTextSchema, SearchResultSchema
 
 DETAIL_SEPARATOR = " · "
@@ -22,13 +23,13 @@ SourceRow = Row[*tuple[Any, ...]]
 
 
 def build_results(
-    reader: Reader, search_type: SearchType, source_ids: list[str], patterns: Patterns
+    reader: Reader, search_type: SearchType, source_ids: list[str], plan: QueryPlan
 ) -> list[SearchResultSchema]:
     """Keep the order of `source_ids`, and skip a record that was deleted since it was found."""
     if not source_ids:
         return []
     if search_type == SearchType.LOADS:
-        results = _build_load_results(reader, source_ids, patterns)
+        results = _build_load_results(reader, source_ids, plan)
     else:
         statement, build_result = {
             SearchType.MESSAGES: (sources.SELECT_MESSAGES, _build_message_result),
@@ -36,16 +37,16 @@ def build_results(
             SearchType.ACTIONS: (sources.SELECT_ACTIONS, _build_action_result),
         }[search_type]
         rows = db.session.execute(statement, {"source_ids": source_ids, "reader_id": reader.id})
-        results = (build_result(row, patterns) for row in rows.all())
+        results = (build_result(row, plan) for row in rows.all())
     return sorted(results, key=lambda result: source_ids.index(result.id))
 
 
-def _build_message_result(row: SourceRow, patterns: Patterns) -> SearchResultSchema:
+def _build_message_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
     return SearchResultSchema(
         id=str(row.message_id),
         type=SearchType.MESSAGES,
         title=HighlightedTextSchema(text=row.author_name, highlights=[]),
-        snippet=build_snippet(row.body, patterns),
+        snippet=build_snippet(row.body, plan.highlight_patterns),
         occurred_at=row.created_at,
         load_id=row.load_id,
         load_reference=row.load_reference,
@@ -53,13 +54,13 @@ def _build_message_result(row: SourceRow, patterns: Patterns) -> SearchResultSch
     )
 
 
-def _build_file_result(row: SourceRow, patterns: Patterns) -> SearchResultSchema:
+def _build_file_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
     file = row.FileRecord
-    page_number, snippet = find_page_snippet(file.pages, patterns)
+    page_number, snippet = find_page_snippet(file.pages, plan)
     return SearchResultSchema(
         id=str(file.id),
         type=SearchType.FILES,
-        title=highlight_text(file.name, patterns),
+        title=highlight_text(file.name, plan.highlight_patterns),
         snippet=snippet,
         page_number=page_number,
         occurred_at=file.created_at,
@@ -70,12 +71,12 @@ def _build_file_result(row: SourceRow, patterns: Patterns) -> SearchResultSchema
     )
 
 
-def _build_action_result(row: SourceRow, patterns: Patterns) -> SearchResultSchema:
+def _build_action_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
     action = row.OperatorAction
     return SearchResultSchema(
         id=str(action.id),
         type=SearchType.ACTIONS,
-        title=highlight_text(action.summary, patterns),
+        title=highlight_text(action.summary, plan.highlight_patterns),
         occurred_at=action.created_at,
         load_id=action.load_id,
         load_reference=row.load_reference,
@@ -85,15 +86,16 @@ def _build_action_result(row: SourceRow, patterns: Patterns) -> SearchResultSche
 
 
 def _build_load_results(
-    reader: Reader, load_ids: list[str], patterns: Patterns
+    reader: Reader, load_ids: list[str], plan: QueryPlan
 ) -> Iterator[SearchResultSchema]:
     statement = select_load_summaries(reader.org_id).where(Load.id.in_(load_ids))
     for load in fetch_load_summaries(reader, statement):
+        details = DETAIL_SEPARATOR.join(list_load_details(load))
         yield SearchResultSchema(
             id=load.id,
             type=SearchType.LOADS,
-            title=highlight_text(load.reference, patterns),
-            snippet=highlight_text(DETAIL_SEPARATOR.join(list_load_details(load)), patterns),
+            title=highlight_text(load.reference, plan.highlight_patterns),
+            snippet=highlight_text(details, plan.highlight_patterns),
             occurred_at=load.updated_at,
             load_id=load.id,
             load_reference=load.reference,

@@ -49,7 +49,7 @@ def search_records(reader: Reader, request: SearchQuery) -> SearchPageSchema:
     source_ids = [hit.source_id for hit in hits[: request.limit]]
     has_more = len(hits) > request.limit
     return SearchPageSchema(
-        items=build_results(scope.reader, request.type, source_ids, plan.highlight_patterns),
+        items=build_results(scope.reader, request.type, source_ids, plan),
         next_cursor=format_cursor(hits[request.limit - 1], bool(fallback)) if has_more else None,
         corrected_query=fallback and correct_query(request.q, fallback, request.type, source_ids),
     )
@@ -84,12 +84,14 @@ def find_suggestions(reader: Reader, query_text: str) -> SearchSuggestionsSchema
 
 
 def _choose_prefix_indexes(query: ParsedQuery) -> set[int]:
-    """The last term may be unfinished. `125` finds `1250` only through the fallback, though."""
+    """The last term may be unfinished. Only the fallback completes `125` or `1,250.00`."""
     if not query.terms or not query.is_last_term_open:
         return set()
     first, *rest = query.terms[-1].tokens
-    is_short_number = first.is_number and not rest and len(first.text) < MIN_SUFFIX_LENGTH
-    return set() if is_short_number else {len(query.terms) - 1}
+    has_separators = first.end - first.start > len(first.text)
+    if first.is_number and not rest and (has_separators or len(first.text) < MIN_SUFFIX_LENGTH):
+        return set()
+    return {len(query.terms) - 1}
 
 
 def _count_hits(scope: Scope, search_type: SearchType, plan: QueryPlan) -> int:

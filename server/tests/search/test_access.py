@@ -45,6 +45,7 @@ QUERIES = [
     "load:4471",
     "customer:bluefin",
     "has:file",
+    "has:file -confidential",
     "manage",
 ]
 
