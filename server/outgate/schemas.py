@@ -1,7 +1,7 @@
 """Base classes for request, response and socket payloads."""
 
 import re
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import BaseModel, ConfigDict, Field, ValidationInfo, field_validator
 from pydantic.alias_generators import to_camel
@@ -29,6 +29,11 @@ class OutputSchema(BaseModel):
         json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # noqa: ANN401  # Forwarded unchanged.
+        """APIFlask asks for validation mode, which fails if two fields nest the same model."""
+        return super().model_json_schema(*args, **kwargs | {"mode": "serialization"})
 
 
 class InputSchema(BaseModel):

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 from pydantic import ValidationError
 
@@ -39,3 +41,10 @@ def test_oversized_request_is_refused(client, user):
 
 def test_committed_openapi_document_is_current():
     assert OUTPUT_PATH.read_text() == render_document()
+
+
+def test_every_object_schema_has_properties():
+    # APIFlask writes an empty object for a model whose schema it fails to generate.
+    schemas = json.loads(render_document())["components"]["schemas"]
+
+    assert [name for name, schema in schemas.items() if set(schema) == {"title", "type"}] == []

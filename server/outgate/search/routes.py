@@ -5,6 +5,7 @@ from outgate.extensions import limiter
 from outgate.search import service
 from outgate.search.commands import rebuild_index
 from outgate.search.schemas import (
+    SearchCountsQuery,
     SearchCountsSchema,
     SearchPageSchema,
     SearchQuery,
@@ -31,11 +32,11 @@ def search_records(query: SearchQuery) -> SearchPageSchema:
 
 @blueprint.get("/search/counts")
 @limit_search_rate
-@blueprint.input(SearchTextQuery, location="query", arg_name="query")
+@blueprint.input(SearchCountsQuery, location="query", arg_name="query")
 @blueprint.output(SearchCountsSchema)
-def count_search_results(query: SearchTextQuery) -> SearchCountsSchema:
+def count_search_results(query: SearchCountsQuery) -> SearchCountsSchema:
     """Count a query's results of each type."""
-    return service.count_results(current_user, query.q)
+    return service.count_results(current_user, query)
 
 
 @blueprint.get("/search/suggestions")

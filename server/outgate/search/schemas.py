@@ -17,6 +17,7 @@ from outgate.search.models import SearchType
 from outgate.search.ranking import CURSOR_PATTERN
 
 MAX_QUERY_LENGTH = 200
+MAX_FILTERS_LENGTH = 1000
 
 
 def validate_query_length(query_text: str) -> str:
@@ -36,7 +37,15 @@ class SearchTextQuery(InputSchema):
     ]
 
 
-class SearchQuery(SearchTextQuery, PageSizeQuery):
+class SearchCountsQuery(SearchTextQuery):
+    filters: str = Field(
+        default="",
+        max_length=MAX_FILTERS_LENGTH,
+        description="Filters picked from chips, in the syntax of `q`. Other text is ignored",
+    )
+
+
+class SearchQuery(SearchCountsQuery, PageSizeQuery):
     type: SearchType = SearchType.MESSAGES
     limit: int = Field(default=20, ge=1, le=100)
     cursor: str | None = Field(default=None, pattern=CURSOR_PATTERN)

@@ -14,6 +14,7 @@ from outgate.search.ranking import Hit, format_cursor, parse_cursor
 from outgate.search.results import build_results
 from outgate.search.retrieval import START_CURSOR, find_hits
 from outgate.search.schemas import (
+    SearchCountsQuery,
     SearchCountsSchema,
     SearchPageSchema,
     SearchQuery,
@@ -27,7 +28,7 @@ MAX_SUGGESTION_COUNT = 5
 
 def search_records(reader: Reader, request: SearchQuery) -> SearchPageSchema:
     """Return one page of the readable records of `request.type` that match `request.q`."""
-    query = parse_query(request.q)
+    query = _parse_request(request)
     if not query.terms and not query.filters:
         return SearchPageSchema(items=[], next_cursor=None)
     scope = build_scope(reader, query.filters)
@@ -55,9 +56,9 @@ def search_records(reader: Reader, request: SearchQuery) -> SearchPageSchema:
     )
 
 
-def count_results(reader: Reader, query_text: str) -> SearchCountsSchema:
+def count_results(reader: Reader, request: SearchCountsQuery) -> SearchCountsSchema:
     """Count what `search_records` returns for each type, up to MAX_RESULT_COUNT."""
-    query = parse_query(query_text)
+    query = _parse_request(request)
     counts = dict.fromkeys(SearchType, 0)
     if query.terms or query.filters:
         scope = build_scope(reader, query.filters)
@@ -81,6 +82,12 @@ def find_suggestions(reader: Reader, query_text: str) -> SearchSuggestionsSchema
     return SearchSuggestionsSchema(
         channels=db.session.scalars(channels).all(), people=people[:MAX_SUGGESTION_COUNT]
     )
+
+
+def _parse_request(request: SearchCountsQuery) -> ParsedQuery:
+    query = parse_query(request.q)
+    query.filters += parse_query(request.filters).filters
+    return query
 
 
 def _choose_prefix_indexes(query: ParsedQuery) -> set[int]:

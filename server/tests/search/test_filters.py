@@ -199,3 +199,11 @@ def test_other_word_before_a_colon_is_text(search, channel, user):
     message = create_message(channel, user, "Seal: 88213")
 
     assert search.list_ids("seal:88213") == list_record_ids(message)
+
+
+def test_chip_filters_combine_with_typed_ones(search, channel, user):
+    own = create_message(channel, user)
+    create_message(channel, create_user(user.org))
+    create_message(create_channel(user), user)
+
+    assert search.list_ids("from:me", filters=f"in:{channel.id}") == list_record_ids(own)

@@ -267,6 +267,7 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           limit: queryArg.limit,
           q: queryArg.q,
+          filters: queryArg.filters,
           type: queryArg['type'],
           cursor: queryArg.cursor,
         },
@@ -277,6 +278,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/search/counts`,
         params: {
           q: queryArg.q,
+          filters: queryArg.filters,
         },
       }),
     }),
@@ -487,12 +489,14 @@ export type SearchRecordsApiResponse = /** status 200 Successful response */ Sea
 export type SearchRecordsApiArg = {
   limit?: number;
   q: string;
+  filters?: string;
   type?: SearchType;
   cursor?: string | null;
 };
 export type CountSearchResultsApiResponse = /** status 200 Successful response */ SearchCounts;
 export type CountSearchResultsApiArg = {
   q: string;
+  filters?: string;
 };
 export type ListSearchSuggestionsApiResponse =
   /** status 200 Successful response */ SearchSuggestions;
@@ -1009,8 +1013,55 @@ export type OperatorPage = {
   items: Operator[];
   nextCursor: string | null;
 };
-export type SearchPage = object;
+export type Highlight = {
+  end: number;
+  start: number;
+};
+export type HighlightedText = {
+  /** Sorted, and never overlapping */
+  highlights: Highlight[];
+  text: string;
+};
+export type SearchSource = {
+  authorId: string;
+  authorKind: AuthorKind;
+  authorName: string;
+  conversationId: string;
+  conversationKind: ConversationKind;
+  /** For a DM, the other participants' names */
+  conversationName: string;
+  conversationVisibility: Visibility;
+  messageId: string;
+  parentId: string | null;
+  replyCount: number;
+  sequence: number;
+};
 export type SearchType = 'messages' | 'files' | 'loads' | 'actions';
+export type SearchResult = {
+  action: OperatorAction | null;
+  file: FileRecord | null;
+  /** The id of the message, file, load or operator action */
+  id: string;
+  load: Load | null;
+  loadId: string | null;
+  loadReference: string | null;
+  occurredAt: string;
+  /** The file's page with the snippet */
+  pageNumber: number | null;
+  /** Part of a message or of a file's text, or a load's details */
+  snippet: HighlightedText | null;
+  /** Null for a load */
+  source: SearchSource | null;
+  /** A message's author, a file's name, a load's reference or an action's summary */
+  title: HighlightedText;
+  type: SearchType;
+};
+export type SearchPage = {
+  /** `q` with its typos corrected, if the items match only that way */
+  correctedQuery: string | null;
+  items: SearchResult[];
+  nextCursor: string | null;
+};
 export type SearchCounts = {
   actions: number;
   files: number;
