@@ -1,4 +1,13 @@
-import type {Conversation, Message, Operator, Session, User} from '@core/api/generated';
+import type {
+  Conversation,
+  FileDetail,
+  Load,
+  Message,
+  Operator,
+  PostedFile,
+  Session,
+  User,
+} from '@core/api/generated';
 
 const CREATED_AT = '2027-01-06T14:00:00Z';
 
@@ -88,6 +97,69 @@ export function buildMessage({sequence = 1, ...fields}: Partial<Message> = {}): 
     createdAt: CREATED_AT,
     editedAt: null,
     deleted: false,
+    ...fields,
+  };
+}
+
+/** Has only the nine fields that the platform must send, and the server's defaults. */
+export function buildLoad({id = 'L1001', ...fields}: Partial<Load> = {}): Load {
+  return {
+    id,
+    reference: id.replace('L', 'DR-'),
+    container: 'MSKU1234565',
+    lane: 'Newark-Edison',
+    customerId: 'bluefin',
+    status: 'moving',
+    atRisk: false,
+    eta: null,
+    updatedAt: CREATED_AT,
+    statusChangedAt: CREATED_AT,
+    customerName: null,
+    needsUserIds: [],
+    stuckReason: null,
+    lastFreeDay: null,
+    emptyReturnDeadline: null,
+    dispatcherId: null,
+    driverId: null,
+    appointmentAt: null,
+    arrivedAt: null,
+    departedAt: null,
+    outGateAt: null,
+    inGateAt: null,
+    ...fields,
+  };
+}
+
+/** Serves as a FileRecord, a PostedFile or a FileDetail. */
+export function buildFile(fields?: Partial<PostedFile & FileDetail>): PostedFile & FileDetail {
+  return {
+    id: 'file-1',
+    orgId: 'org',
+    clientId: 'file-client-1',
+    conversationId: 'dispatch',
+    messageId: 'message-1',
+    parentId: null,
+    sequence: 1,
+    isPrivate: false,
+    loadId: null,
+    suggestedLoadId: null,
+    kind: 'bol',
+    name: 'BOL-4471.pdf',
+    mime: 'application/pdf',
+    sizeBytes: 2048,
+    storageKey: 'storage-key',
+    uploadedBy: 'luis',
+    createdAt: CREATED_AT,
+    previewState: 'ready',
+    width: null,
+    height: null,
+    pageCount: 1,
+    canChangeLoad: true,
+    canShare: false,
+    url: 'https://outgate.test/original',
+    viewUrl: 'https://outgate.test/original',
+    viewMime: 'application/pdf',
+    expiresInSeconds: 300,
     ...fields,
   };
 }

@@ -8,7 +8,8 @@ import {
   NewDirectMessageScreen,
   NotificationSettingsScreen,
 } from '@features/conversations';
-import {ConversationScreen, ThreadScreen} from '@features/messages';
+import {FileViewerScreen, LoadDetailScreen} from '@features/loads';
+import {ConversationFilesScreen, ConversationScreen, ThreadScreen} from '@features/messages';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -34,6 +35,13 @@ export function RootNavigator() {
           <Stack.Screen name="BrowseChannels" component={BrowseChannelsScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="ConversationFiles" component={ConversationFilesScreen} />
+          <Stack.Screen name="LoadDetail" component={LoadDetailScreen} />
+          <Stack.Screen
+            name="FileViewer"
+            component={FileViewerScreen}
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>

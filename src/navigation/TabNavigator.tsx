@@ -3,9 +3,11 @@ import {
   type BottomTabBarProps,
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
+import Container from 'lucide-react-native/icons/container';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 
 import {ConversationsScreen, selectUnreadConversationCount} from '@features/conversations';
+import {LoadsScreen} from '@features/loads';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {createTabIcon} from './createTabIcon';
@@ -27,6 +29,11 @@ export function TabNavigator() {
         name="Conversations"
         component={ConversationsScreen}
         options={{tabBarIcon: createTabIcon(MessagesSquare), tabBarBadge: unreadConversationCount}}
+      />
+      <Tab.Screen
+        name="Loads"
+        component={LoadsScreen}
+        options={{tabBarIcon: createTabIcon(Container)}}
       />
     </Tab.Navigator>
   );

@@ -10,6 +10,13 @@ import {
   DIRECTORY_PERSISTENCE,
   directoryReducer,
 } from '@features/conversations';
+import {OPENED_FILES_PERSISTENCE, openedFilesReducer} from '@features/files';
+import {
+  LOAD_DETAILS_PERSISTENCE,
+  loadDetailsReducer,
+  LOADS_PERSISTENCE,
+  loadsReducer,
+} from '@features/loads';
 import {MESSAGES_PERSISTENCE, messagesReducer, readReceiptsReducer} from '@features/messages';
 import {
   DRAFTS_PERSISTENCE,
@@ -29,7 +36,10 @@ export function createRootReducer(storage: KeyValueStorage) {
     conversations: persistSlice(storage, conversationsReducer, CONVERSATIONS_PERSISTENCE),
     directory: persistSlice(storage, directoryReducer, DIRECTORY_PERSISTENCE),
     drafts: persistSlice(storage, draftsReducer, DRAFTS_PERSISTENCE),
+    loadDetails: persistSlice(storage, loadDetailsReducer, LOAD_DETAILS_PERSISTENCE),
+    loads: persistSlice(storage, loadsReducer, LOADS_PERSISTENCE),
     messages: persistSlice(storage, messagesReducer, MESSAGES_PERSISTENCE),
+    openedFiles: persistSlice(storage, openedFilesReducer, OPENED_FILES_PERSISTENCE),
     outbox: persistSlice(storage, outboxReducer, OUTBOX_PERSISTENCE),
     readReceipts: readReceiptsReducer,
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),

@@ -1,5 +1,7 @@
 import {registerAuthListeners} from '@features/auth';
 import {registerConversationListeners} from '@features/conversations';
+import {registerFileListeners} from '@features/files';
+import {registerLoadListeners} from '@features/loads';
 import {registerMessageListeners} from '@features/messages';
 import {registerOutboxListeners} from '@features/outbox';
 
@@ -10,6 +12,8 @@ export function registerListeners(startListening: StartListening): void {
   registerAuthListeners(startListening);
   registerConnectionListeners(startListening);
   registerConversationListeners(startListening);
+  registerFileListeners(startListening);
+  registerLoadListeners(startListening);
   registerMessageListeners(startListening);
   registerOutboxListeners(startListening);
 }

@@ -1,6 +1,7 @@
 import type {ErrorCode} from './generated';
 
-export type ApiErrorCode = ErrorCode | 'outbox_full' | 'timeout' | 'unreachable';
+export type ApiErrorCode =
+  ErrorCode | 'file_missing' | 'outbox_full' | 'timeout' | 'unreachable' | 'upload_cancelled';
 
 /** The error of every failed request. It is plain data, so that the store can hold it. */
 export interface ApiError {

@@ -1,9 +1,13 @@
 export {ConversationIcon} from './components/ConversationIcon';
 export {ConversationRow} from './components/ConversationRow';
+export {ListFallback} from './components/ListFallback';
 export {MemberAvatar, OPERATOR_ICONS} from './components/MemberAvatar';
+export {SectionedCardList} from './components/SectionedCardList';
 export {useConversation} from './hooks/useConversation';
 export {useJoinChannel} from './hooks/useJoinChannel';
 export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
+export {useRequestFeedback} from './hooks/useRequestFeedback';
+export {useSearchQuery} from './hooks/useSearchQuery';
 export {BrowseChannelsScreen} from './screens/BrowseChannelsScreen';
 export {ConversationsScreen} from './screens/ConversationsScreen';
 export {MembersScreen} from './screens/MembersScreen';
@@ -19,6 +23,7 @@ export {
   conversationRemoved,
   conversationsReceived,
   conversationsReducer,
+  isMessageEvent,
 } from './state/conversationsSlice';
 export {
   DIRECTORY_PERSISTENCE,
@@ -37,6 +42,7 @@ export {
   selectConversationSubtitle,
   selectConversationTitle,
   selectPeerId,
+  selectPreviewText,
 } from './state/labelSelectors';
 export {
   isLoadChannel,

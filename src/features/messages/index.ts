@@ -1,3 +1,4 @@
+export {ConversationFilesScreen} from './screens/ConversationFilesScreen';
 export {ConversationScreen} from './screens/ConversationScreen';
 export {ThreadScreen} from './screens/ThreadScreen';
 export {registerMessageListeners} from './services/messageListeners';

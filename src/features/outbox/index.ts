@@ -1,6 +1,12 @@
 export {registerOutboxListeners} from './services/outboxListeners';
 export {queueMessage} from './services/queueMessage';
-export {getBodyLength, isTransientError, MAX_BODY_LENGTH, validateBody} from './services/sendRules';
+export {
+  canCancelUpload,
+  getBodyLength,
+  isTransientError,
+  MAX_BODY_LENGTH,
+  validateBody,
+} from './services/sendRules';
 export {getDestinationKey, loadChannelResolved} from './state/destinations';
 export {
   draftChanged,
@@ -19,7 +25,16 @@ export {
   selectFailedCount,
   selectOutboxItems,
   selectUnsentCount,
+  selectUploadProgress,
   storedMessagesFetched,
+  uploadCancelled,
 } from './state/outboxSlice';
 export {getPersistedSize, MAX_PERSISTED_BYTES, sumPersistedSizes} from './state/persistedSize';
-export type {Destination, Draft, MessageContent, OutboxItem, PickedMention} from './types';
+export type {
+  Attachment,
+  Destination,
+  Draft,
+  MessageContent,
+  OutboxItem,
+  PickedMention,
+} from './types';

@@ -1,5 +1,11 @@
+import type {ListenerEffectAPI} from '@reduxjs/toolkit';
+
 import type {ApiErrorCode} from '@core/api/ApiError';
+import type {FileKind} from '@core/api/generated';
 import type {ConversationTarget} from '@navigation/types';
+import type {AppDispatch, RootState, StoreDependencies} from '@store/types';
+
+export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>;
 
 /** A conversation's main list, or one of its threads. */
 export interface Destination {
@@ -7,15 +13,30 @@ export interface Destination {
   parentId: string | null;
 }
 
+/** A file in the device's durable storage that belongs to a draft or an outbox item. */
+export interface Attachment {
+  /** The server stores one file for each `clientId`, however often it is uploaded. */
+  clientId: string;
+  relativePath: string;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+  kind: FileKind;
+  /** Null until the file is uploaded. */
+  fileId: string | null;
+}
+
 export interface MessageContent {
   body: string;
   mentionIds: string[];
   /** The load that the message links to. */
   loadId?: string;
+  attachments?: Attachment[];
 }
 
 export interface OutboxItem extends Destination, MessageContent {
   clientId: string;
+  attachments: Attachment[];
   createdAt: string;
   sendState: 'pending' | 'failed';
   failedAttemptCount: number;
@@ -30,4 +51,6 @@ export interface PickedMention {
 export interface Draft {
   text: string;
   mentions: PickedMention[];
+  loadId?: string;
+  attachments?: Attachment[];
 }

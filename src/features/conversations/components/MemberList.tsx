@@ -1,9 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import {createSelector} from '@reduxjs/toolkit';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import {StyleSheet, View} from 'react-native';
 
 import type {Conversation} from '@core/api/generated';
 import {useCurrentUser} from '@features/auth';
 import {AppText} from '@shared/components/AppText';
+import {IconTile} from '@shared/components/IconTile';
+import {ListRow} from '@shared/components/ListRow';
+import {RowGroup} from '@shared/components/RowGroup';
 import {SPACING} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import type {RootState} from '@store/types';
@@ -40,7 +45,8 @@ interface MemberListProps {
 }
 
 export function MemberList({conversation, onRefresh}: MemberListProps) {
-  const {kind, memberIds, createdBy} = conversation;
+  const navigation = useNavigation();
+  const {id: conversationId, kind, memberIds, createdBy} = conversation;
   const items = useAppSelector(state => selectMemberItems(state, memberIds));
   const isOneToOne = useAppSelector(state => selectPeerId(state, conversation) !== undefined);
   const canManage = canManageChannel(useCurrentUser(), conversation);
@@ -60,11 +66,17 @@ export function MemberList({conversation, onRefresh}: MemberListProps) {
       )}
       ListHeaderComponent={
         <>
-          {kind === 'channel' && (
-            <View style={styles.settings}>
-              <ChannelSettingsCard channel={conversation} />
-            </View>
-          )}
+          <View style={styles.settings}>
+            {kind === 'channel' && <ChannelSettingsCard channel={conversation} />}
+            <RowGroup>
+              <ListRow
+                title="Files"
+                leading={<IconTile icon={Paperclip} />}
+                hasChevron
+                onPress={() => navigation.navigate('ConversationFiles', {conversationId})}
+              />
+            </RowGroup>
+          </View>
           <MembersHeading
             memberIds={memberIds}
             isInList
@@ -85,6 +97,6 @@ export function MemberList({conversation, onRefresh}: MemberListProps) {
 }
 
 const styles = StyleSheet.create({
-  settings: {paddingTop: SPACING.lg},
+  settings: {gap: SPACING.md, paddingTop: SPACING.lg},
   hint: {paddingTop: SPACING.md, paddingHorizontal: SPACING.xs},
 });

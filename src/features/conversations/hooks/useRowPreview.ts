@@ -1,5 +1,5 @@
 import type {Conversation} from '@core/api/generated';
-import {selectDraftText, selectOutboxItems} from '@features/outbox';
+import {selectDraftText, selectOutboxItems, type OutboxItem} from '@features/outbox';
 import type {Tone} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import type {RootState} from '@store/types';
@@ -19,6 +19,10 @@ function selectUnsentItem(state: RootState, conversationId: string) {
   return items.find(item => item.sendState === 'failed') ?? items.at(-1);
 }
 
+function describeItem({body, attachments}: OutboxItem): string {
+  return body || attachments[0].name;
+}
+
 function buildPreview(text: string, marker?: PreviewMarker) {
   return {marker, text: text.replace(/\s+/g, ' ')};
 }
@@ -30,13 +34,13 @@ export function useRowPreview(conversation: Conversation) {
   const lastMessageText = useAppSelector(state => selectPreviewText(state, conversation));
 
   if (unsentItem?.sendState === 'failed') {
-    return buildPreview(unsentItem.body, {label: 'Not sent', tone: 'danger'});
+    return buildPreview(describeItem(unsentItem), {label: 'Not sent', tone: 'danger'});
   }
   if (draftText) {
     return buildPreview(draftText, {label: 'Draft', tone: 'info'});
   }
   if (unsentItem) {
-    return buildPreview(unsentItem.body, {label: 'Pending', tone: 'warning'});
+    return buildPreview(describeItem(unsentItem), {label: 'Pending', tone: 'warning'});
   }
   return buildPreview(lastMessageText);
 }

@@ -2,15 +2,15 @@ import {findPhoneNumbersInText} from 'libphonenumber-js';
 import {find as findLinks} from 'linkifyjs';
 
 import {getFirstName} from '@features/conversations';
+import type {TextRange} from '@features/loads';
 import {foldText} from '@shared/utils/text';
 
-type SegmentStyle = {kind: 'text'} | {kind: 'mention'} | {kind: 'link'; url: string};
+type SegmentStyle =
+  {kind: 'text'} | {kind: 'mention'} | {kind: 'load'} | {kind: 'link'; url: string};
 
 export type BodySegment = SegmentStyle & {text: string};
 
-interface BodyMatch {
-  start: number;
-  end: number;
+interface BodyMatch extends TextRange {
   style: SegmentStyle;
 }
 
@@ -62,9 +62,14 @@ export function findMentionMatches(body: string, names: string[]): BodyMatch[] {
 }
 
 /** Splits `body` into segments whose texts add up to it. Of overlapping matches, the first wins. */
-export function splitBody(body: string, mentionNames: string[]): BodySegment[] {
+export function splitBody(
+  body: string,
+  mentionNames: string[],
+  loadRanges: TextRange[] = [],
+): BodySegment[] {
   const matches = [
     ...findLinkMatches(body),
+    ...loadRanges.map((range): BodyMatch => ({...range, style: {kind: 'load'}})),
     ...findPhoneMatches(body),
     ...findMentionMatches(body, mentionNames),
   ].sort((first, second) => first.start - second.start);

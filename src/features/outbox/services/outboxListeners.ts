@@ -4,8 +4,9 @@ import type {RootState, StartListening} from '@store/types';
 
 import {getTargetKey} from '../state/destinations';
 import {attemptFailed, selectOutboxItem, selectOutboxItems} from '../state/outboxSlice';
-import type {OutboxItem} from '../types';
-import {runNextStep, type ListenerApi} from './sendSteps';
+import type {ListenerApi, OutboxItem} from '../types';
+import {registerSavedFileCleanup} from './savedFileCleanup';
+import {runNextStep} from './sendSteps';
 
 const RETRY_DELAY_MS = 2_000;
 
@@ -55,6 +56,8 @@ export function registerOutboxListeners(startListening: StartListening): void {
       activeTargetKeys.delete(targetKey);
     }
   }
+
+  registerSavedFileCleanup(startListening);
 
   startListening({
     predicate: (_action, state, previousState) =>

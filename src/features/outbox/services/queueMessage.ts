@@ -12,7 +12,8 @@ export function queueMessage(
   content: MessageContent,
 ): AppThunk<ApiErrorCode | null> {
   return (dispatch, getState, {services}) => {
-    const errorCode = validateBody(content.body);
+    const {attachments = []} = content;
+    const errorCode = validateBody(content.body, attachments.length);
     if (errorCode) {
       return errorCode;
     }
@@ -20,6 +21,7 @@ export function queueMessage(
       ...destination,
       ...content,
       body: content.body.trim(),
+      attachments,
       clientId: services.crypto.createUuid(),
       createdAt: new Date().toISOString(),
       sendState: 'pending',

@@ -1,9 +1,12 @@
 import type {ApiErrorCode} from '@core/api/ApiError';
 
+import type {OutboxItem} from '../types';
+
 export const MAX_BODY_LENGTH = 4000;
 export const MAX_SEND_ATTEMPTS = 3;
 
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
+  'file_expired',
   'internal_error',
   'invalid_token',
   'rate_limited',
@@ -23,13 +26,18 @@ export function getBodyLength(body: string): number {
 }
 
 /** Returns the code with which the server would refuse `body`, or null if it is valid. */
-export function validateBody(body: string): ApiErrorCode | null {
+export function validateBody(body: string, fileCount = 0): ApiErrorCode | null {
   const length = getBodyLength(body);
-  if (length === 0) {
+  if (length === 0 && fileCount === 0) {
     return 'body_empty';
   }
   if (length > MAX_BODY_LENGTH) {
     return 'body_too_long';
   }
   return body.includes('\0') ? 'invalid_character' : null;
+}
+
+/** Once every file is uploaded, the server may already have stored the message. */
+export function canCancelUpload({sendState, attachments}: OutboxItem): boolean {
+  return sendState === 'pending' && attachments.some(attachment => !attachment.fileId);
 }

@@ -1,20 +1,16 @@
-import type {ListenerEffectAPI} from '@reduxjs/toolkit';
-
 import type {ApiErrorCode} from '@core/api/ApiError';
 import {getErrorCode} from '@core/api/errorMessages';
 import {api} from '@core/api/generated';
 import {getServerEventAction} from '@core/realtime/actions';
 import {selectIsConnected} from '@core/realtime/connectionSlice';
-import type {AppDispatch, RootState, StoreDependencies} from '@store/types';
 
 import {loadChannelResolved} from '../state/destinations';
 import {selectOutboxItem} from '../state/outboxSlice';
-import type {OutboxItem} from '../types';
+import type {ListenerApi, OutboxItem} from '../types';
+import {uploadAttachment} from './uploadStep';
 
 /** Three timeouts outlast Socket.IO's 45 s heartbeat, so a dead socket fails no message. */
 export const ACK_TIMEOUT_MS = 15_000;
-
-export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>;
 
 /** The error code of a failed step, otherwise null. */
 type StepResult = Promise<ApiErrorCode | null>;
@@ -25,6 +21,10 @@ const ackReceived = getServerEventAction('message:ack');
 export function runNextStep(item: OutboxItem, listenerApi: ListenerApi): StepResult {
   if ('loadId' in item.target) {
     return resolveLoadChannel(item.target.loadId, listenerApi);
+  }
+  const attachment = item.attachments.find(({fileId}) => !fileId);
+  if (attachment) {
+    return uploadAttachment(item, attachment, listenerApi);
   }
   return emitItem(item, item.target.conversationId, listenerApi);
 }
@@ -39,11 +39,12 @@ async function resolveLoadChannel(loadId: string, {dispatch}: ListenerApi): Step
 }
 
 async function emitItem(
-  {clientId, body, mentionIds, loadId, parentId}: OutboxItem,
+  {clientId, body, mentionIds, loadId, parentId, attachments}: OutboxItem,
   conversationId: string,
   {take, extra: {realtime}}: ListenerApi,
 ): StepResult {
-  const payload = {clientId, conversationId, body, mentionIds, loadId};
+  const fileIds = attachments.flatMap(({fileId}) => fileId ?? []);
+  const payload = {clientId, conversationId, body, mentionIds, fileIds, loadId};
   const wasEmitted = parentId
     ? realtime.emitEvent('thread:reply', {...payload, parentId})
     : realtime.emitEvent('message:send', payload);

@@ -45,7 +45,8 @@ const draftsSlice = createSlice({
   reducers: {
     draftChanged(state, {payload}: PayloadAction<{destination: Destination; draft: Draft}>) {
       const key = getDestinationKey(payload.destination);
-      if (payload.draft.text) {
+      const {text, loadId, attachments} = payload.draft;
+      if (text || loadId || attachments?.length) {
         state.draftsByKey[key] = payload.draft;
       } else {
         delete state.draftsByKey[key];
@@ -59,8 +60,13 @@ const draftsSlice = createSlice({
         if (draftsByKey[loadKey]) {
           const drafts = [draftsByKey[conversationId], draftsByKey[loadKey]].filter(Boolean);
           draftsByKey[conversationId] = {
-            text: drafts.map(draft => draft.text).join('\n'),
+            text: drafts
+              .map(draft => draft.text)
+              .filter(Boolean)
+              .join('\n'),
             mentions: drafts.flatMap(draft => draft.mentions),
+            loadId: drafts.find(draft => draft.loadId)?.loadId,
+            attachments: drafts.flatMap(draft => draft.attachments ?? []),
           };
           delete draftsByKey[loadKey];
         }
@@ -74,8 +80,12 @@ const draftsSlice = createSlice({
   selectors: {
     selectDraft: (state, destination: Destination): Draft =>
       state.draftsByKey[getDestinationKey(destination)] ?? EMPTY_DRAFT,
-    selectDraftText: (state, conversationId: string): string =>
-      state.draftsByKey[conversationId]?.text.trim() ?? '',
+    selectDraftsByKey: state => state.draftsByKey,
+    /** A draft that has only files is represented by its first file's name. */
+    selectDraftText(state, conversationId: string): string {
+      const {text, attachments} = state.draftsByKey[conversationId] ?? EMPTY_DRAFT;
+      return text.trim() || (attachments?.[0]?.name ?? '');
+    },
   },
 });
 
@@ -83,4 +93,4 @@ export const draftsReducer = draftsSlice.reducer;
 
 export const {draftChanged} = draftsSlice.actions;
 
-export const {selectDraft, selectDraftText} = draftsSlice.selectors;
+export const {selectDraft, selectDraftsByKey, selectDraftText} = draftsSlice.selectors;

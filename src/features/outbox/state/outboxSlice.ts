@@ -6,17 +6,19 @@ import {getServerEventAction} from '@core/realtime/actions';
 import {sessionStarted, signedOut} from '@features/auth';
 import type {PersistOptions} from '@store/persistSlice';
 
-import {isTransientError, MAX_SEND_ATTEMPTS} from '../services/sendRules';
-import type {Destination, OutboxItem} from '../types';
+import {canCancelUpload, isTransientError, MAX_SEND_ATTEMPTS} from '../services/sendRules';
+import type {Attachment, Destination, OutboxItem} from '../types';
 import {getDestinationKey, getTargetKey, loadChannelResolved} from './destinations';
 
 interface OutboxState {
   ownerId: string | null;
   /** In the order of sending. */
   items: OutboxItem[];
+  /** The percentage of each running upload, by its attachment's `clientId`. */
+  uploadProgress: Record<string, number | undefined>;
 }
 
-const initialState: OutboxState = {ownerId: null, items: []};
+const initialState: OutboxState = {ownerId: null, items: [], uploadProgress: {}};
 
 export const OUTBOX_PERSISTENCE: PersistOptions<OutboxState> = {
   key: 'outbox',
@@ -56,8 +58,31 @@ const outboxSlice = createSlice({
       }
       item.failedAttemptCount += 1;
       item.errorCode = payload.errorCode;
+      if (payload.errorCode === 'file_expired') {
+        item.attachments = item.attachments.map(attachment => ({...attachment, fileId: null}));
+      }
       if (item.failedAttemptCount >= MAX_SEND_ATTEMPTS || !isTransientError(payload.errorCode)) {
         item.sendState = 'failed';
+      }
+    },
+    uploadProgressed(state, {payload}: PayloadAction<{clientId: string; percent: number}>) {
+      state.uploadProgress[payload.clientId] = payload.percent;
+    },
+    uploadEnded(state, {payload}: PayloadAction<Pick<Attachment, 'clientId' | 'fileId'>>) {
+      delete state.uploadProgress[payload.clientId];
+      const attachment = state.items
+        .flatMap(item => item.attachments)
+        .find(({clientId}) => clientId === payload.clientId);
+      if (attachment) {
+        attachment.fileId = payload.fileId;
+      }
+    },
+    /** Keeps the item as failed, so that the user can still retry or delete it. */
+    uploadCancelled(state, {payload: clientId}: PayloadAction<string>) {
+      const item = findItem(state, clientId);
+      if (item && canCancelUpload(item)) {
+        item.sendState = 'failed';
+        item.errorCode = 'upload_cancelled';
       }
     },
     itemRetried(state, {payload: clientId}: PayloadAction<string>) {
@@ -108,6 +133,7 @@ const outboxSlice = createSlice({
     /** Returns a new array; compare it with `shallowEqual`. */
     selectDestinationItems: (state, destination: Destination) =>
       state.items.filter(item => getDestinationKey(item) === getDestinationKey(destination)),
+    selectUploadProgress: (state, clientId: string) => state.uploadProgress[clientId],
     selectUnsentCount: state => state.items.length,
     selectFailedCount: (state, conversationId: string) =>
       state.items.filter(
@@ -118,8 +144,16 @@ const outboxSlice = createSlice({
 
 export const outboxReducer = outboxSlice.reducer;
 
-export const {attemptFailed, itemDiscarded, itemQueued, itemRetried, storedMessagesFetched} =
-  outboxSlice.actions;
+export const {
+  attemptFailed,
+  itemDiscarded,
+  itemQueued,
+  itemRetried,
+  storedMessagesFetched,
+  uploadCancelled,
+  uploadEnded,
+  uploadProgressed,
+} = outboxSlice.actions;
 
 export const {
   selectDestinationItems,
@@ -127,4 +161,5 @@ export const {
   selectOutboxItem,
   selectOutboxItems,
   selectUnsentCount,
+  selectUploadProgress,
 } = outboxSlice.selectors;

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Check from 'lucide-react-native/icons/check';
-import {useRef, useState} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {TextInput, View} from 'react-native';
 
 import type {ApiErrorCode} from '@core/api/ApiError';
@@ -31,6 +31,12 @@ interface ComposerBarProps {
   draft: Draft;
   placeholder: string;
   isBusy?: boolean;
+  /** A button before the text field. */
+  leadingAction?: ReactNode;
+  /** A button at the end of the text field. */
+  fieldAction?: ReactNode;
+  /** Shown above the text field. */
+  children?: ReactNode;
   onChange: (draft: Draft) => void;
   /** Returns null, or the code of the error to show above the text. */
   onSubmit: () => ApiErrorCode | null | Promise<ApiErrorCode | null>;
@@ -42,6 +48,9 @@ export function ComposerBar({
   draft,
   placeholder,
   isBusy,
+  leadingAction,
+  fieldAction,
+  children,
   onChange,
   onSubmit,
 }: ComposerBarProps) {
@@ -72,8 +81,10 @@ export function ComposerBar({
     <>
       {suggestions.length > 0 && <MentionPicker members={suggestions} onPick={pickMention} />}
       <BottomActionBar>
+        {children}
         <ComposerNotices conversation={conversation} draft={draft} errorCode={errorCode} />
         <View style={styles.row}>
+          {leadingAction}
           <View style={styles.field}>
             <TextInput
               {...inputProps}
@@ -92,10 +103,11 @@ export function ComposerBar({
               variant="subtle"
               onPress={insertMentionSign}
             />
+            {fieldAction}
           </View>
           <IconButton
             {...SUBMIT_BUTTONS[mode]}
-            variant={draft.text.trim() ? 'primary' : 'tinted'}
+            variant={draft.text.trim() || draft.attachments?.length ? 'primary' : 'tinted'}
             isDisabled={isBusy}
             onPress={handleSubmit}
           />

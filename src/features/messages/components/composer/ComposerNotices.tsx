@@ -6,6 +6,7 @@ import {getErrorMessage} from '@core/api/errorMessages';
 import type {Conversation} from '@core/api/generated';
 import {useCurrentOrg} from '@features/auth';
 import {selectEnabledOperators} from '@features/conversations';
+import {describePublicAudience, isFinancialKind} from '@features/files';
 import {getBodyLength, MAX_BODY_LENGTH, type Draft} from '@features/outbox';
 import {AppText} from '@shared/components/AppText';
 import {FieldError} from '@shared/components/FieldError';
@@ -30,14 +31,15 @@ export function ComposerNotices({conversation, draft, errorCode}: ComposerNotice
   const financeNames = operators.filter(({domain}) => domain !== 'command').map(({name}) => name);
   const exposesFinances =
     conversation?.visibility !== 'private' &&
-    findMentionMatches(draft.text, financeNames).length > 0;
+    (findMentionMatches(draft.text, financeNames).length > 0 ||
+      draft.attachments?.some(({kind}) => isFinancialKind(kind)));
   const remainingLength = MAX_BODY_LENGTH - getBodyLength(draft.text);
   const isTooLong = remainingLength < 0;
 
   return (
     <>
       {exposesFinances && (
-        <StatusLabel icon={Eye} tone="warning" label={`Everyone at ${org.name} can see this`} />
+        <StatusLabel icon={Eye} tone="warning" label={describePublicAudience(org)} />
       )}
       {errorCode && <FieldError message={getErrorMessage({code: errorCode})} />}
       {remainingLength <= COUNTER_THRESHOLD && (

@@ -38,7 +38,9 @@ export function EditComposer({message, conversation, onClose}: EditComposerProps
   }
 
   async function saveEdit() {
-    const errorCode = isChanged ? (validateBody(draft.text) ?? (await requestEdit())) : null;
+    const errorCode = isChanged
+      ? (validateBody(draft.text, message.files.length) ?? (await requestEdit()))
+      : null;
     if (!errorCode) {
       onClose();
     }

@@ -1,5 +1,13 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Container from 'lucide-react-native/icons/container';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+
 import type {Conversation} from '@core/api/generated';
 import {getFirstName, selectConversationTitle, selectPeerId} from '@features/conversations';
+import {AttachmentList} from '@features/files';
+import {LoadPickerSheet} from '@features/loads';
 import {
   draftChanged,
   EMPTY_DRAFT,
@@ -8,19 +16,25 @@ import {
   type Destination,
   type Draft,
 } from '@features/outbox';
+import {IconButton} from '@shared/components/IconButton';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 import type {RootState} from '@store/types';
 
+import {useDraftAttachments} from '../../hooks/useDraftAttachments';
 import {listMentionIds} from '../../services/mentions';
+import {StatusLabel} from '../row/StatusLabel';
 import {ComposerBar} from './ComposerBar';
+import {DraftLoadChip} from './DraftLoadChip';
 
 interface MessageComposerProps {
   destination: Destination;
   conversation: Conversation | undefined;
 }
 
-/** A longer name would wrap the placeholder on a small phone. */
-const MAX_PLACEHOLDER_NAME_LENGTH = 13;
+/** A longer name would wrap the placeholder. */
+const MAX_PLACEHOLDER_NAME_LENGTH = 8;
+/** A narrower field has no room for the load button, whose action is also in the attach menu. */
+const MIN_WINDOW_WIDTH_FOR_LOAD_BUTTON = 375;
 
 function selectPlaceholder(state: RootState, conversation: Conversation | undefined): string {
   if (!conversation) {
@@ -36,6 +50,16 @@ export function MessageComposer({destination, conversation}: MessageComposerProp
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => selectDraft(state, destination));
   const placeholder = useAppSelector(state => selectPlaceholder(state, conversation));
+  const {isPreparing, openAttachMenu, changeKind, removeAttachment, setLoadId} =
+    useDraftAttachments(destination);
+  const [isPickingLoad, setIsPickingLoad] = useState(false);
+  const hasLoadButton = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_LOAD_BUTTON;
+  const linkLoadAction = {
+    label: 'Link a load',
+    icon: Container,
+    onPress: () => setIsPickingLoad(true),
+  };
+  const {text, loadId, attachments = []} = draft;
 
   function saveDraft(nextDraft: Draft) {
     dispatch(draftChanged({destination, draft: nextDraft}));
@@ -43,7 +67,12 @@ export function MessageComposer({destination, conversation}: MessageComposerProp
 
   function sendDraft() {
     const errorCode = dispatch(
-      queueMessage(destination, {body: draft.text, mentionIds: listMentionIds(draft)}),
+      queueMessage(destination, {
+        body: text,
+        mentionIds: listMentionIds(draft),
+        loadId,
+        attachments,
+      }),
     );
     if (!errorCode) {
       saveDraft(EMPTY_DRAFT);
@@ -57,8 +86,36 @@ export function MessageComposer({destination, conversation}: MessageComposerProp
       conversation={conversation}
       draft={draft}
       placeholder={destination.parentId ? 'Reply in thread' : placeholder}
+      isBusy={isPreparing}
+      leadingAction={
+        <IconButton
+          icon={Plus}
+          label="Attach"
+          variant="neutral"
+          isDisabled={isPreparing}
+          onPress={() => openAttachMenu([linkLoadAction])}
+        />
+      }
+      fieldAction={hasLoadButton && <IconButton {...linkLoadAction} variant="subtle" />}
       onChange={saveDraft}
-      onSubmit={sendDraft}
-    />
+      onSubmit={sendDraft}>
+      {loadId && <DraftLoadChip loadId={loadId} onRemove={() => setLoadId(undefined)} />}
+      {attachments.length > 0 && (
+        <AttachmentList
+          attachments={attachments}
+          onKindChange={changeKind}
+          onRemove={removeAttachment}
+        />
+      )}
+      {isPreparing && <StatusLabel icon={Clock} label="Preparing files…" />}
+      {isPickingLoad && (
+        <LoadPickerSheet
+          title="Link a load"
+          selectedId={loadId}
+          onSelect={setLoadId}
+          onClose={() => setIsPickingLoad(false)}
+        />
+      )}
+    </ComposerBar>
   );
 }

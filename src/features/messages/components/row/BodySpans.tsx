@@ -3,6 +3,7 @@ import {Linking, Text} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
 import {selectMemberName} from '@features/conversations';
+import {findLoadIdentifiers, selectLoadIndex, useOpenLoadByIdentifier} from '@features/loads';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {useToast} from '@shared/hooks/useToast';
@@ -19,11 +20,16 @@ interface BodySpansProps {
 export function BodySpans({body, mentionIds, isOwn}: BodySpansProps) {
   const styles = useStyles();
   const showToast = useToast();
+  const openLoad = useOpenLoadByIdentifier();
+  const loadIndex = useAppSelector(selectLoadIndex);
   const mentionNames = useAppSelector(
     state => mentionIds.map(id => selectMemberName(state, id)),
     shallowEqual,
   );
-  const segments = useMemo(() => splitBody(body, mentionNames), [body, mentionNames]);
+  const segments = useMemo(
+    () => splitBody(body, mentionNames, findLoadIdentifiers(body, loadIndex)),
+    [body, loadIndex, mentionNames],
+  );
 
   function openUrl(url: string) {
     Linking.openURL(url).catch(() => showToast('No app on this phone can open that.', 'error'));
@@ -40,11 +46,14 @@ export function BodySpans({body, mentionIds, isOwn}: BodySpansProps) {
           </Text>
         );
       case 'link':
+      case 'load':
         return (
           <Text
             key={index}
             role="link"
-            onPress={() => openUrl(segment.url)}
+            onPress={() =>
+              segment.kind === 'link' ? openUrl(segment.url) : openLoad(segment.text)
+            }
             style={[styles.link, !isOwn && styles.tinted]}>
             {segment.text}
           </Text>

@@ -1,12 +1,11 @@
-import {View, type AccessibilityActionEvent} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '@shared/components/AppText';
 import {RADIUS, SHADOWS, SPACING} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 
-import {useMessageActions} from '../../hooks/useMessageActions';
+import {useAccessibilityActions} from '../../hooks/useAccessibilityActions';
 import {isStoredMessage} from '../../services/listRows';
-import {canReact, listMenuOptions} from '../../services/menuOptions';
 import type {ListEntry} from '../../types';
 import {BodySpans} from './BodySpans';
 
@@ -17,27 +16,15 @@ interface MessageBubbleProps {
   isOwn: boolean;
 }
 
-/** Offers the long-press menu's options to screen readers. */
-function useAccessibilityActions(entry: ListEntry, isOwn: boolean) {
-  const actions = useMessageActions();
-  const options = listMenuOptions(entry, isOwn, actions);
-  if (canReact(entry, actions)) {
-    options.unshift({label: 'React', onPress: () => actions.openMenu(entry)});
-  }
-
-  return {
-    accessibilityActions: options.map(({label}) => ({name: label, label})),
-    onAccessibilityAction: ({nativeEvent}: AccessibilityActionEvent) =>
-      options.find(({label}) => label === nativeEvent.actionName)?.onPress(),
-  };
-}
-
 export function MessageBubble({entry, isOwn}: MessageBubbleProps) {
   const styles = useStyles();
   const accessibilityProps = useAccessibilityActions(entry, isOwn);
   const isDeleted = isStoredMessage(entry) && entry.deleted;
   const isEdited = isStoredMessage(entry) && entry.editedAt !== null;
 
+  if (!entry.body && !isDeleted) {
+    return null;
+  }
   return (
     <View style={[styles.bubble, isOwn ? styles.own : styles.other, isDeleted && styles.deleted]}>
       {isDeleted ? (

@@ -8,6 +8,7 @@ import {createStylesHook} from '@shared/hooks/createStylesHook';
 import {isStoredMessage, type MessageRowData} from '../../services/listRows';
 import {AuthorLine} from './AuthorLine';
 import {DayDivider, RepliesDivider, UnreadDivider} from './Dividers';
+import {MessageAttachments} from './MessageAttachments';
 import {MessageBubble} from './MessageBubble';
 import {MessageFooter} from './MessageFooter';
 import {MessageGestures} from './MessageGestures';
@@ -53,6 +54,7 @@ function MessageRowContent({
           <View style={[styles.content, isOwn ? styles.ownContent : styles.otherContent]}>
             {showsAuthor && <AuthorLine message={entry} />}
             <MessageBubble entry={entry} isOwn={isOwn} />
+            <MessageAttachments entry={entry} isOwn={isOwn} />
             {isStored ? <MessageFooter message={entry} /> : <UnsentStatus item={entry} />}
             {isStored && isOwn && (endsGroup || showsReceipt || isHighlighted) && (
               <SentStatus message={entry} showsReceipt={showsReceipt} />

@@ -3,9 +3,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '@core/api/errorMessages';
-import {isTransientError, type OutboxItem} from '@features/outbox';
+import {
+  canCancelUpload,
+  isTransientError,
+  uploadCancelled,
+  type OutboxItem,
+} from '@features/outbox';
 import {AppText} from '@shared/components/AppText';
 import {SPACING} from '@shared/constants/theme';
+import {useAppDispatch} from '@shared/hooks/useAppStore';
 
 import {useMessageActions} from '../../hooks/useMessageActions';
 import {InlineAction} from './InlineAction';
@@ -16,10 +22,21 @@ interface UnsentStatusProps {
 }
 
 export function UnsentStatus({item}: UnsentStatusProps) {
+  const dispatch = useAppDispatch();
   const {retrySend, deleteEntry} = useMessageActions();
 
   if (item.sendState === 'pending') {
-    return <StatusLabel icon={Clock} label="Pending" />;
+    return (
+      <View style={styles.row}>
+        <StatusLabel icon={Clock} label="Pending" />
+        {canCancelUpload(item) && (
+          <InlineAction
+            label="Cancel upload"
+            onPress={() => dispatch(uploadCancelled(item.clientId))}
+          />
+        )}
+      </View>
+    );
   }
   return (
     <>

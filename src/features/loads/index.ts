@@ -1,0 +1,30 @@
+export {LoadCard} from './components/LoadCard';
+export {LoadLink} from './components/LoadLink';
+export {LoadPickerSheet} from './components/LoadPickerSheet';
+export {LoadsSyncBanner} from './components/LoadsSyncBanner';
+export {LoadStatusBar} from './components/LoadStatusBar';
+export {LOAD_STATUS_PILLS, LoadStatusPills} from './components/LoadStatusPills';
+export {LoadSuggestion} from './components/LoadSuggestion';
+export {PostedFileRow} from './components/PostedFileRow';
+export {useAddPaperwork} from './hooks/useAddPaperwork';
+export {useLoad} from './hooks/useLoad';
+export {useOpenLoadByIdentifier} from './hooks/useOpenLoadByIdentifier';
+export {FileViewerScreen} from './screens/FileViewerScreen';
+export {LoadDetailScreen} from './screens/LoadDetailScreen';
+export {LoadsScreen} from './screens/LoadsScreen';
+export {findLoadIdentifiers, type TextRange} from './services/identifiers';
+export {describeLoad} from './services/loadLabels';
+export {registerLoadListeners} from './services/loadListeners';
+export {syncLoads} from './services/loadSync';
+export {loadDetailsReducer, selectLoadDetail} from './state/loadDetailsSlice';
+export {loadsReducer, selectAreLoadsFetched, selectLoadsError} from './state/loadsSlice';
+export {LOAD_DETAILS_PERSISTENCE, LOADS_PERSISTENCE} from './state/persistence';
+export {
+  selectLoad,
+  selectLoadIndex,
+  selectLoadsByFilter,
+  selectOwnLoads,
+  selectSortedLoads,
+  selectTargetLoadId,
+  selectUnsentPaperwork,
+} from './state/selectors';

@@ -1,0 +1,57 @@
+import {getErrorMessage} from '@core/api/errorMessages';
+import type {RootScreenProps} from '@navigation/types';
+import {ErrorNotice} from '@shared/components/ErrorNotice';
+import {ListSkeleton} from '@shared/components/ListSkeleton';
+import {ScrollScreen} from '@shared/components/ScrollScreen';
+import {StackHeader} from '@shared/components/StackHeader';
+import {useCurrentTime} from '@shared/hooks/useCurrentTime';
+
+import {LoadChannelRow} from '../components/LoadChannelRow';
+import {LoadFiles} from '../components/LoadFiles';
+import {LoadPeople} from '../components/LoadPeople';
+import {LoadsSyncBanner} from '../components/LoadsSyncBanner';
+import {LoadSummaryCard} from '../components/LoadSummaryCard';
+import {useLoadDetail} from '../hooks/useLoadDetail';
+import {useLoadsAge} from '../hooks/useLoadsAge';
+
+export function LoadDetailScreen({navigation, route}: RootScreenProps<'LoadDetail'>) {
+  const {load, detail, errorCode, refetch} = useLoadDetail(route.params.loadId);
+  const now = useCurrentTime();
+  const {ageText} = useLoadsAge(now);
+
+  if (!load) {
+    return (
+      <ScrollScreen header={<StackHeader title="Load" onBack={navigation.goBack} />}>
+        {errorCode ? (
+          <ErrorNotice
+            message={getErrorMessage({code: errorCode})}
+            onRetry={errorCode === 'not_found' ? undefined : refetch}
+          />
+        ) : (
+          <ListSkeleton />
+        )}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen
+      header={
+        <>
+          <StackHeader title={load.reference} subtitle={ageText} onBack={navigation.goBack} />
+          <LoadsSyncBanner now={now} />
+        </>
+      }
+      onRefresh={refetch}>
+      <LoadSummaryCard load={load} now={now} />
+      <LoadChannelRow loadId={load.id} channelId={detail?.channelId} />
+      <LoadFiles
+        load={load}
+        files={detail?.files}
+        hasError={errorCode !== undefined}
+        now={now}
+        onRetry={refetch}
+      />
+      <LoadPeople load={load} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+
+import type {Load} from '@core/api/generated';
+import {
+  isLoadChannel,
+  selectConversation,
+  selectJoinedConversations,
+} from '@features/conversations';
+import {selectOutboxItems, type OutboxItem} from '@features/outbox';
+import type {ConversationTarget, LoadFilter} from '@navigation/types';
+import type {RootState} from '@store/types';
+
+import {isOpen} from '../services/deadlines';
+import {buildLoadIndex, buildMatchKey} from '../services/identifiers';
+import {selectLoadDetail} from './loadDetailsSlice';
+import {selectLoadsById, selectUserId} from './loadsSlice';
+import {sortLoads} from './ordering';
+
+/** Keeps the previous result while it is shallowly equal, so that dependents do not recompute. */
+const STABLE_RESULT = {memoizeOptions: {resultEqualityCheck: shallowEqual}};
+
+export function selectLoad(state: RootState, loadId: string | null | undefined): Load | undefined {
+  return loadId
+    ? (selectLoadsById(state)[loadId] ?? selectLoadDetail(state, loadId)?.load)
+    : undefined;
+}
+
+export const selectSortedLoads = createSelector([selectLoadsById, selectUserId], (byId, userId) =>
+  sortLoads(Object.values(byId), userId),
+);
+
+const selectJoinedLoadIds = createSelector(
+  [selectJoinedConversations],
+  conversations =>
+    conversations
+      .filter(isLoadChannel)
+      .map(channel => channel.linkId)
+      .sort(),
+  STABLE_RESULT,
+);
+
+const selectNeedsMeIds = createSelector(
+  [selectSortedLoads, selectJoinedLoadIds, selectUserId],
+  (loads, joinedLoadIds, userId) => {
+    const needsUser = ({id, status, needsUserIds}: Load) =>
+      needsUserIds.includes(userId) || (status === 'stuck' && joinedLoadIds.includes(id));
+    return new Set(loads.filter(needsUser).map(load => load.id));
+  },
+);
+
+export function selectNeedsMe(state: RootState, loadId: string): boolean {
+  return selectNeedsMeIds(state).has(loadId);
+}
+
+/** Every count of loads is the length of one of these lists. */
+export const selectLoadsByFilter = createSelector(
+  [selectSortedLoads, selectNeedsMeIds],
+  (loads, needsMeIds): Record<LoadFilter, Load[]> => ({
+    all: loads,
+    atRisk: loads.filter(load => load.atRisk),
+    moving: loads.filter(load => load.status === 'moving'),
+    needsAttention: loads.filter(
+      load => load.status === 'stuck' || load.atRisk || needsMeIds.has(load.id),
+    ),
+    needsMe: loads.filter(load => needsMeIds.has(load.id)),
+    stuck: loads.filter(load => load.status === 'stuck'),
+  }),
+);
+
+/** The loads that the user drives, with recently closed ones last. */
+export const selectOwnLoads = createSelector([selectSortedLoads, selectUserId], (loads, userId) =>
+  loads.filter(load => load.driverId === userId),
+);
+
+const selectLoadIdsByKey = createSelector(
+  [selectLoadsById],
+  byId => {
+    const loads = Object.values(byId);
+    // A container is reused, and a later entry replaces an earlier one, so its open load wins.
+    return Object.fromEntries(
+      [...loads.filter(load => !isOpen(load)), ...loads.filter(isOpen)].flatMap(load => [
+        [buildMatchKey(load.container), load.id],
+        [buildMatchKey(load.reference), load.id],
+      ]),
+    );
+  },
+  STABLE_RESULT,
+);
+
+export const selectLoadIndex = createSelector([selectLoadIdsByKey], buildLoadIndex);
+
+/** Returns the load to which every message in `target` belongs by default. */
+export function selectTargetLoadId(state: RootState, target: ConversationTarget): string | null {
+  if ('loadId' in target) {
+    return target.loadId;
+  }
+  const conversation = selectConversation(state, target.conversationId);
+  return conversation?.linkType === 'load' ? conversation.linkId : null;
+}
+
+/** Returns a new array; compare it with `shallowEqual`. */
+export function selectUnsentPaperwork(state: RootState, loadId: string): OutboxItem[] {
+  return selectOutboxItems(state).filter(
+    item =>
+      item.attachments.length > 0 &&
+      (item.loadId ?? selectTargetLoadId(state, item.target)) === loadId,
+  );
+}
