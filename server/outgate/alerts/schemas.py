@@ -1,0 +1,74 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from outgate.alerts.models import AlertKind, EscalationState, PushKind
+from outgate.messages.schemas import MessageBody
+from outgate.paging import Page, PageSizeQuery
+from outgate.schemas import Identifier, InputSchema, OutputSchema
+
+MAX_READ_COUNT = 500
+
+
+class AlertListQuery(PageSizeQuery):
+    limit: int = Field(default=50, ge=1, le=200)
+    cursor: UUID | None = None
+    kind: AlertKind | None = None
+    unread_only: bool = False
+
+
+class AlertReadRequest(InputSchema):
+    alert_ids: list[UUID] = Field(max_length=MAX_READ_COUNT)
+
+
+class NotificationSwitchRequest(InputSchema):
+    kind: Literal["message", "mention", "customer_reply", "load_at_risk"]
+    enabled: bool
+
+
+class EmailAnswerRequest(InputSchema):
+    client_id: Identifier
+    body: MessageBody
+
+
+class AlertSchema(OutputSchema):
+    id: UUID
+    user_id: str
+    kind: AlertKind
+    ref_id: str = Field(description="The load's id for `load_at_risk`, otherwise the message's")
+    read: bool
+    created_at: datetime
+    title: str
+    body: str
+    conversation_id: UUID | None
+    parent_id: UUID | None
+    escalation_state: EscalationState | None
+
+
+class AlertPageSchema(Page[AlertSchema]):
+    unread_count: int = Field(default=0, description="Of every kind, whatever the filter")
+
+
+class AlertsReadSchema(OutputSchema):
+    """The alerts that have just become read."""
+
+    alert_ids: list[UUID]
+
+
+class PushMessageSchema(OutputSchema):
+    title: str
+    body: str
+    deep_link_url: str
+    kind: PushKind
+    conversation_id: UUID | None
+    user_id: str = Field(description="The recipient")
+
+
+class NotificationSwitchesSchema(OutputSchema):
+    silenced_kinds: list[PushKind]
+
+
+class EmailBodySchema(OutputSchema):
+    body: str

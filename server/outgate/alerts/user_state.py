@@ -1,0 +1,62 @@
+"""A user's read alerts and global notification switches."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from outgate.alerts.models import Alert, SilencedKind
+from outgate.alerts.schemas import (
+    AlertsReadSchema,
+    NotificationSwitchesSchema,
+    NotificationSwitchRequest,
+)
+from outgate.conversations.access import Reader
+from outgate.extensions import db
+from outgate.messages.models import Message
+from outgate.realtime.publish import get_user_room, publish_event
+
+
+def mark_alerts_read(user: Reader, alert_ids: Collection[UUID]) -> None:
+    mark_matching_alerts_read(Alert.user_id == user.id, Alert.id.in_(alert_ids))
+
+
+def mark_all_alerts_read(user: Reader) -> None:
+    mark_matching_alerts_read(Alert.user_id == user.id)
+
+
+def mark_conversation_alerts_read(user: Reader, conversation_id: UUID, sequence: int) -> None:
+    """A read position does not cover replies, so their alerts stay unread."""
+    mark_matching_alerts_read(
+        Alert.user_id == user.id,
+        Alert.message_id == Message.id,
+        Message.conversation_id == conversation_id,
+        Message.parent_id.is_(None),
+        Message.sequence <= sequence,
+    )
+
+
+def mark_matching_alerts_read(*conditions: ColumnElement[bool]) -> None:
+    """Mark alerts read and tell each owner's devices."""
+    statement = update(Alert).where(~Alert.read, *conditions).values(read=True)
+    alert_ids_by_user_id = defaultdict(list)
+    for user_id, alert_id in db.session.execute(statement.returning(Alert.user_id, Alert.id)):
+        alert_ids_by_user_id[user_id].append(alert_id)
+    for user_id, alert_ids in alert_ids_by_user_id.items():
+        publish_event("alert:read", AlertsReadSchema(alert_ids=alert_ids), [get_user_room(user_id)])
+
+
+def get_switches(user: Reader) -> NotificationSwitchesSchema:
+    kinds = db.session.scalars(select(SilencedKind.kind).where(SilencedKind.user_id == user.id))
+    return NotificationSwitchesSchema(silenced_kinds=sorted(kinds))
+
+
+def set_switch(user: Reader, request: NotificationSwitchRequest) -> NotificationSwitchesSchema:
+    key = {"user_id": user.id, "kind": request.kind}
+    if request.enabled:
+        db.session.execute(delete(SilencedKind).filter_by(**key))
+    else:
+        db.session.execute(insert(SilencedKind).values(key).on_conflict_do_nothing())
+    return get_switches(user)

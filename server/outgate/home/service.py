@@ -1,0 +1,60 @@
+"""Reads what needs a user's attention."""
+
+from sqlalchemy import exists, func, or_, select
+from sqlalchemy.orm import aliased
+
+from outgate.accounts.models import Role, User
+from outgate.alerts.listing import MAX_PREVIEW_LENGTH
+from outgate.alerts.models import Alert, Escalation, EscalationState
+from outgate.conversations.access import is_readable_by
+from outgate.conversations.models import Conversation
+from outgate.extensions import db
+from outgate.home.schemas import HomeEscalationSchema, HomeSchema
+from outgate.loads.models import Load
+from outgate.loads.predicates import is_at_risk, is_stuck, needs_user
+from outgate.messages.models import Message
+
+MAX_ESCALATION_COUNT = 10
+
+
+def get_home(user: User) -> HomeSchema:
+    counts = db.session.execute(
+        select(
+            func.count().filter(is_stuck()).label("stuck_count"),
+            func.count().filter(is_at_risk()).label("at_risk_count"),
+            func.count().filter(needs_user(user)).label("needs_me_count"),
+        ).where(Load.org_id == user.org_id)
+    ).one()
+    return HomeSchema(**counts._asdict(), escalations=_list_unresolved_escalations(user))
+
+
+def _list_unresolved_escalations(user: User) -> list[HomeEscalationSchema]:
+    """Office staff get all that they can read, and a driver those they raised or were sent."""
+    escalation = aliased(Escalation, name="escalation")
+    load_reference = select(Load.reference).where(
+        Load.org_id == user.org_id, Load.id == Message.load_id
+    )
+    statement = (
+        select(
+            escalation,
+            Message.id.label("message_id"),
+            Message.conversation_id,
+            Message.parent_id,
+            Message.author_id,
+            func.left(Message.body, MAX_PREVIEW_LENGTH).label("reason"),
+            func.coalesce(load_reference.scalar_subquery(), Conversation.name).label("location"),
+            Message.created_at,
+        )
+        .join_from(escalation, Message)
+        .join(Conversation)
+        .where(
+            escalation.state.in_([EscalationState.OPEN, EscalationState.ACKNOWLEDGED]),
+            is_readable_by(user),
+        )
+        .order_by(escalation.state != EscalationState.OPEN, Message.created_at.desc())
+        .limit(MAX_ESCALATION_COUNT)
+    )
+    if user.role == Role.DRIVER:
+        was_alerted = exists().where(Alert.message_id == Message.id, Alert.user_id == user.id)
+        statement = statement.where(or_(Message.author_id == user.id, was_alerted))
+    return [HomeEscalationSchema.model_validate(row) for row in db.session.execute(statement)]
