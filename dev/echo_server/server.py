@@ -92,7 +92,7 @@ class EchoServer:
     ) -> MessageSchema:
         revision = next(self._revisions)
         message = Message(
-            **request.model_dump(exclude={"file_ids", "parent_id"}),
+            **request.model_dump(exclude={"escalation", "file_ids", "parent_id"}),
             id=uuid4(),
             author_id=author_id,
             author_kind=author_kind,

@@ -5,7 +5,7 @@ from http import HTTPStatus
 from flask import Flask
 from pydantic import ValidationError
 
-from dev.mock_platform import accounts, control, oidc, orgs, seeding
+from dev.mock_platform import accounts, control, mail, oidc, orgs, seeding
 from dev.mock_platform.config import MockSettings
 from dev.mock_platform.contract import require_api_key
 from dev.mock_platform.store import Store
@@ -13,6 +13,7 @@ from dev.mock_platform.store import Store
 BLUEPRINTS = [
     accounts.blueprint,
     control.blueprint,
+    mail.blueprint,
     oidc.blueprint,
     orgs.blueprint,
     seeding.blueprint,

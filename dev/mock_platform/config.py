@@ -16,6 +16,7 @@ class MockSettings(BaseSettings):
     # The control routes have no authentication, so the default is the loopback interface.
     mock_platform_host: str = "127.0.0.1"
     mock_platform_state_file: Path | None = None
+    mock_platform_mail_directory: Path | None = None
 
 
 def get_mock_settings() -> MockSettings:

@@ -29,6 +29,7 @@ export function buildEnvironment(options: StackOptions): Record<string, string> 
     OIDC_CLIENT_ID: 'outgate',
     SSO_REDIRECT_URIS: JSON.stringify(['outgate://auth/sso', `${urls.preview}/sso-callback.html`]),
     MOCK_PLATFORM_HOST: getBindAddress(options),
+    MOCK_PLATFORM_MAIL_DIRECTORY: paths.mail,
     MOCK_PLATFORM_STATE_FILE: paths.platformState,
   };
 }

@@ -90,6 +90,8 @@ export function buildMessage({sequence = 1, ...fields}: Partial<Message> = {}): 
     pendingOperatorIds: [],
     suggestions: [],
     reactions: [],
+    escalation: null,
+    email: null,
     sequence,
     revision: sequence,
     replyCount: 0,

@@ -4,22 +4,26 @@ from apiflask import APIFlask
 from socketio import Manager
 
 # These modules register their socket handlers and Celery tasks on import.
+import outgate.alerts.tasks
 import outgate.carrier_platform.tasks
 import outgate.conversations.events
 import outgate.files.tasks
 import outgate.jobs.tasks
 import outgate.messages.events
-import outgate.realtime.events  # noqa: F401
+import outgate.realtime.events
+import outgate.realtime.tasks  # noqa: F401
 from outgate import extension_setup, health
 from outgate.accounts import routes as account_routes
 from outgate.accounts.authentication import authenticate_request
 from outgate.accounts.sso import configure_sso
+from outgate.alerts import routes as alert_routes
 from outgate.carrier_platform import routes as platform_routes
 from outgate.config import Settings
 from outgate.conversations import routes as conversation_routes
 from outgate.errors import ApiError, handle_api_error, handle_http_error
 from outgate.extensions import mail
 from outgate.files import routes as file_routes
+from outgate.home import routes as home_routes
 from outgate.loads import routes as load_routes
 from outgate.messages import routes as message_routes
 from outgate.operators import routes as operator_routes
@@ -32,9 +36,11 @@ MAX_REQUEST_BYTES = 1024 * 1024
 
 BLUEPRINTS = [
     account_routes.blueprint,
+    alert_routes.blueprint,
     conversation_routes.blueprint,
     file_routes.blueprint,
     health.blueprint,
+    home_routes.blueprint,
     load_routes.blueprint,
     message_routes.blueprint,
     operator_routes.blueprint,

@@ -44,6 +44,9 @@ class ErrorCode(StrEnum):
     MESSAGE_DELETED = auto()
     NESTED_REPLY = auto()
 
+    ASSIGNEE_INVALID = auto()
+    EMAIL_NOT_EDITABLE = auto()
+
     FILE_ALREADY_ATTACHED = auto()
     FILE_EMPTY = auto()
     FILE_EXPIRED = auto()

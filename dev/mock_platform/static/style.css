@@ -17,6 +17,8 @@ body {
     sans-serif;
 }
 header {
+  display: flex;
+  justify-content: space-between;
   padding: 14px 20px;
   border-bottom: 1px solid var(--border);
   background: var(--surface);
@@ -92,6 +94,10 @@ label,
   display: grid;
   flex: 1 1 200px;
   overflow-wrap: anywhere;
+}
+.email-body {
+  margin-top: 8px;
+  white-space: pre-wrap;
 }
 .notice {
   margin-top: 12px;

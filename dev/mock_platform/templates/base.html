@@ -8,7 +8,10 @@
     <title>{% block title %}{% endblock %} · Mock platform</title>
   </head>
   <body>
-    <header><a href="{{ url_for('control.show_orgs') }}">Mock carrier platform</a></header>
+    <header>
+      <a href="{{ url_for('control.show_orgs') }}">Mock carrier platform</a>
+      <a href="{{ url_for('mail.show_mail') }}">Sent mail</a>
+    </header>
     <main>{% block content %}{% endblock %}</main>
   </body>
 </html>

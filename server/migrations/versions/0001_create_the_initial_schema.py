@@ -106,6 +106,14 @@ def upgrade() -> None:
         op.f("ix_search_words_org_id_word"), "search_words", ["org_id", "word"], unique=False
     )
     op.create_table(
+        "socket_leases",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_leases")),
+    )
+    op.create_index(op.f("ix_socket_leases_user_id"), "socket_leases", ["user_id"], unique=False)
+    op.create_table(
         "customers",
         sa.Column("org_id", sa.Text(), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
@@ -122,6 +130,29 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_customers_org_id")),
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_customers")),
+    )
+    op.create_table(
+        "handled_deadlines",
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "stuck",
+                "at_risk",
+                "last_free_day",
+                "empty_return",
+                name="loadalertreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_handled_deadlines_org_id")),
+        sa.PrimaryKeyConstraint(
+            "org_id", "load_id", "reason", "due_date", name=op.f("pk_handled_deadlines")
+        ),
     )
     op.create_table(
         "loads",
@@ -315,6 +346,44 @@ def upgrade() -> None:
         postgresql_where=sa.text("visibility = 'public'"),
     )
     op.create_table(
+        "email_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Text(), nullable=False),
+        sa.Column("load_id", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_email_requests_org_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_email_requests_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_requests")),
+    )
+    op.create_index(
+        op.f("ix_email_requests_org_id_customer_id_created_at"),
+        "email_requests",
+        ["org_id", "customer_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "silenced_kinds",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "escalation",
+                "customer_reply",
+                "load_at_risk",
+                "mention",
+                "message",
+                name="pushkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_silenced_kinds_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_silenced_kinds")),
+    )
+    op.create_table(
         "sso_codes",
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("code_challenge", sa.Text(), nullable=False),
@@ -342,7 +411,9 @@ def upgrade() -> None:
         sa.Column("author_id", sa.Text(), nullable=False),
         sa.Column(
             "author_kind",
-            sa.Enum("user", "operator", name="authorkind", native_enum=False, length=32),
+            sa.Enum(
+                "user", "operator", "customer", name="authorkind", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("client_id", sa.Text(), nullable=False),
@@ -413,6 +484,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_notify_prefs")),
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "escalation",
+                "customer_reply",
+                "load_at_risk",
+                "mention",
+                name="alertkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_key", sa.Text(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("load_id", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("load_detail", sa.Text(), nullable=True),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_alerts_message_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint("user_id", "event_key", name=op.f("uq_alerts_user_id_event_key")),
+    )
+    op.create_index(op.f("ix_alerts_message_id"), "alerts", ["message_id"], unique=False)
+    op.create_index(
+        "ix_alerts_unread",
+        "alerts",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_alerts_user_id_created_at_id"),
+        "alerts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "attention_requests",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -432,6 +546,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_attention_requests_user_id"), "attention_requests", ["user_id"], unique=False
+    )
+    op.create_table(
+        "customer_emails",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "received",
+                "sending",
+                "sent",
+                "failed",
+                "unconfirmed",
+                name="emailstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("customer_id", sa.Text(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("full_body", sa.Text(), nullable=False),
+        sa.Column("truncated", sa.Boolean(), nullable=False),
+        sa.Column("attempt_started", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_customer_emails_message_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_customer_emails")),
     )
     op.create_table(
         "document_requests",
@@ -465,6 +608,43 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_document_requests_load_id"), "document_requests", ["load_id"], unique=False
     )
+    op.create_table(
+        "escalations",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "acknowledged",
+                "resolved",
+                name="escalationstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Text(), nullable=True),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source_parent_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_by", sa.Text(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by", sa.Text(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by"], ["users.id"], name=op.f("fk_escalations_acknowledged_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_escalations_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_escalations_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["users.id"], name=op.f("fk_escalations_resolved_by")
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_escalations")),
+    )
+    op.create_index(op.f("ix_escalations_state"), "escalations", ["state"], unique=False)
     op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -645,11 +825,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_files_org_id_load_id"), table_name="files")
     op.drop_index(op.f("ix_files_message_id"), table_name="files")
     op.drop_table("files")
+    op.drop_index(op.f("ix_escalations_state"), table_name="escalations")
+    op.drop_table("escalations")
     op.drop_index(op.f("ix_document_requests_load_id"), table_name="document_requests")
     op.drop_table("document_requests")
+    op.drop_table("customer_emails")
     op.drop_index(op.f("ix_attention_requests_user_id"), table_name="attention_requests")
     op.drop_index(op.f("ix_attention_requests_load_id"), table_name="attention_requests")
     op.drop_table("attention_requests")
+    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
+    op.drop_index("ix_alerts_unread", table_name="alerts", postgresql_where=sa.text("NOT read"))
+    op.drop_index(op.f("ix_alerts_message_id"), table_name="alerts")
+    op.drop_table("alerts")
     op.drop_table("notify_prefs")
     op.drop_index(
         "ix_messages_pending_requests",
@@ -670,6 +857,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("sso_codes")
+    op.drop_table("silenced_kinds")
+    op.drop_index(
+        op.f("ix_email_requests_org_id_customer_id_created_at"), table_name="email_requests"
+    )
+    op.drop_table("email_requests")
     op.drop_index(
         "uq_conversations_public_name",
         table_name="conversations",
@@ -688,7 +880,10 @@ def downgrade() -> None:
     op.drop_table("operators")
     op.drop_index(op.f("ix_loads_org_id_reference_id"), table_name="loads")
     op.drop_table("loads")
+    op.drop_table("handled_deadlines")
     op.drop_table("customers")
+    op.drop_index(op.f("ix_socket_leases_user_id"), table_name="socket_leases")
+    op.drop_table("socket_leases")
     op.drop_index(op.f("ix_search_words_org_id_word"), table_name="search_words")
     op.drop_index(op.f("ix_search_words_org_id_stem"), table_name="search_words")
     op.drop_table("search_words")

@@ -49,4 +49,6 @@ _SELECT_CANDIDATES = (
 def list_candidates(org_id: str, conversation_id: UUID | None) -> list[Candidate]:
     """List the conversation's active readers, or every active user if there is no conversation."""
     parameters = {"org_id": org_id, "conversation_id": conversation_id}
-    return [Candidate(**row._asdict()) for row in db.session.execute(_SELECT_CANDIDATES, parameters)]
+    return [
+        Candidate(**row._asdict()) for row in db.session.execute(_SELECT_CANDIDATES, parameters)
+    ]

@@ -1,7 +1,6 @@
-from http import HTTPStatus
 from uuid import UUID
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, EmptySchema
 
 from outgate.accounts.authentication import current_user
 from outgate.alerts import customer_emails, escalations, listing, user_state
@@ -30,7 +29,7 @@ def list_alerts(query: AlertListQuery) -> AlertPageSchema:
 
 @blueprint.post("/alerts/read")
 @blueprint.input(AlertReadRequest, arg_name="body")
-@blueprint.output({}, status_code=HTTPStatus.NO_CONTENT)
+@blueprint.output(EmptySchema, status_code=204)
 def mark_alerts_read(body: AlertReadRequest) -> str:
     """Mark some of the current user's alerts read."""
     user_state.mark_alerts_read(current_user, body.alert_ids)
@@ -38,7 +37,7 @@ def mark_alerts_read(body: AlertReadRequest) -> str:
 
 
 @blueprint.post("/alerts/read-all")
-@blueprint.output({}, status_code=HTTPStatus.NO_CONTENT)
+@blueprint.output(EmptySchema, status_code=204)
 def mark_all_alerts_read() -> str:
     """Mark all of the current user's alerts read."""
     user_state.mark_all_alerts_read(current_user)

@@ -34,6 +34,7 @@ Timestamp = Annotated[
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
     AfterValidator(lambda value: value.astimezone(UTC)),
 ]
+OptionalText = Annotated[str, BeforeValidator(lambda text: text or "")]
 # Decoded JSON that `parse_records` has not validated yet.
 RawRecord = Any
 
@@ -79,6 +80,16 @@ class AccountResult(Record):
 class CustomerRecord(RecordReference):
     name: Text
     email: Text | None = None
+
+
+class CustomerReplyRecord(RecordReference):
+    """`subject` and `body` are bounded only by the size of the webhook's request."""
+
+    customer_id: RecordId
+    load_id: RecordId | None = None
+    from_email: Annotated[ShortText, Field(min_length=1)]
+    subject: OptionalText = ""
+    body: OptionalText = ""
 
 
 class LoadRecord(RecordReference):

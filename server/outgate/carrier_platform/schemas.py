@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from outgate.carrier_platform.records import RawRecord, Record, RecordId
+from outgate.carrier_platform.records import CustomerReplyRecord, RawRecord, Record, RecordId
 
 
 class OrgEvent(Record):
@@ -30,7 +30,16 @@ class LoadChangedEvent(OrgEvent):
     load: RawRecord
 
 
+class CustomerRepliedEvent(OrgEvent):
+    type: Literal["customer.replied"] = "customer.replied"
+    reply: CustomerReplyRecord
+
+
 PlatformEvent = Annotated[
-    OrgChangedEvent | UserChangedEvent | CustomerChangedEvent | LoadChangedEvent,
+    OrgChangedEvent
+    | UserChangedEvent
+    | CustomerChangedEvent
+    | LoadChangedEvent
+    | CustomerRepliedEvent,
     Field(discriminator="type"),
 ]

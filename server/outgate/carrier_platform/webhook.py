@@ -9,9 +9,11 @@ from pydantic import TypeAdapter, ValidationError
 
 from outgate.accounts.models import Org
 from outgate.accounts.sync import store_users
+from outgate.alerts.customer_replies import post_customer_reply
 from outgate.carrier_platform.records import UserRecord, parse_records
 from outgate.carrier_platform.schemas import (
     CustomerChangedEvent,
+    CustomerRepliedEvent,
     LoadChangedEvent,
     OrgChangedEvent,
     PlatformEvent,
@@ -68,5 +70,7 @@ def apply_event(event: PlatformEvent) -> None:
             store_customers(event.org_id, [event.customer])
         case LoadChangedEvent():
             store_loads(event.org_id, [event.load])
+        case CustomerRepliedEvent():
+            post_customer_reply(event.org_id, event.reply)
         case _:
             assert_never(event)

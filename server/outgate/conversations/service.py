@@ -67,16 +67,27 @@ def get_or_create_load_channel(load: Load) -> Conversation:
     _lock_conversation_keys(load.org_id)
     if channel := find_load_channel(load.org_id, load.id):
         return channel
-    channel = Conversation(
-        org_id=load.org_id,
-        kind=ConversationKind.CHANNEL,
-        visibility=Visibility.PUBLIC,
-        link_type=LinkType.LOAD,
-        link_id=load.id,
-    )
-    _set_channel_name(channel, _choose_unused_name(load.org_id, load.reference))
+    channel = _build_linked_channel(load.org_id, LinkType.LOAD, load.id, load.reference)
     assigned_ids = [user_id for user_id in (load.dispatcher_id, load.driver_id) if user_id]
     user_ids = filter_active_user_ids(load.org_id, assigned_ids)
+    return _insert_conversation(channel, Participants(user_ids, operator_ids=set()))
+
+
+def get_or_create_customer_channel(
+    org_id: str, customer_id: str, name: str, user_ids: set[str]
+) -> Conversation:
+    """Return the customer's oldest open public channel. `name` and `user_ids` are for a new one."""
+    _lock_conversation_keys(org_id)
+    open_channels = select(Conversation).filter_by(
+        org_id=org_id,
+        visibility=Visibility.PUBLIC,
+        link_type=LinkType.CUSTOMER,
+        link_id=customer_id,
+        archived=False,
+    )
+    if channel := db.session.scalar(open_channels.order_by(Conversation.created_at)):
+        return channel
+    channel = _build_linked_channel(org_id, LinkType.CUSTOMER, customer_id, name)
     return _insert_conversation(channel, Participants(user_ids, operator_ids=set()))
 
 
@@ -135,6 +146,20 @@ def _create_channel(user: User, request: ConversationCreateRequest) -> Conversat
         )
     _set_channel_name(channel, request.name)
     return _insert_conversation(channel, participants)
+
+
+def _build_linked_channel(
+    org_id: str, link_type: LinkType, link_id: str, name: str
+) -> Conversation:
+    channel = Conversation(
+        org_id=org_id,
+        kind=ConversationKind.CHANNEL,
+        visibility=Visibility.PUBLIC,
+        link_type=link_type,
+        link_id=link_id,
+    )
+    _set_channel_name(channel, _choose_unused_name(org_id, name))
+    return channel
 
 
 def _insert_conversation(conversation: Conversation, participants: Participants) -> Conversation:

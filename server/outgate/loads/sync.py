@@ -1,7 +1,6 @@
 """Stores the platform's loads and customers. The sync and the webhook both write through here."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from typing import Any
 
 from pydantic import SerializeAsAny, TypeAdapter
@@ -23,6 +22,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from outgate.accounts.sync import lock_org
+from outgate.alerts.load_triggers import schedule_load_alerts
 from outgate.carrier_platform.records import (
     CustomerRecord,
     LoadRecord,
@@ -32,6 +32,7 @@ from outgate.carrier_platform.records import (
 )
 from outgate.database import Model
 from outgate.extensions import db
+from outgate.loads.changes import LoadChange
 from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.loads.publish import publish_load_changes
 from outgate.search.index import index_customer_loads, index_loads
@@ -41,16 +42,6 @@ CUSTOMER_COLUMNS = [name for name in CustomerRecord.model_fields if name != "id"
 RECORDS_ADAPTER = TypeAdapter(list[SerializeAsAny[RecordReference]])
 # Returned rows replace the stale instances that the session may hold.
 UPSERT_OPTIONS = {"populate_existing": True}
-
-
-@dataclass(frozen=True, slots=True)
-class LoadChange:
-    """The previous values are None for a new load."""
-
-    load: Load
-    previous_status: LoadStatus | None
-    previous_at_risk: bool | None
-    is_first_import: bool
 
 
 def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChange]:
@@ -93,6 +84,7 @@ def _propagate_load_changes(org_id: str, changes: list[LoadChange]) -> None:
     load_ids = [change.load.id for change in changes]
     index_loads(org_id, load_ids)
     publish_load_changes(org_id, load_ids)
+    schedule_load_alerts(org_id, changes)
 
 
 def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, tuple[LoadStatus, bool]]:

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from outgate.alerts.models import CustomerEmail, Escalation
 from outgate.database import CreatedAt, Model, UuidPrimaryKey
 from outgate.files.models import FileRecord
 from outgate.operators.models import OperatorAction
@@ -14,6 +15,7 @@ from outgate.operators.models import OperatorAction
 class AuthorKind(StrEnum):
     USER = auto()
     OPERATOR = auto()
+    CUSTOMER = auto()
 
 
 class ReactionKind(StrEnum):
@@ -79,6 +81,10 @@ class Message(Model):
     reactions: Mapped[list[Reaction]] = relationship(
         lazy="selectin", order_by=Reaction.created_at, cascade="all, delete-orphan"
     )
+    escalation: Mapped[Escalation | None] = relationship(
+        lazy="joined", cascade="all, delete-orphan"
+    )
+    email: Mapped[CustomerEmail | None] = relationship(lazy="joined", cascade="all, delete-orphan")
 
     @property
     def file_ids(self) -> list[UUID]:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from outgate.alerts.message_schemas import CustomerEmailSchema, EscalationRequest, EscalationSchema
 from outgate.errors import ErrorCode, InvalidRequestError
 from outgate.files.schemas import FileRecordSchema
 from outgate.messages.models import AuthorKind, ReactionKind
@@ -41,6 +42,7 @@ class MessageSendRequest(MessageEditRequest):
     conversation_id: UUID
     file_ids: list[UUID] = Field(default_factory=list, max_length=MAX_FILE_COUNT)
     load_id: Identifier | None = None
+    escalation: EscalationRequest | None = None
 
 
 class ThreadReplyRequest(MessageSendRequest):
@@ -83,6 +85,8 @@ class MessageSchema(OutputSchema):
     pending_operator_ids: list[str] = Field(description="Operators still working on this message")
     suggestions: list[SuggestionSchema]
     reactions: list[ReactionSchema]
+    escalation: EscalationSchema | None
+    email: CustomerEmailSchema | None
     sequence: int
     revision: int
     reply_count: int

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from outgate.alerts.escalation_requests import attach_escalation
+from outgate.alerts.models import CustomerEmail
 from outgate.conversations.access import Reader, get_readable_conversation
 from outgate.conversations.audience import list_reader_rooms
 from outgate.conversations.members import join_if_public
@@ -12,6 +14,7 @@ from outgate.conversations.service import validate_link
 from outgate.errors import ConflictError, ErrorCode, InvalidRequestError, NotFoundError
 from outgate.extensions import db
 from outgate.files.attachments import lock_unattached_files
+from outgate.jobs.service import schedule_job
 from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MessageSchema, MessageSendRequest
@@ -21,7 +24,11 @@ from outgate.search.index import index_message
 
 
 def send_user_message(
-    user: Reader, request: MessageSendRequest, parent_id: UUID | None = None
+    user: Reader,
+    request: MessageSendRequest,
+    parent_id: UUID | None = None,
+    *,
+    email: CustomerEmail | None = None,
 ) -> Message:
     """Post a user's message. A repeated `client_id` returns the stored message."""
     conversation = get_readable_conversation(user, request.conversation_id, lock=True)
@@ -43,11 +50,15 @@ def send_user_message(
         mention_ids=resolve_mention_ids(conversation, request.body, request.mention_ids),
         load_id=request.load_id,
         files=lock_unattached_files(user, request.file_ids),
-        # Initialized collections save one lazy-load query each during serialization.
+        email=email,
+        # Initialized relationships save one lazy-load query each during serialization.
         operator_actions=[],
         reactions=[],
+        escalation=None,
     )
     require_content(message)
+    if request.escalation:
+        attach_escalation(conversation, message, request.escalation)
     join_if_public(user, conversation)
     return post_message(conversation, message)
 
@@ -72,6 +83,7 @@ def post_message(conversation: Conversation, message: Message) -> Message:
     publish_event("message:new", payload, rooms)
     if message.author_kind == AuthorKind.OPERATOR:
         publish_event("operator:reply", payload, rooms)
+    schedule_job("alerts.notify_message", message_id=str(message.id))
 
     if parent:
         parent.reply_count += 1

@@ -34,9 +34,11 @@ def require_content(message: Message) -> None:
 
 
 def edit_message(user: Reader, message_id: UUID, request: MessageEditRequest) -> Message:
-    message = _get_own_message(user, message_id)
+    message = get_own_message(user, message_id)
     conversation = lock_message(message)
     _require_not_deleted(message)
+    if message.email:
+        raise ConflictError(ErrorCode.EMAIL_NOT_EDITABLE, f"message_id={message.id} is an email")
     message.body = request.body
     require_content(message)
     message.mention_ids = resolve_mention_ids(conversation, request.body, request.mention_ids)
@@ -48,7 +50,7 @@ def edit_message(user: Reader, message_id: UUID, request: MessageEditRequest) ->
 
 def delete_message(user: Reader, message_id: UUID) -> Message:
     """Erase a message's content. The row remains, because its replies refer to it."""
-    message = _get_own_message(user, message_id)
+    message = get_own_message(user, message_id)
     conversation = lock_message(message)
     if message.deleted:
         return message
@@ -60,6 +62,8 @@ def delete_message(user: Reader, message_id: UUID) -> Message:
     message.mention_ids = []
     message.files = []
     message.reactions = []
+    message.escalation = None
+    message.email = None
     record_message_change(conversation, message)
     return message
 
@@ -79,7 +83,7 @@ def set_reaction(user: Reader, message_id: UUID, request: ReactionRequest) -> Me
     return message
 
 
-def _get_own_message(user: Reader, message_id: UUID) -> Message:
+def get_own_message(user: Reader, message_id: UUID) -> Message:
     message = get_readable_message(user, message_id)
     if message.author_id != user.id:
         raise ForbiddenError(

@@ -10,6 +10,8 @@ from flask import Flask, request
 from outgate.accounts.sessions import find_ended_session_ids
 from outgate.conversations.access import Identity
 from outgate.extensions import get_socket_server
+from outgate.realtime.presence import renew_leases
+from outgate.transaction import commit_transaction
 
 logger = logging.getLogger(__name__)
 
@@ -46,5 +48,7 @@ def monitor_connections(app: Flask) -> None:
         try:
             with app.app_context():
                 disconnect_ended_sessions()
+                renew_leases(list(connections_by_socket_id))
+                commit_transaction()
         except Exception:
             logger.exception("Socket session check failed")

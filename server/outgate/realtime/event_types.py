@@ -2,6 +2,7 @@
 
 from pydantic import BaseModel, Field
 
+from outgate.alerts.schemas import AlertSchema, AlertsReadSchema, PushMessageSchema
 from outgate.conversations.schemas import (
     ConversationChangeSchema,
     ReadMarkRequest,
@@ -36,4 +37,7 @@ class ServerEventsSchema(BaseModel):
     read_update: ReadPositionSchema = Field(alias="read:update")
     load_update: LoadSchema = Field(alias="load:update")
     loads_refresh: LoadsRefreshSchema = Field(alias="loads:refresh")
+    alert_new: AlertSchema = Field(alias="alert:new")
+    alert_read: AlertsReadSchema = Field(alias="alert:read")
+    push_message: PushMessageSchema = Field(alias="push:message")
     event_error: EventErrorSchema = Field(alias="event:error")

@@ -13,7 +13,9 @@ from outgate.conversations.access import Identity
 from outgate.errors import ErrorCode
 from outgate.extensions import socketio
 from outgate.realtime.connections import Connection, connections_by_socket_id, get_socket_id
+from outgate.realtime.presence import create_lease, delete_lease
 from outgate.realtime.publish import get_org_room, get_user_room
+from outgate.transaction import commit_transaction
 
 
 class SocketAuth(BaseModel):
@@ -24,7 +26,9 @@ class SocketAuth(BaseModel):
 def accept_connection(auth: object = None) -> None:
     try:
         session_id = get_session_id(decode_token(SocketAuth.model_validate(auth).token))
-        user = find_session_user(session_id)
+        if user := find_session_user(session_id):
+            create_lease(get_socket_id(), user.id)
+            commit_transaction()
     except (ValueError, PyJWTError, JWTExtendedException) as error:
         raise SocketRefusedError(ErrorCode.INVALID_TOKEN) from error
     except SQLAlchemyError as error:
@@ -42,3 +46,5 @@ def accept_connection(auth: object = None) -> None:
 @socketio.on("disconnect")
 def remove_connection(_reason: object = None) -> None:
     connections_by_socket_id.pop(get_socket_id(), None)
+    delete_lease(get_socket_id())
+    commit_transaction()

@@ -62,7 +62,7 @@ def build_message_document(org_id: str, message: Message) -> Document:
         conversation_id=message.conversation_id,
         load_id=message.load_id,
         occurred_at=message.created_at,
-        texts=[message.body],
+        texts=[message.email.subject, message.email.full_body] if message.email else [message.body],
         tags=tags,
     )
 

@@ -16,6 +16,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, UUID
 from sqlalchemy.orm import selectinload
 
 from outgate.accounts.models import User
+from outgate.alerts.models import CustomerEmail
 from outgate.conversations.models import Conversation, Membership
 from outgate.files.models import FileRecord
 from outgate.loads.models import Load
@@ -30,7 +31,12 @@ def _select_source(load_id: SQLColumnExpression[str | None]) -> Select[*tuple[An
     """Select the fields of SearchSourceSchema, with `load_id` and `load_reference`."""
     user_name = select(User.display_name).where(User.id == Message.author_id)
     operator_name = select(Operator.name).where(Operator.id == Message.author_id)
-    author_name = func.coalesce(user_name.scalar_subquery(), operator_name.scalar_subquery(), "")
+    author_name = func.coalesce(
+        user_name.scalar_subquery(),
+        operator_name.scalar_subquery(),
+        _select_from_email(CustomerEmail.customer_name),
+        "",
+    )
     reference = select(Load.reference).where(Load.org_id == Conversation.org_id, Load.id == load_id)
     return select(
         Message.id.label("message_id"),
@@ -47,6 +53,10 @@ def _select_source(load_id: SQLColumnExpression[str | None]) -> Select[*tuple[An
         load_id.label("load_id"),
         reference.scalar_subquery().label("load_reference"),
     ).join_from(Message, Conversation)
+
+
+def _select_from_email(value: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return select(value).where(CustomerEmail.message_id == Message.id).scalar_subquery()
 
 
 def _join_participant_names() -> ColumnElement[str]:
@@ -72,6 +82,7 @@ SELECT_MESSAGES = (
     .add_columns(
         # A message without text shows the names of its files.
         func.coalesce(
+            _select_from_email(CustomerEmail.subject + "\n" + CustomerEmail.full_body),
             func.nullif(Message.body, ""),
             select(_aggregate_names(FileRecord.name))
             .where(FileRecord.message_id == Message.id)

@@ -39,6 +39,7 @@ def test_repeated_webhook_creates_one_alert(client, mock_platform):
 
     for _ in range(2):
         mock_platform.put_json(f"/dev/orgs/{org_id}/customer-replies/R1", build_reply_record())
+    run_pending_jobs()
 
     assert list_alert_titles(client, db.session.get(User, account["id"])) == ["Bluefin replied"]
 
@@ -48,7 +49,11 @@ def test_reply_without_a_load_creates_the_customer_channel(client, org, clerk):
     deliver_customer_reply(org)
 
     [channel] = fetch_json(client, clerk, "/conversations")["items"]
-    assert (channel["name"], channel["linkId"], channel["unreadCount"]) == ("Bluefin Foods", "C9", 2)
+    assert (channel["name"], channel["linkId"], channel["unreadCount"]) == (
+        "Bluefin Foods",
+        "C9",
+        2,
+    )
 
 
 def test_reply_about_a_load_alerts_its_office_members(client, org, user, driver, clerk):

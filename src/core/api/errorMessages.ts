@@ -41,6 +41,9 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   action_not_retryable: 'This can’t be tried again. Send the operator a new request.',
   requester_required: 'Only the person who asked can do this.',
 
+  assignee_invalid: 'That person can’t see this conversation. Escalate to someone else.',
+  email_not_editable: 'This was emailed to the customer, so it can’t be changed.',
+
   file_already_attached: 'That file was already sent. Attach it again to send another copy.',
   file_empty: 'That file is empty. Choose another one.',
   file_expired: 'The file needs to be uploaded again. Tap Retry.',

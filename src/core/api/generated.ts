@@ -1,6 +1,23 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+      query: queryArg => ({
+        url: `/alerts`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          kind: queryArg.kind,
+          unreadOnly: queryArg.unreadOnly,
+        },
+      }),
+    }),
+    markAlertsRead: build.mutation<MarkAlertsReadApiResponse, MarkAlertsReadApiArg>({
+      query: queryArg => ({url: `/alerts/read`, method: 'POST', body: queryArg.alertReadRequest}),
+    }),
+    markAllAlertsRead: build.mutation<MarkAllAlertsReadApiResponse, MarkAllAlertsReadApiArg>({
+      query: () => ({url: `/alerts/read-all`, method: 'POST'}),
+    }),
     createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
       query: queryArg => ({url: `/auth/login`, method: 'POST', body: queryArg.loginRequest}),
     }),
@@ -175,6 +192,9 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({url: `/health`}),
     }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: () => ({url: `/home`}),
+    }),
     listLanes: build.query<ListLanesApiResponse, ListLanesApiArg>({
       query: queryArg => ({
         url: `/lanes`,
@@ -222,6 +242,39 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.messageEditRequest,
       }),
     }),
+    getEmailBody: build.query<GetEmailBodyApiResponse, GetEmailBodyApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/email`,
+      }),
+    }),
+    answerCustomer: build.mutation<AnswerCustomerApiResponse, AnswerCustomerApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/email/answers`,
+        method: 'POST',
+        body: queryArg.emailAnswerRequest,
+      }),
+    }),
+    retryEmailAnswer: build.mutation<RetryEmailAnswerApiResponse, RetryEmailAnswerApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/email/retry`,
+        method: 'POST',
+      }),
+    }),
+    acknowledgeEscalation: build.mutation<
+      AcknowledgeEscalationApiResponse,
+      AcknowledgeEscalationApiArg
+    >({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/escalation/acknowledge`,
+        method: 'POST',
+      }),
+    }),
+    resolveEscalation: build.mutation<ResolveEscalationApiResponse, ResolveEscalationApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/escalation/resolve`,
+        method: 'POST',
+      }),
+    }),
     setReaction: build.mutation<SetReactionApiResponse, SetReactionApiArg>({
       query: queryArg => ({
         url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/reactions`,
@@ -237,6 +290,22 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           direction: queryArg.direction,
         },
+      }),
+    }),
+    getNotificationSwitches: build.query<
+      GetNotificationSwitchesApiResponse,
+      GetNotificationSwitchesApiArg
+    >({
+      query: () => ({url: `/notification-switches`}),
+    }),
+    setNotificationSwitch: build.mutation<
+      SetNotificationSwitchApiResponse,
+      SetNotificationSwitchApiArg
+    >({
+      query: queryArg => ({
+        url: `/notification-switches`,
+        method: 'PUT',
+        body: queryArg.notificationSwitchRequest,
       }),
     }),
     listWaitingApprovals: build.query<ListWaitingApprovalsApiResponse, ListWaitingApprovalsApiArg>({
@@ -306,6 +375,19 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as api};
+export type ListAlertsApiResponse = /** status 200 Successful response */ AlertPage;
+export type ListAlertsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  kind?: AlertKind | null;
+  unreadOnly?: boolean;
+};
+export type MarkAlertsReadApiResponse = unknown;
+export type MarkAlertsReadApiArg = {
+  alertReadRequest: AlertReadRequest;
+};
+export type MarkAllAlertsReadApiResponse = unknown;
+export type MarkAllAlertsReadApiArg = void;
 export type CreateSessionApiResponse = /** status 200 Successful response */ Session;
 export type CreateSessionApiArg = {
   loginRequest: LoginRequest;
@@ -424,6 +506,8 @@ export type ShareFileToLoadChannelApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful response */ Health;
 export type GetHealthApiArg = void;
+export type GetHomeApiResponse = /** status 200 Successful response */ Home;
+export type GetHomeApiArg = void;
 export type ListLanesApiResponse = /** status 200 Successful response */ LanePage;
 export type ListLanesApiArg = {
   limit?: number;
@@ -459,6 +543,27 @@ export type EditMessageApiArg = {
   messageId: string;
   messageEditRequest: MessageEditRequest;
 };
+export type GetEmailBodyApiResponse = /** status 200 Successful response */ EmailBody;
+export type GetEmailBodyApiArg = {
+  messageId: string;
+};
+export type AnswerCustomerApiResponse = /** status 200 Successful response */ Message;
+export type AnswerCustomerApiArg = {
+  messageId: string;
+  emailAnswerRequest: EmailAnswerRequest;
+};
+export type RetryEmailAnswerApiResponse = /** status 200 Successful response */ Message;
+export type RetryEmailAnswerApiArg = {
+  messageId: string;
+};
+export type AcknowledgeEscalationApiResponse = /** status 200 Successful response */ Message;
+export type AcknowledgeEscalationApiArg = {
+  messageId: string;
+};
+export type ResolveEscalationApiResponse = /** status 200 Successful response */ Message;
+export type ResolveEscalationApiArg = {
+  messageId: string;
+};
 export type SetReactionApiResponse = /** status 200 Successful response */ Message;
 export type SetReactionApiArg = {
   messageId: string;
@@ -470,6 +575,14 @@ export type ListRepliesApiArg = {
   limit?: number;
   cursor?: number | null;
   direction?: 'older' | 'newer';
+};
+export type GetNotificationSwitchesApiResponse =
+  /** status 200 Successful response */ NotificationSwitches;
+export type GetNotificationSwitchesApiArg = void;
+export type SetNotificationSwitchApiResponse =
+  /** status 200 Successful response */ NotificationSwitches;
+export type SetNotificationSwitchApiArg = {
+  notificationSwitchRequest: NotificationSwitchRequest;
 };
 export type ListWaitingApprovalsApiResponse =
   /** status 200 Successful response */ PostedActionPage;
@@ -508,24 +621,27 @@ export type ListUsersApiArg = {
   limit?: number;
   cursor?: string | null;
 };
-export type Org = {
+export type EscalationState = 'open' | 'acknowledged' | 'resolved';
+export type AlertKind = 'escalation' | 'customer_reply' | 'load_at_risk' | 'mention';
+export type Alert = {
+  body: string;
+  conversationId: string | null;
+  createdAt: string;
+  escalationState: EscalationState | null;
   id: string;
-  name: string;
-  timeZone: string;
+  kind: AlertKind;
+  parentId: string | null;
+  read: boolean;
+  /** The load's id for `load_at_risk`, otherwise the message's */
+  refId: string;
+  title: string;
+  userId: string;
 };
-export type Role = 'dispatcher' | 'driver' | 'billing' | 'customer_service' | 'admin';
-export type User = {
-  active: boolean;
-  displayName: string;
-  email: string;
-  id: string;
-  orgId: string;
-  role: Role;
-};
-export type Session = {
-  org: Org;
-  token: string;
-  user: User;
+export type AlertPage = {
+  items: Alert[];
+  nextCursor: string | null;
+  /** Of every kind, whatever the filter */
+  unreadCount: number;
 };
 export type ErrorCode =
   | 'internal_error'
@@ -557,6 +673,8 @@ export type ErrorCode =
   | 'body_too_long'
   | 'message_deleted'
   | 'nested_reply'
+  | 'assignee_invalid'
+  | 'email_not_editable'
   | 'file_already_attached'
   | 'file_empty'
   | 'file_expired'
@@ -588,6 +706,28 @@ export type ErrorDetail = {
 export type ErrorResponse = {
   error: ErrorDetail;
 };
+export type AlertReadRequest = {
+  alertIds: string[];
+};
+export type Org = {
+  id: string;
+  name: string;
+  timeZone: string;
+};
+export type Role = 'dispatcher' | 'driver' | 'billing' | 'customer_service' | 'admin';
+export type User = {
+  active: boolean;
+  displayName: string;
+  email: string;
+  id: string;
+  orgId: string;
+  role: Role;
+};
+export type Session = {
+  org: Org;
+  token: string;
+  user: User;
+};
 export type LoginRequest = {
   email: string;
   password: string;
@@ -597,7 +737,7 @@ export type SsoExchangeRequest = {
   codeVerifier: string;
 };
 export type ConversationKind = 'channel' | 'dm';
-export type AuthorKind = 'user' | 'operator';
+export type AuthorKind = 'user' | 'operator' | 'customer';
 export type MessagePreview = {
   authorId: string;
   authorKind: AuthorKind;
@@ -654,6 +794,25 @@ export type ConversationVersionPage = {
 export type ChannelUpdateRequest = {
   archived?: boolean | null;
   name?: string | null;
+};
+export type EmailState = 'received' | 'sending' | 'sent' | 'failed' | 'unconfirmed';
+export type CustomerEmail = {
+  address: string;
+  customerName: string;
+  state: EmailState;
+  subject: string;
+  /** The message's body is only the start of the email */
+  truncated: boolean;
+};
+export type Escalation = {
+  acknowledgedAt: string | null;
+  acknowledgedBy: string | null;
+  assigneeId: string | null;
+  resolvedAt: string | null;
+  resolvedBy: string | null;
+  sourceMessageId: string | null;
+  sourceParentId: string | null;
+  state: EscalationState;
 };
 export type FileKind = 'pod' | 'invoice' | 'rate_con' | 'bol' | 'other';
 export type PreviewState = 'pending' | 'ready' | 'password_protected' | 'unavailable';
@@ -760,6 +919,8 @@ export type Message = {
   createdAt: string;
   deleted: boolean;
   editedAt: string | null;
+  email: CustomerEmail | null;
+  escalation: Escalation | null;
   fileIds: string[];
   files: FileRecord[];
   id: string;
@@ -895,6 +1056,24 @@ export type FileLoadRequest = {
 export type Health = {
   status: string;
 };
+export type HomeEscalation = {
+  authorId: string;
+  conversationId: string;
+  createdAt: string;
+  escalation: Escalation;
+  /** The load's reference, or else the channel's name */
+  location: string | null;
+  messageId: string;
+  parentId: string | null;
+  reason: string;
+};
+export type Home = {
+  atRiskCount: number;
+  /** Unresolved; open ones first */
+  escalations: HomeEscalation[];
+  needsMeCount: number;
+  stuckCount: number;
+};
 export type Lane = {
   name: string;
 };
@@ -986,9 +1165,24 @@ export type MessageEditRequest = {
   body: string;
   mentionIds?: string[];
 };
+export type EmailBody = {
+  body: string;
+};
+export type EmailAnswerRequest = {
+  body: string;
+  clientId: string;
+};
 export type ReactionRequest = {
   kind: ReactionKind;
   selected: boolean;
+};
+export type PushKind = 'escalation' | 'customer_reply' | 'load_at_risk' | 'mention' | 'message';
+export type NotificationSwitches = {
+  silencedKinds: PushKind[];
+};
+export type NotificationSwitchRequest = {
+  enabled: boolean;
+  kind: 'message' | 'mention' | 'customer_reply' | 'load_at_risk';
 };
 export type PostedActionPage = {
   items: PostedAction[];
@@ -1093,6 +1287,9 @@ export type UserPage = {
   nextCursor: string | null;
 };
 export const {
+  useListAlertsQuery,
+  useMarkAlertsReadMutation,
+  useMarkAllAlertsReadMutation,
   useCreateSessionMutation,
   useRevokeSessionMutation,
   useRenewSessionMutation,
@@ -1120,6 +1317,7 @@ export const {
   useSetFileLoadMutation,
   useShareFileToLoadChannelMutation,
   useGetHealthQuery,
+  useGetHomeQuery,
   useListLanesQuery,
   useListLoadsQuery,
   useGetLoadQuery,
@@ -1127,8 +1325,15 @@ export const {
   useDeleteMessageMutation,
   useGetMessageQuery,
   useEditMessageMutation,
+  useGetEmailBodyQuery,
+  useAnswerCustomerMutation,
+  useRetryEmailAnswerMutation,
+  useAcknowledgeEscalationMutation,
+  useResolveEscalationMutation,
   useSetReactionMutation,
   useListRepliesQuery,
+  useGetNotificationSwitchesQuery,
+  useSetNotificationSwitchMutation,
   useListWaitingApprovalsQuery,
   useDecideOperatorActionMutation,
   useRetryOperatorActionMutation,
