@@ -1,7 +1,8 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 
 import {createFakeTransport} from '@dev/testing/createFakeTransport';
 import {createTestStore} from '@dev/testing/createTestStore';
+import {pressButton} from '@dev/testing/pressControl';
 import {queueMessage} from '@features/outbox';
 
 import {App} from '../App';
@@ -20,11 +21,6 @@ async function launchWithFailingReads(storageName) {
   render(<App services={services} transport={transport} />);
   await screen.findByText('Can’t open your saved data');
   return {services, transport, restoreReads: () => getItem.mockRestore()};
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
 describe.each(['storage', 'secureStorage'])('when reads from %s fail', storageName => {

@@ -1,15 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {pressControl} from '@dev/testing/pressControl';
 import {renderScreen} from '@dev/testing/renderWithProviders';
 import {selectIsSignedIn} from '@features/auth';
 import {queueMessage} from '@features/outbox';
 import {DARK_THEME} from '@shared/constants/theme';
-
-/** Presses the topmost matching control, then completes any overlay animation. */
-async function pressControl(role, name) {
-  fireEvent.press(screen.getAllByRole(role, {name}).at(-1));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
 
 test('shows the app version', async () => {
   await renderScreen('Settings');

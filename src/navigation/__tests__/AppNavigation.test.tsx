@@ -1,0 +1,78 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+
+import {buildConversation, buildPage, buildSession} from '@dev/testing/builders';
+import {createFakeTransport} from '@dev/testing/createFakeTransport';
+import {createTestStore} from '@dev/testing/createTestStore';
+import {pressButton} from '@dev/testing/pressControl';
+import {sessionStarted, signedOut} from '@features/auth';
+
+import {AppProviders} from '../../AppProviders';
+import {AppNavigation} from '../AppNavigation';
+
+const CONVERSATION_URL = 'outgate://conversations/dispatch';
+
+async function renderNavigation(options?) {
+  const transport = createFakeTransport();
+  transport.setHandler('GET /conversations', () => buildPage([buildConversation()]));
+  const context = await createTestStore({transport, ...options});
+  render(
+    <AppProviders services={context.services} store={context.store}>
+      <AppNavigation fallback={null} />
+    </AppProviders>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return context;
+}
+
+function findConversationTitle() {
+  return screen.findByRole('heading', {name: /dispatch/});
+}
+
+test('opens the launch URL above the tabs', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(CONVERSATION_URL);
+  await renderNavigation();
+  await findConversationTitle();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', {name: 'Conversations'})).toBeOnTheScreen();
+});
+
+test('opens a URL received while running', async () => {
+  await renderNavigation();
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+  await act(async () => listener({url: CONVERSATION_URL}));
+
+  expect(await findConversationTitle()).toBeOnTheScreen();
+});
+
+test('opens a pressed notification after sign-in', async () => {
+  const {store, services} = await renderNavigation({session: null});
+  await act(async () => services.notifications.emitPress(CONVERSATION_URL));
+
+  await act(async () => store.dispatch(sessionStarted(buildSession())));
+
+  expect(await findConversationTitle()).toBeOnTheScreen();
+});
+
+test('does not push the screen that is already open', async () => {
+  const {services} = await renderNavigation();
+  await act(async () => services.notifications.emitPress(CONVERSATION_URL));
+  await act(async () => services.notifications.emitPress(CONVERSATION_URL));
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', {name: 'Conversations'})).toBeOnTheScreen();
+});
+
+test('closes an open dialog when the session ends', async () => {
+  const {store} = await renderNavigation();
+  await pressButton('Settings');
+  await pressButton('Sign out');
+
+  await act(async () => store.dispatch(signedOut({reason: 'unauthorized'})));
+
+  expect(screen.queryByText('Sign out of Outgate?')).toBeNull();
+});
