@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import type {ActionColumn, ActionRow} from '@core/api/generated';
+import {AppText} from '@shared/components/AppText';
+import {RowPressable} from '@shared/components/RowPressable';
+import {CARD_PADDING} from '@shared/constants/layout';
+import {MIN_TOUCH_TARGET, SPACING} from '@shared/constants/theme';
+
+import {useOpenMessage} from '../hooks/useOpenMessage';
+
+interface ActionReportRowProps {
+  columns: ActionColumn[];
+  row: ActionRow;
+}
+
+/** The middle column has no heading on screen, so a number in it is prefixed with its title. */
+function formatSecondLine(columns: ActionColumn[], {cells, detail}: ActionRow): string {
+  const middleCells = cells
+    .map((cell, index) =>
+      cell && columns[index].isNumeric ? `${columns[index].title}: ${cell}` : cell,
+    )
+    .slice(1, -1);
+  return [...middleCells, detail].filter(Boolean).join(' · ');
+}
+
+function formatAccessibleName(columns: ActionColumn[], {cells, detail}: ActionRow): string {
+  const titledCells = cells.map((cell, index) => cell && `${columns[index].title} ${cell}`);
+  return [...titledCells, detail].filter(Boolean).join(', ');
+}
+
+export function ActionReportRow({columns, row}: ActionReportRowProps) {
+  const navigation = useNavigation();
+  const openMessage = useOpenMessage();
+  const {cells, loadId, message} = row;
+  const isPressable = message !== null || loadId !== null;
+  const secondLine = formatSecondLine(columns, row);
+
+  function openSource() {
+    if (message) {
+      openMessage(message);
+    } else if (loadId) {
+      navigation.navigate('LoadDetail', {loadId});
+    }
+  }
+
+  const content = (
+    <View style={[styles.row, isPressable && styles.pressableRow]}>
+      <View style={styles.cells}>
+        <AppText tone={isPressable ? 'info' : undefined} style={styles.firstCell}>
+          {cells[0]}
+        </AppText>
+        {cells.length > 1 && <AppText style={styles.lastCell}>{cells.at(-1)}</AppText>}
+      </View>
+      {secondLine !== '' && (
+        <AppText variant="caption" tone="neutral">
+          {secondLine}
+        </AppText>
+      )}
+    </View>
+  );
+
+  const label = formatAccessibleName(columns, row);
+  return isPressable ? (
+    <RowPressable role="button" aria-label={label} onPress={openSource}>
+      {content}
+    </RowPressable>
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {justifyContent: 'center', paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.sm},
+  pressableRow: {minHeight: MIN_TOUCH_TARGET},
+  cells: {flexDirection: 'row', gap: SPACING.md},
+  firstCell: {flex: 1, fontWeight: '500'},
+  lastCell: {maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums']},
+});
