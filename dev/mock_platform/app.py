@@ -5,12 +5,13 @@ from http import HTTPStatus
 from flask import Flask
 from pydantic import ValidationError
 
-from dev.mock_platform import accounts, control, mail, oidc, orgs, seeding
+from dev.mock_platform import accounting, accounts, control, mail, oidc, orgs, seeding
 from dev.mock_platform.config import MockSettings
 from dev.mock_platform.contract import require_api_key
 from dev.mock_platform.store import Store
 
 BLUEPRINTS = [
+    accounting.blueprint,
     accounts.blueprint,
     control.blueprint,
     mail.blueprint,

@@ -7,6 +7,7 @@ from flask import Blueprint, request
 from pydantic import Field, TypeAdapter
 
 from dev.mock_platform import changes
+from dev.mock_platform.ledger import Ledger
 from dev.mock_platform.store import JsonObject, MockLoad, MockOrg, MockUser
 from outgate.carrier_platform.records import CustomerRecord, Record
 
@@ -23,6 +24,7 @@ class OrgRequest(Record):
     users: list[MockUser] = Field(default_factory=list)
     customers: list[CustomerRecord] = Field(default_factory=list)
     loads: list[JsonObject] = Field(default_factory=list)
+    accounting: Ledger | None = Ledger(has_default_records=True)
 
 
 @blueprint.put("")
@@ -39,6 +41,7 @@ def put_org(org_id: str) -> DeliveryResponse:
             str(load.get("id")): MockLoad(record=changes.add_default_updated_at(load))
             for load in body.loads
         },
+        accounting=body.accounting,
     )
     return build_delivery_response(changes.replace_org(org))
 

@@ -11,6 +11,7 @@ from typing import Any, NamedTuple
 from flask import abort, current_app
 from pydantic import Field
 
+from dev.mock_platform.ledger import Ledger
 from outgate.carrier_platform.records import CustomerRecord, OrgRecord, Record, UserRecord
 
 JsonObject = dict[str, Any]
@@ -36,6 +37,8 @@ class MockOrg(OrgRecord):
     users: dict[str, MockUser]
     customers: dict[str, CustomerRecord]
     loads: dict[str, MockLoad]
+    # None if the org does not provide the contract's accounting part.
+    accounting: Ledger | None = None
 
     def serialize_record(self) -> JsonObject:
         return self.model_dump(mode="json", include=set(OrgRecord.model_fields))

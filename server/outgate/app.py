@@ -10,6 +10,7 @@ import outgate.conversations.events
 import outgate.files.tasks
 import outgate.jobs.tasks
 import outgate.messages.events
+import outgate.operators.tasks
 import outgate.realtime.events
 import outgate.realtime.tasks  # noqa: F401
 from outgate import extension_setup, health

@@ -5,7 +5,8 @@ worker learns of a change that is then rolled back.
 """
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 
 from flask import Response
 
@@ -34,6 +35,18 @@ def commit_transaction() -> None:
 def roll_back_transaction() -> None:
     db.session.rollback()
     db.session.info.pop(CALLBACKS_KEY, None)
+
+
+@contextmanager
+def open_savepoint() -> Iterator[None]:
+    """If the block raises, undo its changes and drop its after-commit callbacks."""
+    callbacks = list(db.session.info.get(CALLBACKS_KEY, []))
+    try:
+        with db.session.begin_nested():
+            yield
+    except Exception:
+        db.session.info[CALLBACKS_KEY] = callbacks
+        raise
 
 
 def commit_successful_request(response: Response) -> Response:

@@ -769,11 +769,22 @@ def upgrade() -> None:
     op.create_table(
         "operator_turns",
         sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("requested_by", sa.Text(), nullable=False),
         sa.Column("interpretation", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["message_id"], ["messages.id"], name=op.f("fk_operator_turns_message_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["messages.id"], name=op.f("fk_operator_turns_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"], ["users.id"], name=op.f("fk_operator_turns_requested_by")
+        ),
         sa.PrimaryKeyConstraint("message_id", name=op.f("pk_operator_turns")),
+    )
+    op.create_index(
+        op.f("ix_operator_turns_request_id"), "operator_turns", ["request_id"], unique=False
     )
     op.create_table(
         "reactions",
@@ -816,6 +827,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("file_pages")
     op.drop_table("reactions")
+    op.drop_index(op.f("ix_operator_turns_request_id"), table_name="operator_turns")
     op.drop_table("operator_turns")
     op.drop_index(op.f("ix_operator_actions_requested_by"), table_name="operator_actions")
     op.drop_index(op.f("ix_operator_actions_message_id"), table_name="operator_actions")

@@ -58,8 +58,9 @@ BACKGROUND_POLICY = RequestPolicy(
 class PlatformError(UnavailableError):
     """The platform did not answer, or its answer violates the contract."""
 
-    def __init__(self, message: str) -> None:
+    def __init__(self, message: str, response_status: int | None = None) -> None:
         super().__init__(ErrorCode.PLATFORM_UNAVAILABLE, message)
+        self.response_status = response_status
 
 
 def build_org_path(org_id: str, *segments: str) -> str:
@@ -121,19 +122,48 @@ class PlatformClient:
         *,
         query: dict[str, str] | None = None,
         body: JsonValue = None,
+        headers: dict[str, str] | None = None,
     ) -> RecordType:
-        url = f"{self._base_url}/v1/{path}"
-        try:
-            # A redirect could forward a password to another host.
-            response = self._session.request(
-                method, url, params=query, json=body, timeout=self._timeout, allow_redirects=False
-            )
-            response.raise_for_status()
+        with _convert_failure(method, path):
+            response = self._fetch_response(method, path, query, body, headers)
             # Pydantic's JSON parser would reject a whole page for one unpaired surrogate.
             return response_type.model_validate(response.json())
-        except (requests.RequestException, ValidationError) as error:
-            logger.warning("Platform request %s %s failed: %s", method, path, error)
-            raise PlatformError(f"Platform request {method} {path} failed") from error
+
+    def download_content(self, path: str) -> bytes:
+        with _convert_failure("GET", path):
+            return self._fetch_response("GET", path).content
+
+    def _fetch_response(
+        self,
+        method: str,
+        path: str,
+        query: dict[str, str] | None = None,
+        body: JsonValue = None,
+        headers: dict[str, str] | None = None,
+    ) -> requests.Response:
+        url = f"{self._base_url}/v1/{path}"
+        # A redirect could forward a password to another host.
+        response = self._session.request(
+            method,
+            url,
+            params=query,
+            json=body,
+            headers=headers,
+            timeout=self._timeout,
+            allow_redirects=False,
+        )
+        response.raise_for_status()
+        return response
+
+
+@contextmanager
+def _convert_failure(method: str, path: str) -> Iterator[None]:
+    try:
+        yield
+    except (requests.RequestException, ValidationError) as error:
+        logger.warning("Platform request %s %s failed: %s", method, path, error)
+        status = error.response.status_code if isinstance(error, requests.HTTPError) else None
+        raise PlatformError(f"Platform request {method} {path} failed", status) from error
 
 
 @contextmanager

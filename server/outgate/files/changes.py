@@ -11,6 +11,7 @@ from outgate.files.models import FileRecord
 from outgate.files.schemas import FileRecordSchema
 from outgate.messages.access import lock_message
 from outgate.messages.service import record_message_change
+from outgate.operators.triggers import schedule_document_checks
 from outgate.search.index import index_message
 
 
@@ -33,3 +34,5 @@ def edit_file(file_id: UUID) -> Iterator[FileRecord]:
         index_message(file.org_id, message)
         if FileRecordSchema.model_validate(file) != previous_record:
             record_message_change(conversation, message)
+        if (file.kind, file.load_id) != (previous_record.kind, previous_record.load_id):
+            schedule_document_checks([file])

@@ -19,6 +19,7 @@ from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MessageSchema, MessageSendRequest
 from outgate.messages.service import record_message_change, require_content
+from outgate.operators.triggers import schedule_document_checks, schedule_operator_replies
 from outgate.realtime.publish import publish_event
 from outgate.search.index import index_message
 
@@ -60,6 +61,7 @@ def send_user_message(
     if request.escalation:
         attach_escalation(conversation, message, request.escalation)
     join_if_public(user, conversation)
+    schedule_operator_replies(conversation, message)
     return post_message(conversation, message)
 
 
@@ -77,6 +79,7 @@ def post_message(conversation: Conversation, message: Message) -> Message:
     db.session.add(message)
     db.session.flush()
     index_message(conversation.org_id, message)
+    schedule_document_checks(message.files)
 
     payload = MessageSchema.model_validate(message)
     rooms = list_reader_rooms(conversation)

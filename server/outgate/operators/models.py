@@ -68,6 +68,14 @@ class OperatorAction(Model):
     def card(self) -> dict[str, Any]:
         return {"title": self.summary} | self.card_fields
 
+    def set_result(
+        self, result: ActionResult, failure_reason: str | None = None, *, can_retry: bool = False
+    ) -> None:
+        self.result = result
+        self.failure_reason = failure_reason
+        self.can_retry = can_retry
+        self.is_running = False
+
 
 class OperatorTurn(Model):
     """The context that an operator's reply, `message_id`, gives the next request in its thread."""
@@ -75,6 +83,10 @@ class OperatorTurn(Model):
     __tablename__ = "operator_turns"
 
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
+    # None for the message that reports an approved action's outcome.
+    request_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id"), index=True)
+    requested_by: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    # Empty if the next request has nothing to continue.
     interpretation: Mapped[dict[str, Any]]
 
 

@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from celery.signals import celeryd_after_setup
+
+from outgate.extensions import celery
+from outgate.jobs.decorators import register_job
+from outgate.operators import answering, document_requests, execution
+from outgate.operators.interpretation import load_interpreter
+
+
+@celeryd_after_setup.connect
+def train_interpreter(**_arguments: object) -> None:
+    """Runs before the worker forks, so its processes share the trained classifier."""
+    if celery.conf.task_default_queue in celery.amqp.queues.consume_from:
+        load_interpreter()
+
+
+@register_job("operators.answer_request")
+def answer_request(conversation_id: UUID, operator_id: str) -> None:
+    answering.answer_oldest_request(conversation_id, operator_id)
+
+
+@register_job("operators.run_action")
+def run_action(action_id: UUID) -> None:
+    execution.run_action(action_id)
+
+
+@register_job("operators.close_document_requests")
+def close_document_requests(file_id: UUID) -> None:
+    document_requests.close_document_requests(file_id)

@@ -1,0 +1,1 @@
+"""One module for each tool, and the code that tools share. See docs/operators.md."""
