@@ -1,0 +1,61 @@
+"""Decodes utterances with pocketsphinx and an org's language model."""
+
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from pocketsphinx import Decoder
+
+from outgate.operators.interpreter.entities import IdentifierIndex
+from outgate.voice.recognition.interface import Vocabulary
+from outgate.voice.recognition.model_files import write_model_files
+from outgate.voice.recognition.written_text import add_question_mark, format_words
+
+REQUEST_SEARCH = "request"
+LOAD_ANSWER_SEARCH = "load_answer"
+
+
+class OrgDecoder:
+    """Final text has its own decoder, which normalizes each utterance by its own cepstral mean."""
+
+    def __init__(self, vocabulary: Vocabulary) -> None:
+        self.is_load_expected = False
+        self._is_in_utterance = False
+        self._loads = IdentifierIndex(vocabulary.load_references)
+        with TemporaryDirectory() as directory:
+            files = write_model_files(vocabulary, Path(directory))
+            self._text_by_entry = files.text_by_entry
+            options = {"dict": str(files.dictionary_path), "loglevel": "FATAL"}
+            self._partial_decoder = Decoder(
+                lm=str(files.request_model_path),
+                fwdflat=False,
+                bestpath=False,
+                maxhmmpf=2000,
+                **options,
+            )
+            self._final_decoder = Decoder(lm=None, maxhmmpf=5000, **options)
+            self._final_decoder.add_lm_file(REQUEST_SEARCH, str(files.request_model_path))
+            self._final_decoder.add_lm_file(LOAD_ANSWER_SEARCH, str(files.load_answer_model_path))
+
+    def decode_partial(self, pcm: bytes) -> str:
+        if not self._is_in_utterance:
+            self._partial_decoder.start_utt()
+            self._is_in_utterance = True
+        self._partial_decoder.process_raw(pcm)
+        return self._read_text(self._partial_decoder)
+
+    def decode_final(self, pcm: bytes) -> str:
+        self._partial_decoder.end_utt()
+        self._is_in_utterance = False
+
+        decoder = self._final_decoder
+        decoder.activate_search(LOAD_ANSWER_SEARCH if self.is_load_expected else REQUEST_SEARCH)
+        decoder.start_utt()
+        decoder.process_raw(pcm, full_utt=True)
+        decoder.end_utt()
+        self._partial_decoder.set_cmn(decoder.get_cmn())
+        return add_question_mark(self._read_text(decoder))
+
+    def _read_text(self, decoder: Decoder) -> str:
+        entries = [segment.word for segment in decoder.seg() or []]
+        words = [self._text_by_entry[entry] for entry in entries if entry in self._text_by_entry]
+        return format_words(words, self._loads)
