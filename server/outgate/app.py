@@ -12,7 +12,9 @@ import outgate.jobs.tasks
 import outgate.messages.events
 import outgate.operators.tasks
 import outgate.realtime.events
-import outgate.realtime.tasks  # noqa: F401
+import outgate.realtime.tasks
+import outgate.voice.events
+import outgate.voice.tasks  # noqa: F401
 from outgate import extension_setup, health
 from outgate.accounts import routes as account_routes
 from outgate.accounts.authentication import authenticate_request
@@ -32,6 +34,7 @@ from outgate.realtime.publish import create_redis_manager
 from outgate.search import routes as search_routes
 from outgate.transaction import commit_successful_request
 from outgate.url_converters import IdentifierConverter
+from outgate.voice.registry import stream_registry
 
 MAX_REQUEST_BYTES = 1024 * 1024
 
@@ -83,4 +86,5 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     extension_setup.configure_celery(app, settings)
     configure_sso(app, settings)
     mail.init_app(app)
+    stream_registry.init_app(app)
     return app

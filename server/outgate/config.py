@@ -30,6 +30,8 @@ class Settings(DatabaseSettings):
     browser_origins: list[str] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     file_directory: Path
+    # For each API process. Every session runs a recognizer process.
+    voice_max_sessions: int = Field(default=4, ge=1)
 
     platform_url: str
     platform_api_key: SecretStr

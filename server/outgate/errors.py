@@ -74,6 +74,9 @@ class ErrorCode(StrEnum):
     SEARCH_QUERY_TOO_LONG = auto()
     SEARCH_STATUS_INVALID = auto()
 
+    VOICE_BUSY = auto()
+    VOICE_UNAVAILABLE = auto()
+
 
 class ErrorDetailSchema(BaseModel):
     code: ErrorCode

@@ -484,6 +484,60 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_notify_prefs")),
     )
     op.create_table(
+        "voice_sessions",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "connecting",
+                "live",
+                "muted",
+                "ended",
+                "failed",
+                name="voicestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "user_request",
+                "time_limit",
+                "replaced",
+                "connection_lost",
+                "recognizer_failed",
+                name="voiceendreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_load_expected", sa.Boolean(), nullable=False),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_voice_sessions_conversation_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_voice_sessions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_voice_sessions")),
+    )
+    op.create_index(
+        "uq_voice_sessions_active",
+        "voice_sessions",
+        ["conversation_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -813,6 +867,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("message_id", "user_id", "kind", name=op.f("pk_reactions")),
     )
     op.create_table(
+        "voice_transcript_entries",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Text(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column(
+            "speaker",
+            sa.Enum(
+                "user", "operator", "customer", name="authorkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_voice_transcript_entries_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "session_id"],
+            ["voice_sessions.user_id", "voice_sessions.id"],
+            name=op.f("fk_voice_transcript_entries_user_id_session_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "session_id", "index", name=op.f("pk_voice_transcript_entries")
+        ),
+    )
+    op.create_table(
         "file_pages",
         sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column("page_number", sa.Integer(), nullable=False),
@@ -826,6 +907,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("file_pages")
+    op.drop_table("voice_transcript_entries")
     op.drop_table("reactions")
     op.drop_index(op.f("ix_operator_turns_request_id"), table_name="operator_turns")
     op.drop_table("operator_turns")
@@ -849,6 +931,12 @@ def downgrade() -> None:
     op.drop_index("ix_alerts_unread", table_name="alerts", postgresql_where=sa.text("NOT read"))
     op.drop_index(op.f("ix_alerts_message_id"), table_name="alerts")
     op.drop_table("alerts")
+    op.drop_index(
+        "uq_voice_sessions_active",
+        table_name="voice_sessions",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_table("voice_sessions")
     op.drop_table("notify_prefs")
     op.drop_index(
         "ix_messages_pending_requests",

@@ -16,6 +16,7 @@ from outgate.messages.schemas import (
     ThreadReplyRequest,
 )
 from outgate.realtime.schemas import EventErrorSchema
+from outgate.voice import schemas as voice
 
 
 class ClientEventsSchema(BaseModel):
@@ -24,6 +25,10 @@ class ClientEventsSchema(BaseModel):
     message_send: MessageSendRequest = Field(alias="message:send")
     thread_reply: ThreadReplyRequest = Field(alias="thread:reply")
     read_mark: ReadMarkRequest = Field(alias="read:mark")
+    voice_start: voice.VoiceStartRequest = Field(alias="voice:start")
+    voice_audio: voice.VoiceAudioRequest = Field(alias="voice:audio")
+    voice_mute: voice.VoiceMuteRequest = Field(alias="voice:mute")
+    voice_end: voice.VoiceEndRequest = Field(alias="voice:end")
 
 
 class ServerEventsSchema(BaseModel):
@@ -40,4 +45,10 @@ class ServerEventsSchema(BaseModel):
     alert_new: AlertSchema = Field(alias="alert:new")
     alert_read: AlertsReadSchema = Field(alias="alert:read")
     push_message: PushMessageSchema = Field(alias="push:message")
+    voice_state: voice.VoiceSessionSchema = Field(alias="voice:state")
+    voice_transcript: voice.PartialTranscriptSchema | voice.FinalTranscriptSchema = Field(
+        alias="voice:transcript"
+    )
+    voice_heartbeat: voice.VoiceHeartbeatSchema = Field(alias="voice:heartbeat")
+    voice_noise: voice.VoiceEventSchema = Field(alias="voice:noise")
     event_error: EventErrorSchema = Field(alias="event:error")

@@ -70,6 +70,9 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   search_query_too_long: 'A search can have up to 200 characters.',
   search_status_invalid:
     'The status: filter takes moving, stuck, at-risk, delivered, cancelled, done, failed or pending.',
+
+  voice_busy: 'Voice is busy right now. Try again in a minute, or type your request.',
+  voice_unavailable: 'Voice needs the command assistant, which isn’t available here.',
 };
 
 /** Returns the code of an `ApiError`, and `internal_error` for any other value. */

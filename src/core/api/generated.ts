@@ -698,7 +698,9 @@ export type ErrorCode =
   | 'search_load_invalid'
   | 'search_on_invalid'
   | 'search_query_too_long'
-  | 'search_status_invalid';
+  | 'search_status_invalid'
+  | 'voice_busy'
+  | 'voice_unavailable';
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
