@@ -19,6 +19,7 @@ from outgate.operators.tools.permissions import find_refusal
 from outgate.operators.tools.result import ToolError
 from outgate.operators.tools.runner import call_tool
 from outgate.operators.triggers import is_operator_dm
+from outgate.voice.transcript import record_operator_reply
 
 
 @dataclass(frozen=True)
@@ -102,6 +103,7 @@ def post_reply(
     db.session.add(turn)
     if reply.action:
         request_attention(message, reply.action)
+    record_operator_reply(message, reply.interpretation)
     return message
 
 
