@@ -7,7 +7,7 @@ export {useConversation} from './hooks/useConversation';
 export {useJoinChannel} from './hooks/useJoinChannel';
 export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
 export {useRequestFeedback} from './hooks/useRequestFeedback';
-export {useSearchQuery} from './hooks/useSearchQuery';
+export {useRequestQuery} from './hooks/useSearchQuery';
 export {BrowseChannelsScreen} from './screens/BrowseChannelsScreen';
 export {ConversationsScreen} from './screens/ConversationsScreen';
 export {MembersScreen} from './screens/MembersScreen';

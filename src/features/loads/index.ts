@@ -8,6 +8,7 @@ export {LoadSuggestion} from './components/LoadSuggestion';
 export {PostedFileRow} from './components/PostedFileRow';
 export {useAddPaperwork} from './hooks/useAddPaperwork';
 export {useLoad} from './hooks/useLoad';
+export {useLoadOptions} from './hooks/useLoadOptions';
 export {useOpenLoadByIdentifier} from './hooks/useOpenLoadByIdentifier';
 export {FileViewerScreen} from './screens/FileViewerScreen';
 export {LoadDetailScreen} from './screens/LoadDetailScreen';

@@ -1,4 +1,7 @@
 /** Finds the load references and container numbers in a text, however they are spelled. */
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
+import type {Load} from '@core/api/generated';
 import {foldText} from '@shared/utils/text';
 
 const WORD = /[\p{L}\p{N}]+/gu;
@@ -24,6 +27,13 @@ export interface TextRange {
 export function buildMatchKey(text: string): string {
   return foldText(text).replace(NON_ALPHANUMERIC, '');
 }
+
+export const getMatchKeys = weakMapMemoize((load: Load) => ({
+  reference: buildMatchKey(load.reference),
+  container: buildMatchKey(load.container),
+  lane: buildMatchKey(load.lane),
+  customerName: buildMatchKey(load.customerName ?? ''),
+}));
 
 function getFormat(key: string): string {
   return key.replace(/\d/g, '0');

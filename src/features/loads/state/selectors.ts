@@ -12,7 +12,7 @@ import type {ConversationTarget, LoadFilter} from '@navigation/types';
 import type {RootState} from '@store/types';
 
 import {isOpen} from '../services/deadlines';
-import {buildLoadIndex, buildMatchKey} from '../services/identifiers';
+import {buildLoadIndex, getMatchKeys} from '../services/identifiers';
 import {selectLoadDetail} from './loadDetailsSlice';
 import {selectLoadsById, selectUserId} from './loadsSlice';
 import {sortLoads} from './ordering';
@@ -80,8 +80,8 @@ const selectLoadIdsByKey = createSelector(
     // A container is reused, and a later entry replaces an earlier one, so its open load wins.
     return Object.fromEntries(
       [...loads.filter(load => !isOpen(load)), ...loads.filter(isOpen)].flatMap(load => [
-        [buildMatchKey(load.container), load.id],
-        [buildMatchKey(load.reference), load.id],
+        [getMatchKeys(load).container, load.id],
+        [getMatchKeys(load).reference, load.id],
       ]),
     );
   },
