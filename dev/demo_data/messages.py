@@ -1,11 +1,14 @@
 """Posts backdated messages through the server's services."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from dev.demo_data.clock import resolve_time
+from dev.demo_data.loads import get_load_id
+from dev.demo_data.paperwork import store_paperwork
 from dev.demo_data.people import get_user
-from dev.demo_data.transcript import TranscriptMessage
+from dev.demo_data.transcript import TranscriptFile, TranscriptMessage
 from outgate.conversations.models import Conversation
 from outgate.conversations.user_state import mark_read
 from outgate.messages.mentions import resolve_mention_ids
@@ -25,6 +28,7 @@ def post_backdated_message(
     *,
     parent_id: UUID | None = None,
     load_id: str | None = None,
+    files: Sequence[TranscriptFile] = (),
 ) -> Message:
     message = Message(
         author_id=author_id,
@@ -34,6 +38,7 @@ def post_backdated_message(
         mention_ids=resolve_mention_ids(conversation, body, picked_ids=[]),
         parent_id=parent_id,
         load_id=load_id,
+        files=[store_paperwork(file, author_id, created_at) for file in files],
         created_at=created_at,
     )
     post_message(conversation, message)
@@ -54,6 +59,8 @@ def post_transcript_messages(
             entry.body,
             resolve_time(entry.day, entry.time),
             parent_id=top_level_messages[-1].id if entry.is_reply else None,
+            load_id=get_load_id(entry.load) if entry.load else None,
+            files=entry.files,
         )
         _apply_changes(message, entry)
         if not entry.is_reply:

@@ -11,6 +11,15 @@ from outgate.messages.models import ReactionKind
 TRANSCRIPT_DIRECTORY = Path(__file__).with_name("transcripts")
 
 
+class TranscriptFile(BaseModel, extra="forbid"):
+    # A name that ends in .jpg gives a photo of the document.
+    name: str
+    # A key of DOCUMENT_BUILDERS.
+    document: str
+    # The reference of the load that the document describes.
+    load: str
+
+
 class TranscriptMessage(BaseModel, extra="forbid"):
     day: int
     time: str
@@ -21,6 +30,9 @@ class TranscriptMessage(BaseModel, extra="forbid"):
     reactions: dict[ReactionKind, list[str]] = {}
     edited_body: str | None = None
     is_deleted: bool = False
+    # The reference of the load that the message links to.
+    load: str | None = None
+    files: list[TranscriptFile] = []
 
 
 class Transcript(BaseModel, extra="forbid"):
