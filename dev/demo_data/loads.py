@@ -32,6 +32,7 @@ class LoadRow(BaseModel):
     at_risk: bool = False
     stuck_reason: str | None = None
     needs_user_id: str | None = None
+    stuck_time: str | None = None
 
 
 def get_load_id(reference: str) -> str:
@@ -50,6 +51,7 @@ def _build_load_record(row: LoadRow) -> LoadRecord:
     is_pre_pull = row.out_gate_day != row.appointment_day
     out_gate_at = _resolve_optional_time(row.out_gate_day, "15:20" if is_pre_pull else "07:05")
     in_gate_at = _resolve_optional_time(row.in_gate_day, "14:10")
+    stuck_at = resolve_time(0, row.stuck_time) if row.stuck_time else None
     arrived_at = departed_at = None
     if appointment_at and row.on_site_minutes:
         arrived_at = appointment_at + ARRIVAL_DELAY
@@ -64,7 +66,7 @@ def _build_load_record(row: LoadRow) -> LoadRecord:
         status=row.status,
         at_risk=row.at_risk,
         eta=arrived_at or appointment_at,
-        updated_at=in_gate_at or departed_at or NOW,
+        updated_at=in_gate_at or departed_at or stuck_at or NOW,
         needs_user_ids=[row.needs_user_id] if row.needs_user_id else [],
         stuck_reason=row.stuck_reason,
         last_free_day=None if row.last_free_day is None else resolve_date(row.last_free_day),

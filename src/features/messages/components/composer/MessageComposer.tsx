@@ -33,8 +33,8 @@ interface MessageComposerProps {
 
 /** A longer name would wrap the placeholder. */
 const MAX_PLACEHOLDER_NAME_LENGTH = 8;
-/** A narrower field has no room for the load button, whose action is also in the attach menu. */
-const MIN_WINDOW_WIDTH_FOR_LOAD_BUTTON = 375;
+/** A narrower field has no room for a name, or for the load button that the attach menu repeats. */
+const MIN_WIDE_WINDOW_WIDTH = 375;
 
 function selectPlaceholder(state: RootState, conversation: Conversation | undefined): string {
   if (!conversation) {
@@ -49,11 +49,13 @@ function selectPlaceholder(state: RootState, conversation: Conversation | undefi
 export function MessageComposer({destination, conversation}: MessageComposerProps) {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => selectDraft(state, destination));
-  const placeholder = useAppSelector(state => selectPlaceholder(state, conversation));
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const placeholder = useAppSelector(state =>
+    selectPlaceholder(state, isWide ? conversation : undefined),
+  );
   const {isPreparing, openAttachMenu, changeKind, removeAttachment, setLoadId} =
     useDraftAttachments(destination);
   const [isPickingLoad, setIsPickingLoad] = useState(false);
-  const hasLoadButton = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_LOAD_BUTTON;
   const linkLoadAction = {
     label: 'Link a load',
     icon: Container,
@@ -96,7 +98,7 @@ export function MessageComposer({destination, conversation}: MessageComposerProp
           onPress={() => openAttachMenu([linkLoadAction])}
         />
       }
-      fieldAction={hasLoadButton && <IconButton {...linkLoadAction} variant="subtle" />}
+      fieldAction={isWide && <IconButton {...linkLoadAction} variant="subtle" />}
       onChange={saveDraft}
       onSubmit={sendDraft}>
       {loadId && <DraftLoadChip loadId={loadId} onRemove={() => setLoadId(undefined)} />}
