@@ -49,8 +49,7 @@ export function buildServerCommands(
     ],
     worker: buildWorkerArguments('default', 2),
     'file worker': buildWorkerArguments('files', 1),
-    // This scheduler class keeps its schedule in memory, not in a file.
-    scheduler: [...CELERY_ARGUMENTS, 'beat', '--scheduler=celery.beat.Scheduler'],
+    scheduler: [...CELERY_ARGUMENTS, 'beat'],
   };
   return Object.entries(argumentsByName).map(([name, moduleArguments]) =>
     buildPythonCommand(name, moduleArguments, environment),

@@ -16,6 +16,7 @@ export function buildEnvironment(options: StackOptions): Record<string, string> 
     PYTHONDONTWRITEBYTECODE: '',
     // CI containers run as root, where each Celery worker would print this five-line warning.
     PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
+    LOG_LEVEL: process.env.LOG_LEVEL || 'WARNING',
     DATABASE_URL: options.databaseUrl,
     REDIS_URL: options.redisUrl,
     REDIS_KEY_PREFIX: options.redisKeyPrefix,

@@ -2,8 +2,10 @@
 
 from apiflask import APIFlask
 from socketio import Manager
+from sqlalchemy.exc import SQLAlchemyError
 
 # These modules register their socket handlers and Celery tasks on import.
+import outgate.accounts.tasks
 import outgate.alerts.tasks
 import outgate.carrier_platform.tasks
 import outgate.conversations.events
@@ -21,16 +23,19 @@ from outgate.accounts.authentication import authenticate_request
 from outgate.accounts.sso import configure_sso
 from outgate.alerts import routes as alert_routes
 from outgate.carrier_platform import routes as platform_routes
-from outgate.config import Settings
+from outgate.config import Settings, load_settings
 from outgate.conversations import routes as conversation_routes
+from outgate.database_errors import handle_database_error
 from outgate.errors import ApiError, handle_api_error, handle_http_error
 from outgate.extensions import mail
 from outgate.files import routes as file_routes
 from outgate.home import routes as home_routes
+from outgate.jobs import commands as job_commands
 from outgate.loads import routes as load_routes
+from outgate.logs import log_response, start_request_timer
 from outgate.messages import routes as message_routes
 from outgate.operators import routes as operator_routes
-from outgate.realtime.publish import create_redis_manager
+from outgate.realtime.manager import RedisEventManager
 from outgate.search import routes as search_routes
 from outgate.transaction import commit_successful_request
 from outgate.url_converters import IdentifierConverter
@@ -64,8 +69,8 @@ def create_api() -> APIFlask:
 
 def create_app(settings: Settings | None = None, socket_manager: Manager | None = None) -> APIFlask:
     """Create the application. By default it publishes socket events and receives none."""
-    settings = settings or Settings()
-    socket_manager = socket_manager or create_redis_manager(settings, write_only=True)
+    settings = settings or load_settings(Settings)
+    socket_manager = socket_manager or RedisEventManager(settings, write_only=True)
 
     app = create_api()
     app.config.update(
@@ -74,9 +79,12 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
     )
     app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(SQLAlchemyError, handle_database_error)
     app.error_processor(handle_http_error)
+    app.before_request(start_request_timer)
     app.before_request(authenticate_request)
-    app.after_request(commit_successful_request)
+    app.after_request(log_response)
+    app.cli.add_command(job_commands.command_group)
 
     extension_setup.configure_database(app, settings)
     extension_setup.configure_tokens(app, settings)
@@ -87,4 +95,6 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     configure_sso(app, settings)
     mail.init_app(app)
     stream_registry.init_app(app)
+    # The last hook runs first, so the other hooks receive the response to a failed commit.
+    app.after_request(commit_successful_request)
     return app

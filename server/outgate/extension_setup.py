@@ -1,5 +1,7 @@
 """Translates `Settings` into each extension's configuration."""
 
+import logging
+
 from flask import Flask
 from flask_cors import CORS
 from jwt import Key
@@ -10,10 +12,10 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from outgate.accounts.sessions import load_token_user
 from outgate.config import Settings
 from outgate.errors import handle_invalid_token
-from outgate.extensions import celery, db, jwt, limiter, socketio
-
-MAX_SOCKET_FRAME_BYTES = 256 * 1024
-REDIS_TIMEOUTS = {"socket_timeout": 2, "socket_connect_timeout": 2}
+from outgate.extensions import celery, db, get_socket_server, jwt, limiter, socketio
+from outgate.jobs.queues import FILE_TASK_PREFIX, BrokerConnection, QueueName
+from outgate.realtime.websocket import MAX_FRAME_BYTES, install_bounded_websocket
+from outgate.redis_access import REDIS_TIMEOUTS
 
 
 def configure_database(app: Flask, settings: Settings) -> None:
@@ -43,12 +45,8 @@ def configure_cors(app: Flask, settings: Settings) -> None:
 
 
 def configure_rate_limits(app: Flask, settings: Settings) -> None:
-    app.config.update(
-        RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
-        RATELIMIT_KEY_PREFIX=settings.redis_key_prefix,
-        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
-    )
+    # Counted in each process, so that a request never waits for Redis.
+    app.config["RATELIMIT_STORAGE_URI"] = "memory://"
     limiter.init_app(app)
     # Behind a proxy, every client would otherwise share the limit of the proxy's address.
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.
@@ -65,14 +63,19 @@ def configure_sockets(app: Flask, settings: Settings, socket_manager: Manager) -
         async_handlers=False,
         # Long polling needs sticky sessions when several processes run.
         transports=["websocket"],
-        max_http_buffer_size=MAX_SOCKET_FRAME_BYTES,
+        max_http_buffer_size=MAX_FRAME_BYTES,
         # React Native sends the server's own URL as the Origin header.
         cors_allowed_origins=[settings.public_url, *settings.browser_origins],
         manage_session=False,
+        # The default loggers add their own plain-text handlers.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
+    install_bounded_websocket(get_socket_server().eio)
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:
+    celery.amqp.Connection = BrokerConnection
     celery.conf.update(
         flask_app=app,
         broker_url=settings.redis_url,
@@ -83,8 +86,9 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         },
         broker_connection_max_retries=None,
         task_ignore_result=True,
-        # File processing is slow, so it has its own queue and cannot delay replies or alerts.
-        task_default_queue="default",
-        task_queues=[Queue(name, routing_key=name) for name in ("default", "files")],
-        task_routes={"files.*": {"queue": "files"}},
+        task_default_queue=QueueName.DEFAULT.value,
+        task_queues=[Queue(name.value, routing_key=name.value) for name in QueueName],
+        task_routes={f"{FILE_TASK_PREFIX}*": {"queue": QueueName.FILES.value}},
+        # The default scheduler keeps a file, which a killed process can leave corrupt.
+        beat_scheduler="celery.beat:Scheduler",
     )

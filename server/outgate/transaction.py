@@ -8,8 +8,10 @@ import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
-from flask import Response
+from flask import Response, current_app
+from sqlalchemy.exc import SQLAlchemyError
 
+from outgate.database_errors import handle_database_error
 from outgate.extensions import db
 
 logger = logging.getLogger(__name__)
@@ -50,6 +52,10 @@ def open_savepoint() -> Iterator[None]:
 
 
 def commit_successful_request(response: Response) -> Response:
-    if response.status_code < 400:
-        commit_transaction()
+    try:
+        if response.status_code < 400:
+            commit_transaction()
+    except SQLAlchemyError as error:
+        # Flask applies no error handler to an exception from an after-request hook.
+        return current_app.make_response(handle_database_error(error))
     return response

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, delete, exists, literal, select
 
 from outgate.accounts.models import AuthSession, User
 from outgate.database import get_utc_now
@@ -54,8 +54,13 @@ def load_token_user(_header: object, claims: TokenClaims) -> User | None:
 
 def find_ended_session_ids(session_ids: Collection[UUID]) -> set[UUID]:
     is_listed = AuthSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
-    statement = select(AuthSession.id).join(User).where(is_listed, ~_is_session_valid())
-    return set(db.session.scalars(statement))
+    statement = select(AuthSession.id).join(User).where(is_listed, _is_session_valid())
+    return set(session_ids) - set(db.session.scalars(statement))
+
+
+def delete_ended_sessions() -> None:
+    is_valid = exists().where(User.id == AuthSession.user_id, _is_session_valid())
+    db.session.execute(delete(AuthSession).where(~is_valid))
 
 
 def _is_session_valid() -> ColumnElement[bool]:

@@ -1,6 +1,8 @@
 """Registers functions as Celery tasks that run in one transaction."""
 
-from collections.abc import Callable
+import logging
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from typing import TypeVar
 from uuid import UUID
@@ -11,11 +13,27 @@ from sqlalchemy import select
 from outgate.database import get_utc_now
 from outgate.extensions import celery, db
 from outgate.jobs.models import Job
+from outgate.jobs.service import MAX_JOB_ATTEMPTS
+from outgate.logs import set_request_id
 from outgate.transaction import commit_transaction
+
+logger = logging.getLogger(__name__)
 
 TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
 
 RETRY_BASE_DELAY = timedelta(seconds=2)
+MAX_RETRY_DELAY = timedelta(minutes=15)
+
+
+@contextmanager
+def open_task_context(**log_fields: str) -> Iterator[None]:
+    """Push an application context, and log an exception while its request id is still set."""
+    with celery.conf.flask_app.app_context():
+        try:
+            yield
+        except Exception:
+            logger.exception("Task failed", extra=log_fields)
+            raise
 
 
 def register_job(task_name: str) -> Callable[[TaskFunction], TaskFunction]:
@@ -31,7 +49,7 @@ def register_job(task_name: str) -> Callable[[TaskFunction], TaskFunction]:
 
         @celery.task(name=task_name)
         def run_task(job_id: str) -> None:
-            with celery.conf.flask_app.app_context():
+            with open_task_context(task_name=task_name, job_id=job_id):
                 _run_job(UUID(job_id), validated_function)
 
         return function
@@ -47,7 +65,7 @@ def register_periodic_task(
     def decorate_function(function: TaskFunction) -> TaskFunction:
         @celery.task(name=task_name)
         def run_task() -> None:
-            with celery.conf.flask_app.app_context():
+            with open_task_context(task_name=task_name):
                 function()
                 commit_transaction()
 
@@ -60,10 +78,13 @@ def register_periodic_task(
 
 def _run_job(job_id: UUID, function: Callable[..., None]) -> None:
     # The attempt commits first, so a job that crashes its worker also backs off.
-    if not (job := _lock_job(job_id)):
+    job = _lock_job(job_id)
+    if job is None or job.attempt_count >= MAX_JOB_ATTEMPTS:
         return
+    set_request_id(job.request_id)
     job.attempt_count += 1
-    job.next_enqueue_at = get_utc_now() + RETRY_BASE_DELAY * 2**job.attempt_count
+    retry_delay = min(RETRY_BASE_DELAY * 2**job.attempt_count, MAX_RETRY_DELAY)
+    job.next_enqueue_at = get_utc_now() + retry_delay
     commit_transaction()
 
     if not _lock_job(job_id):
@@ -71,6 +92,7 @@ def _run_job(job_id: UUID, function: Callable[..., None]) -> None:
     function(**job.arguments)
     db.session.delete(job)
     commit_transaction()
+    logger.info("Job finished", extra={"task_name": job.task_name, "job_id": job_id})
 
 
 def _lock_job(job_id: UUID) -> Job | None:

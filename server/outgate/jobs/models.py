@@ -14,6 +14,9 @@ class Job(Model):
     id: Mapped[UuidPrimaryKey]
     task_name: Mapped[str]
     arguments: Mapped[dict[str, Any]]
+    # The job logs under the id of the request that scheduled it.
+    request_id: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
-    next_enqueue_at: Mapped[datetime] = mapped_column(index=True)
+    # None once the job has exhausted its attempts.
+    next_enqueue_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[CreatedAt]

@@ -1,6 +1,8 @@
 """Schedules jobs. The row is the durable record; the Celery message only prompts a worker."""
 
-from datetime import timedelta
+import logging
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID, uuid4
 
@@ -10,40 +12,66 @@ from sqlalchemy import select
 from outgate.database import get_utc_now
 from outgate.extensions import celery, db
 from outgate.jobs.models import Job
+from outgate.jobs.queues import FILE_TASK_PREFIX, QueueName
+from outgate.logs import get_request_id
+from outgate.redis_access import RedisWriter
 from outgate.transaction import run_after_commit
 
-MAX_JOB_ATTEMPTS = 15
+logger = logging.getLogger(__name__)
+
+MAX_JOB_ATTEMPTS = 30
 REENQUEUE_DELAY = timedelta(seconds=10)
 ENQUEUE_BATCH_SIZE = 1000
 
 
+def _send_tasks(tasks: list[tuple[str, UUID]]) -> None:
+    for task_name, job_id in tasks:
+        celery.send_task(task_name, args=[str(job_id)], retry=False, ignore_result=True)
+
+
+task_writer = RedisWriter(_send_tasks)
+
+
 def schedule_job(task_name: str, *, delay: timedelta | None = None, **arguments: JsonValue) -> None:
     """Run the function registered as `task_name` once the current transaction has committed."""
-    job = Job(
-        id=uuid4(),
-        task_name=task_name,
-        arguments=arguments,
-        next_enqueue_at=get_utc_now() + (delay or REENQUEUE_DELAY),
-    )
+    job = Job(id=uuid4(), task_name=task_name, arguments=arguments, request_id=get_request_id())
     db.session.add(job)
-    if not delay:
-        run_after_commit(partial(_enqueue_job, task_name, job.id))
+    if delay:
+        job.next_enqueue_at = get_utc_now() + delay
+    else:
+        _enqueue_job(job)
 
 
-def enqueue_due_jobs() -> None:
+def enqueue_due_jobs(queue_name: QueueName, due_at: datetime) -> None:
     """Enqueue delayed jobs, failed jobs, and jobs whose Celery message was lost."""
-    now = get_utc_now()
+    is_file_job = Job.task_name.startswith(FILE_TASK_PREFIX)
     due_jobs = db.session.scalars(
         select(Job)
-        .where(Job.next_enqueue_at <= now, Job.attempt_count < MAX_JOB_ATTEMPTS)
+        .where(Job.next_enqueue_at <= due_at)
+        .where(is_file_job if queue_name == QueueName.FILES else ~is_file_job)
         .order_by(Job.next_enqueue_at)
         .limit(ENQUEUE_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
     for job in due_jobs:
-        job.next_enqueue_at = now + REENQUEUE_DELAY
-        run_after_commit(partial(_enqueue_job, job.task_name, job.id))
+        if job.attempt_count < MAX_JOB_ATTEMPTS:
+            _enqueue_job(job)
+        else:
+            job.next_enqueue_at = None
+            fields = {"task_name": job.task_name, "job_id": job.id}
+            logger.error("Job exhausted its attempts", extra=fields)
 
 
-def _enqueue_job(task_name: str, job_id: UUID) -> None:
-    celery.send_task(task_name, args=[str(job_id)], retry=False, ignore_result=True)
+def list_exhausted_jobs() -> Sequence[Job]:
+    statement = select(Job).where(Job.next_enqueue_at.is_(None)).order_by(Job.created_at)
+    return db.session.scalars(statement).all()
+
+
+def retry_job(job: Job) -> None:
+    job.attempt_count = 0
+    _enqueue_job(job)
+
+
+def _enqueue_job(job: Job) -> None:
+    job.next_enqueue_at = get_utc_now() + REENQUEUE_DELAY
+    run_after_commit(partial(task_writer.submit_item, (job.task_name, job.id)))

@@ -1,5 +1,7 @@
 """Authenticates sockets and puts them in their rooms."""
 
+from contextlib import suppress
+
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
@@ -46,5 +48,7 @@ def accept_connection(auth: object = None) -> None:
 @socketio.on("disconnect")
 def remove_connection(_reason: object = None) -> None:
     connections_by_socket_id.pop(get_socket_id(), None)
-    delete_lease(get_socket_id())
-    commit_transaction()
+    # An exception would leave the socket in its rooms. The lease expires by itself.
+    with suppress(SQLAlchemyError):
+        delete_lease(get_socket_id())
+        commit_transaction()

@@ -7,6 +7,7 @@ from typing import TypeVar
 
 from pydantic import ValidationError
 
+from outgate.database_errors import is_database_unavailable, report_database_outage
 from outgate.errors import ApiError, ErrorCode, ErrorDetailSchema, InvalidRequestError
 from outgate.extensions import socketio
 from outgate.realtime.connections import Connection, connections_by_socket_id, get_socket_id
@@ -35,14 +36,19 @@ def register_event_handler(
         def handle_event(data: object = None, *_extra_arguments: object) -> None:
             connection = connections_by_socket_id[get_socket_id()]
             send_response = partial(emit_to_socket, response_event, socket_id=connection.socket_id)
+            log_fields = {"event": event_name, "user_id": connection.user.id}
             try:
                 response = handler(connection, _parse_payload(payload_type, data))
                 if response is not None:
                     run_after_commit(partial(send_response, response), prepend=True)
+                    run_after_commit(partial(logger.info, "Event answered", extra=log_fields))
                 commit_transaction()
             except Exception as error:
+                detail = _describe_error(error)
+                logger.info("Event refused", extra=log_fields | {"code": detail.code})
+                client_id = _find_client_id(data)
+                send_response(EventErrorSchema(event=event_name, client_id=client_id, error=detail))
                 roll_back_transaction()
-                send_response(_build_error_response(event_name, data, error))
 
         return handler
 
@@ -59,13 +65,13 @@ def _parse_payload(payload_type: type[Payload], data: object) -> Payload:
         raise InvalidRequestError(ErrorCode.INVALID_REQUEST, message) from error
 
 
-def _build_error_response(event_name: str, data: object, error: Exception) -> EventErrorSchema:
+def _describe_error(error: Exception) -> ErrorDetailSchema:
     if isinstance(error, ApiError):
-        detail = error.detail
-    else:
-        logger.error("Handler of event=%s failed", event_name, exc_info=error)
-        detail = ErrorDetailSchema(code=ErrorCode.INTERNAL_ERROR, message="Internal Server Error")
-    return EventErrorSchema(event=event_name, client_id=_find_client_id(data), error=detail)
+        return error.detail
+    if is_database_unavailable(error):
+        return report_database_outage(error).detail
+    logger.error("Event handler failed", exc_info=error)
+    return ErrorDetailSchema(code=ErrorCode.INTERNAL_ERROR, message="Internal Server Error")
 
 
 def _find_client_id(data: object) -> str | None:

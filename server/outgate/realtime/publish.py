@@ -3,17 +3,9 @@
 from collections.abc import Iterable
 from functools import partial
 
-from socketio import RedisManager
-
-from outgate.config import Settings
 from outgate.extensions import get_socket_server
 from outgate.schemas import OutputSchema
 from outgate.transaction import run_after_commit
-
-
-def create_redis_manager(settings: Settings, *, write_only: bool) -> RedisManager:
-    channel = f"{settings.redis_key_prefix}:events"
-    return RedisManager(settings.redis_url, channel=channel, write_only=write_only)
 
 
 def get_user_room(user_id: str) -> str:

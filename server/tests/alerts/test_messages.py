@@ -109,6 +109,6 @@ def test_alert_raised_while_redis_is_down_arrives_afterwards(
 
     monkeypatch.setattr(celery, "send_task", lambda name, args, **_: celery.tasks[name](*args))
     with time_machine.travel(get_utc_now() + timedelta(minutes=1)):
-        celery.tasks["jobs.enqueue_due_jobs"]()
+        celery.tasks["jobs.enqueue_due_jobs"]("default", get_utc_now())
 
     assert [alert["body"] for alert in socket.list_payloads("alert:new")] == ["@Maria call me"]

@@ -10,9 +10,10 @@ from outgate.database import get_utc_now
 from outgate.extensions import celery, db
 from outgate.jobs.decorators import register_job
 from outgate.jobs.models import Job
-from outgate.jobs.service import enqueue_due_jobs, schedule_job
+from outgate.jobs.queues import QueueName
+from outgate.jobs.service import MAX_JOB_ATTEMPTS, enqueue_due_jobs, schedule_job
 from outgate.transaction import commit_transaction
-from tests.support.jobs import run_pending_jobs
+from tests.support.jobs import run_job, run_pending_jobs
 
 
 @register_job("test.append_to_org_name")
@@ -35,10 +36,18 @@ def create_job(org, **options):
     return db.session.scalars(select(Job)).one()
 
 
-def enqueue_jobs_due_after(delay):
-    with time_machine.travel(get_utc_now() + delay):
-        enqueue_due_jobs()
+def enqueue_jobs_due_after(delay, queue_name=QueueName.DEFAULT, sweep_latency=timedelta()):
+    sent_at = get_utc_now() + delay
+    with time_machine.travel(sent_at + sweep_latency):
+        enqueue_due_jobs(queue_name, due_at=sent_at)
         commit_transaction()
+
+
+def create_exhausted_job(org):
+    job = create_job(org)
+    job.attempt_count = MAX_JOB_ATTEMPTS
+    enqueue_jobs_due_after(timedelta(hours=1))
+    return job
 
 
 def test_redelivered_job_runs_once(org):
@@ -86,3 +95,53 @@ def test_delayed_job_is_enqueued_when_due(org, send_task, elapsed_minutes, expec
     enqueue_jobs_due_after(timedelta(minutes=elapsed_minutes))
 
     assert send_task.call_count == expected_count
+
+
+def test_sweeps_that_waited_in_a_backlog_enqueue_a_lost_job_once(org, send_task):
+    create_job(org)
+    send_task.reset_mock()
+
+    for seconds in range(15, 60, 5):
+        enqueue_jobs_due_after(timedelta(seconds=seconds), sweep_latency=timedelta(minutes=1))
+
+    assert send_task.call_count == 1
+
+
+@pytest.mark.parametrize(("queue_name", "expected_count"), [("default", 0), ("files", 1)])
+def test_file_job_is_swept_only_through_its_queue(org, send_task, queue_name, expected_count):
+    schedule_job("files.delete_variants", delay=timedelta(seconds=1), storage_key="unused")
+
+    enqueue_jobs_due_after(timedelta(minutes=1), queue_name)
+
+    assert send_task.call_count == expected_count
+
+
+def test_exhausted_job_is_logged_once(org, caplog):
+    job = create_exhausted_job(org)
+
+    enqueue_jobs_due_after(timedelta(days=1))
+
+    assert [record.job_id for record in caplog.records] == [job.id]
+
+
+def test_redelivery_does_not_run_an_exhausted_job(org):
+    run_job(create_exhausted_job(org))
+
+    assert org.name == "Baymark Drayage"
+
+
+def test_list_command_prints_an_exhausted_job(app, org):
+    job = create_exhausted_job(org)
+
+    result = app.test_cli_runner().invoke(args=["jobs", "list"])
+
+    assert result.output.startswith(str(job.id))
+
+
+def test_retry_command_runs_an_exhausted_job(app, org):
+    job = create_exhausted_job(org)
+
+    app.test_cli_runner().invoke(args=["jobs", "retry", str(job.id)])
+    run_pending_jobs()
+
+    assert org.name == "Baymark Drayage!"
