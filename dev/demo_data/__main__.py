@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from dev.demo_data.check_calls import create_check_calls
 from dev.demo_data.conversations import create_conversations
+from dev.demo_data.operator_requests import create_operator_requests
 from dev.demo_data.orgs import ORG_ID, create_orgs, is_org_on_platform
 from outgate.app import create_app
 from outgate.conversations.models import Conversation
@@ -19,6 +20,7 @@ def load_server_records() -> None:
     """Uses one transaction, so that an interrupted run leaves no partial data."""
     create_conversations()
     create_check_calls()
+    create_operator_requests()
     commit_transaction()
 
 

@@ -6,6 +6,7 @@ from http import HTTPStatus
 import requests
 from pydantic_core import to_jsonable_python
 
+from dev.demo_data.accounting import build_ledger
 from dev.demo_data.clock import TIME_ZONE
 from dev.demo_data.customers import CUSTOMERS
 from dev.demo_data.loads import build_load_records
@@ -24,6 +25,7 @@ def create_orgs() -> None:
         "users": BAYMARK_ACCOUNTS,
         "customers": CUSTOMERS,
         "loads": build_load_records(),
+        "accounting": build_ledger(),
     }
     put_platform_record(EMPTY_ORG_ID, {"name": "Kearny Point Cartage", "users": EMPTY_ORG_ACCOUNTS})
     put_platform_record(ORG_ID, baymark)
