@@ -43,6 +43,7 @@ export function buildOperator(fields?: Partial<Operator>): Operator {
     name: 'Billing',
     domain: 'billing',
     enabled: true,
+    available: true,
     introduction: 'I add charges and send invoices.',
     exampleRequests: ['Send an invoice'],
     loadRequests: ['Invoice status'],

@@ -18,6 +18,7 @@ import {
   loadsReducer,
 } from '@features/loads';
 import {MESSAGES_PERSISTENCE, messagesReducer, readReceiptsReducer} from '@features/messages';
+import {APPROVALS_PERSISTENCE, approvalsReducer} from '@features/operators';
 import {
   DRAFTS_PERSISTENCE,
   draftsReducer,
@@ -31,6 +32,7 @@ import {persistSlice} from './persistSlice';
 export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     api: api.reducer,
+    approvals: persistSlice(storage, approvalsReducer, APPROVALS_PERSISTENCE),
     auth: persistSlice(storage, authReducer, AUTH_PERSISTENCE),
     connection: connectionSlice.reducer,
     conversations: persistSlice(storage, conversationsReducer, CONVERSATIONS_PERSISTENCE),

@@ -3,12 +3,14 @@ import {registerConversationListeners} from '@features/conversations';
 import {registerFileListeners} from '@features/files';
 import {registerLoadListeners} from '@features/loads';
 import {registerMessageListeners} from '@features/messages';
+import {registerApprovalListeners} from '@features/operators';
 import {registerOutboxListeners} from '@features/outbox';
 
 import {registerConnectionListeners} from './connectionListeners';
 import type {StartListening} from './types';
 
 export function registerListeners(startListening: StartListening): void {
+  registerApprovalListeners(startListening);
   registerAuthListeners(startListening);
   registerConnectionListeners(startListening);
   registerConversationListeners(startListening);

@@ -17,7 +17,7 @@ from outgate.operators.interpreter.interface import (
     Referral,
     ToolCall,
 )
-from outgate.operators.profiles import PROFILES
+from outgate.operators.profiles import get_profile
 from outgate.operators.replies import Reply, build_suggestion, build_tool_reply
 from outgate.operators.schemas import SuggestionSchema
 from outgate.operators.tools.context import ToolContext
@@ -109,13 +109,13 @@ def _explain_no_tool(
     # The thread keeps its subject, but "never mind" ends an open question.
     is_cancelled = reason == NoToolReason.NEGATED and not isinstance(request.previous, ToolCall)
     subject = None if is_cancelled else request.previous
+    profile = get_profile(request.operator, context.asker.role)
     if not request.text:
         body = "I have the file. What should I do next?"
     elif reason == NoToolReason.OUT_OF_SCOPE:
-        body = f"Here's what I can do. {PROFILES[request.operator].introduction}"
+        body = f"Here's what I can do. {profile.introduction}"
     else:
         return Reply(NO_TOOL_BODIES[reason], interpretation=subject)
-    profile = PROFILES[request.operator]
     has_load = request.conversation_load_reference
     examples = profile.load_requests if has_load else profile.example_requests
     suggestions = [build_suggestion(context, example, example) for example in examples]

@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from outgate.accounts.models import Role
 from outgate.extensions import db
 from outgate.operators.models import Operator, OperatorDomain
-from outgate.operators.profiles import PROFILES
+from outgate.operators.profiles import get_profile, is_available_to
 from outgate.operators.schemas import OperatorSchema
 
 
@@ -28,12 +29,13 @@ def list_enabled_operators(org_id: str) -> list[Operator]:
     return [operator for operator in list_operators(org_id) if operator.enabled]
 
 
-def serialize_operator(operator: Operator) -> OperatorSchema:
+def serialize_operator(operator: Operator, role: Role) -> OperatorSchema:
     return OperatorSchema(
         id=operator.id,
         org_id=operator.org_id,
         name=operator.name,
         domain=operator.domain,
         enabled=operator.enabled,
-        **PROFILES[operator.domain]._asdict(),
+        available=is_available_to(operator.domain, role),
+        **get_profile(operator.domain, role)._asdict(),
     )

@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+from outgate.accounts.models import Role
 from outgate.operators.models import OperatorDomain
 
 
@@ -38,3 +39,19 @@ PROFILES = {
         ["Has this load been paid?", "Send a payment reminder"],
     ),
 }
+
+DRIVER_COMMAND_PROFILE = OperatorProfile(
+    "I look up your loads, find messages and paperwork, and tell dispatch when something is wrong.",
+    ["Show my loads", "What needs me?", "Which empties are due?"],
+    ["What's the status?", "When is the last free day?", "Escalate this load"],
+)
+
+
+def is_available_to(domain: OperatorDomain, role: Role) -> bool:
+    return domain == OperatorDomain.COMMAND or role != Role.DRIVER
+
+
+def get_profile(domain: OperatorDomain, role: Role) -> OperatorProfile:
+    if domain == OperatorDomain.COMMAND and role == Role.DRIVER:
+        return DRIVER_COMMAND_PROFILE
+    return PROFILES[domain]

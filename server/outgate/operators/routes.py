@@ -17,9 +17,9 @@ blueprint = APIBlueprint("operators", __name__)
 @blueprint.get("/operators")
 @blueprint.output(OperatorPageSchema)
 def list_operators() -> OperatorPageSchema:
-    """List the four operators of the current user's org."""
+    """List the four operators of the current user's org, described for that user's role."""
     operators = directory.list_operators(current_user.org_id)
-    items = [directory.serialize_operator(operator) for operator in operators]
+    items = [directory.serialize_operator(operator, current_user.role) for operator in operators]
     return OperatorPageSchema(items=items, next_cursor=None)
 
 

@@ -15,6 +15,7 @@ class OperatorSchema(OutputSchema):
     name: str
     domain: OperatorDomain
     enabled: bool
+    available: bool = Field(description="Whether it accepts requests from the current user's role")
     introduction: str
     example_requests: list[str]
     load_requests: list[str] = Field(description="Examples for a conversation that has a load")

@@ -1195,6 +1195,8 @@ export type DecisionRequest = {
 };
 export type OperatorDomain = 'command' | 'billing' | 'payables' | 'collections';
 export type Operator = {
+  /** Whether it accepts requests from the current user's role */
+  available: boolean;
   domain: OperatorDomain;
   enabled: boolean;
   exampleRequests: string[];

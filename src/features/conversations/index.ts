@@ -30,6 +30,7 @@ export {
   directoryReceived,
   directoryReducer,
   selectActiveUsers,
+  selectAvailableOperators,
   selectEnabledOperators,
   selectMember,
   selectMemberName,
@@ -42,6 +43,7 @@ export {
   selectConversationSubtitle,
   selectConversationTitle,
   selectPeerId,
+  selectPeerOperator,
   selectPreviewText,
 } from './state/labelSelectors';
 export {

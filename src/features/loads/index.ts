@@ -5,6 +5,7 @@ export {LoadsSyncBanner} from './components/LoadsSyncBanner';
 export {LoadStatusBar} from './components/LoadStatusBar';
 export {LOAD_STATUS_PILLS, LoadStatusPills} from './components/LoadStatusPills';
 export {LoadSuggestion} from './components/LoadSuggestion';
+export {PostedActionList} from './components/PostedActionList';
 export {PostedFileRow} from './components/PostedFileRow';
 export {useAddPaperwork} from './hooks/useAddPaperwork';
 export {useLoad} from './hooks/useLoad';

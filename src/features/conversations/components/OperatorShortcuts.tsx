@@ -2,19 +2,36 @@ import {Pressable, StyleSheet} from 'react-native';
 
 import {AppText} from '@shared/components/AppText';
 import {Card} from '@shared/components/Card';
+import {ListRow} from '@shared/components/ListRow';
 import {OPACITY, SPACING} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {useOpenDirectMessage} from '../hooks/useOpenDirectMessage';
-import {selectEnabledOperators} from '../state/directorySlice';
+import {selectAvailableOperators} from '../state/directorySlice';
 import {MemberAvatar} from './MemberAvatar';
 
 export function OperatorShortcuts() {
-  const operators = useAppSelector(selectEnabledOperators);
+  const operators = useAppSelector(selectAvailableOperators);
   const {openDirectMessage, isOpening} = useOpenDirectMessage();
 
   if (operators.length === 0) {
     return null;
+  }
+  if (operators.length === 1) {
+    const [{id, name}] = operators;
+    return (
+      <Card style={styles.rowCard}>
+        <ListRow
+          label={`Message the ${name} operator`}
+          title={`Ask ${name}`}
+          subtitle="AI operator"
+          leading={<MemberAvatar memberId={id} />}
+          hasChevron
+          isDisabled={isOpening}
+          onPress={() => openDirectMessage([id])}
+        />
+      </Card>
+    );
   }
   return (
     <Card style={styles.card}>
@@ -44,6 +61,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     padding: SPACING.xs,
   },
+  rowCard: {marginBottom: SPACING.md, padding: 0, overflow: 'hidden'},
   shortcut: {
     minWidth: '24%',
     alignItems: 'center',

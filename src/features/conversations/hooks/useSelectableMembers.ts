@@ -7,15 +7,15 @@ import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 import {refreshDirectory} from '../services/directorySync';
 import {
   selectActiveUsers,
+  selectAvailableOperators,
   selectDirectoryError,
-  selectEnabledOperators,
   selectIsDirectoryLoaded,
   type Member,
 } from '../state/directorySlice';
 import {selectUserId} from '../state/selectors';
 
 const selectOtherMembers = createSelector(
-  [selectActiveUsers, selectEnabledOperators, selectUserId],
+  [selectActiveUsers, selectAvailableOperators, selectUserId],
   (users, operators, userId): Member[] => [...users.filter(({id}) => id !== userId), ...operators],
 );
 

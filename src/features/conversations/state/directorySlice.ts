@@ -14,7 +14,12 @@ interface MemberFields {
 }
 
 export type UserMember = MemberFields & {kind: 'user'; role: Role};
-export type OperatorMember = MemberFields & {kind: 'operator'; domain: OperatorDomain};
+export type OperatorMember = MemberFields &
+  Pick<Operator, 'domain' | 'introduction' | 'exampleRequests' | 'loadRequests'> & {
+    kind: 'operator';
+    /** Whether the operator accepts requests from the current user's role. */
+    isAvailable: boolean;
+  };
 /** Anyone who can write a message or belong to a conversation. */
 export type Member = UserMember | OperatorMember;
 
@@ -39,8 +44,8 @@ function convertUser({id, displayName, active, role}: User): UserMember {
   return {kind: 'user', id, name: displayName, isActive: active, role};
 }
 
-function convertOperator({id, name, enabled, domain}: Operator): OperatorMember {
-  return {kind: 'operator', id, name, isActive: enabled, domain};
+function convertOperator({enabled, available, ...fields}: Operator): OperatorMember {
+  return {...fields, kind: 'operator', isActive: enabled, isAvailable: available};
 }
 
 const directorySlice = createSlice({
@@ -103,4 +108,9 @@ export const selectEnabledOperators = createSelector([selectMembers], members =>
       (first, second) =>
         OPERATOR_ORDER.indexOf(first.domain) - OPERATOR_ORDER.indexOf(second.domain),
     ),
+);
+
+/** The operators that screens offer to the current user. */
+export const selectAvailableOperators = createSelector([selectEnabledOperators], operators =>
+  operators.filter(operator => operator.isAvailable),
 );

@@ -3,7 +3,7 @@ import {formatCount} from '@shared/utils/numbers';
 import type {RootState} from '@store/types';
 
 import {describeMember, getFirstName} from '../services/memberLabels';
-import {selectMember, selectMemberName} from './directorySlice';
+import {selectMember, selectMemberName, type OperatorMember} from './directorySlice';
 import {selectUserId} from './selectors';
 
 function selectOtherMemberIds(state: RootState, conversation: Conversation): string[] {
@@ -14,6 +14,16 @@ function selectOtherMemberIds(state: RootState, conversation: Conversation): str
 export function selectPeerId(state: RootState, conversation: Conversation): string | undefined {
   const isOneToOne = conversation.kind === 'dm' && conversation.memberIds.length === 2;
   return isOneToOne ? selectOtherMemberIds(state, conversation)[0] : undefined;
+}
+
+/** Returns the operator if `conversation` is a one-to-one DM with one. */
+export function selectPeerOperator(
+  state: RootState,
+  conversation: Conversation | undefined,
+): OperatorMember | undefined {
+  const peerId = conversation && selectPeerId(state, conversation);
+  const peer = peerId ? selectMember(state, peerId) : undefined;
+  return peer?.kind === 'operator' ? peer : undefined;
 }
 
 export function selectConversationTitle(state: RootState, conversation: Conversation): string {

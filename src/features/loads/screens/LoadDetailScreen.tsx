@@ -6,8 +6,10 @@ import {ScrollScreen} from '@shared/components/ScrollScreen';
 import {StackHeader} from '@shared/components/StackHeader';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 
+import {AskOperatorButton} from '../components/AskOperatorButton';
 import {LoadChannelRow} from '../components/LoadChannelRow';
 import {LoadFiles} from '../components/LoadFiles';
+import {LoadOperatorActions} from '../components/LoadOperatorActions';
 import {LoadPeople} from '../components/LoadPeople';
 import {LoadsSyncBanner} from '../components/LoadsSyncBanner';
 import {LoadSummaryCard} from '../components/LoadSummaryCard';
@@ -41,6 +43,7 @@ export function LoadDetailScreen({navigation, route}: RootScreenProps<'LoadDetai
           <LoadsSyncBanner now={now} />
         </>
       }
+      footer={<AskOperatorButton load={load} />}
       onRefresh={refetch}>
       <LoadSummaryCard load={load} now={now} />
       <LoadChannelRow loadId={load.id} channelId={detail?.channelId} />
@@ -51,6 +54,7 @@ export function LoadDetailScreen({navigation, route}: RootScreenProps<'LoadDetai
         now={now}
         onRetry={refetch}
       />
+      {detail && <LoadOperatorActions actions={detail.operatorActions} />}
       <LoadPeople load={load} />
     </ScrollScreen>
   );

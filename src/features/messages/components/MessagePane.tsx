@@ -2,7 +2,9 @@ import {useState} from 'react';
 
 import {getErrorCode} from '@core/api/errorMessages';
 import type {Conversation, Message} from '@core/api/generated';
+import {selectPeerOperator} from '@features/conversations';
 import type {Destination} from '@features/outbox';
+import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {useListRows} from '../hooks/useListRows';
 import {useListScroll} from '../hooks/useListScroll';
@@ -12,6 +14,7 @@ import {ComposerArea} from './composer/ComposerArea';
 import {ListPlaceholder} from './list/ListPlaceholder';
 import {MessageList} from './list/MessageList';
 import {MessageActionsProvider} from './MessageActionsProvider';
+import {OperatorIntroduction} from './operators/OperatorIntroduction';
 
 interface MessagePaneProps {
   destination: Destination;
@@ -41,14 +44,25 @@ export function MessagePane({
     anchorId,
   );
   const scroll = useListScroll(destination, list, anchorId, onClearAnchor);
-  const latestSequence = list.messages.at(-1)?.sequence ?? 0;
+  const latestMessage = list.messages.at(-1);
+  const latestSequence = latestMessage?.sequence ?? 0;
   const visibleSequence = list.isLoaded && scroll.isAtLatest ? latestSequence : undefined;
   const unreadAfter = useReadMarking(isInThread ? undefined : conversation, visibleSequence);
   const rows = useListRows(destination, list, unreadAfter);
+  const endsWithLatest = !list.hasNewer && rows.at(-1)?.entry === latestMessage;
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
   const isUnavailable = [conversationError, list.error].some(
     error => getErrorCode(error) === 'not_found',
   );
+  const operator = useAppSelector(state => selectPeerOperator(state, conversation));
+  const introduction =
+    operator && !isInThread ? (
+      <OperatorIntroduction
+        operator={operator}
+        destination={destination}
+        showsExamples={rows.length === 0}
+      />
+    ) : null;
 
   return (
     <MessageActionsProvider
@@ -62,9 +76,11 @@ export function MessagePane({
           list={list}
           scroll={scroll}
           anchorId={anchorId}
+          introduction={introduction}
         />
       ) : (
         <ListPlaceholder
+          introduction={introduction}
           isLoaded={list.isLoaded}
           isUnavailable={isUnavailable}
           error={list.error ?? conversationError}
@@ -75,6 +91,7 @@ export function MessagePane({
         destination={destination}
         conversation={conversation}
         isUnavailable={isUnavailable}
+        latestMessage={endsWithLatest ? latestMessage : undefined}
         editedMessage={editedMessage}
         onEditEnd={() => setEditedMessage(null)}
       />

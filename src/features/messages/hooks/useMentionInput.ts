@@ -3,7 +3,7 @@ import type {TextInputProps} from 'react-native';
 
 import type {Conversation} from '@core/api/generated';
 import {useCurrentUser} from '@features/auth';
-import {selectActiveUsers, selectEnabledOperators, type Member} from '@features/conversations';
+import {selectActiveUsers, selectAvailableOperators, type Member} from '@features/conversations';
 import type {Draft} from '@features/outbox';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -24,7 +24,7 @@ function useMentionSuggestions(
 ): Member[] {
   const userId = useCurrentUser().id;
   const users = useAppSelector(selectActiveUsers);
-  const operators = useAppSelector(selectEnabledOperators);
+  const operators = useAppSelector(selectAvailableOperators);
   if (query === null) {
     return [];
   }

@@ -58,7 +58,7 @@ test('only an attachment whose file exists can be opened', async () => {
   expect(screen.getByRole('button')).toHaveTextContent('POD.pdf');
 });
 
-test('a numeric middle column is shown with its title on the second line', async () => {
+test('a middle column is shown with its title on the second line', async () => {
   await renderCardContent({table: buildTable(1)});
 
   expect(screen.getByText('Days late: 12 · Marlow Tile')).toBeOnTheScreen();

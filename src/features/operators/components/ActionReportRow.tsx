@@ -14,27 +14,15 @@ interface ActionReportRowProps {
   row: ActionRow;
 }
 
-/** The middle column has no heading on screen, so a number in it is prefixed with its title. */
-function formatSecondLine(columns: ActionColumn[], {cells, detail}: ActionRow): string {
-  const middleCells = cells
-    .map((cell, index) =>
-      cell && columns[index].isNumeric ? `${columns[index].title}: ${cell}` : cell,
-    )
-    .slice(1, -1);
-  return [...middleCells, detail].filter(Boolean).join(' · ');
-}
-
-function formatAccessibleName(columns: ActionColumn[], {cells, detail}: ActionRow): string {
-  const titledCells = cells.map((cell, index) => cell && `${columns[index].title} ${cell}`);
-  return [...titledCells, detail].filter(Boolean).join(', ');
-}
-
+/** A middle cell has no column on screen; it is shown with its title on the second line. */
 export function ActionReportRow({columns, row}: ActionReportRowProps) {
   const navigation = useNavigation();
   const openMessage = useOpenMessage();
-  const {cells, loadId, message} = row;
+  const {cells, detail, loadId, message} = row;
   const isPressable = message !== null || loadId !== null;
-  const secondLine = formatSecondLine(columns, row);
+  const titledCells = cells.map((cell, index) => cell && `${columns[index].title}: ${cell}`);
+  const secondLine = [...titledCells.slice(1, -1), detail].filter(Boolean).join(' · ');
+  const label = [...titledCells, detail].filter(Boolean).join(', ');
 
   function openSource() {
     if (message) {
@@ -60,7 +48,6 @@ export function ActionReportRow({columns, row}: ActionReportRowProps) {
     </View>
   );
 
-  const label = formatAccessibleName(columns, row);
   return isPressable ? (
     <RowPressable role="button" aria-label={label} onPress={openSource}>
       {content}

@@ -26,6 +26,8 @@ interface OperatorActionCardProps {
   action: OperatorAction;
   /** The first name of `action.requestedBy`. */
   requesterName: string;
+  /** The reply's text. The card does not repeat a failure reason that it contains. */
+  replyBody?: string;
 }
 
 function getHeaderAppearance(
@@ -41,11 +43,15 @@ function getHeaderAppearance(
     : {label: `Waiting for ${requesterName}`, tone: 'info', icon: Hourglass};
 }
 
-export function OperatorActionCard({action: cachedAction, requesterName}: OperatorActionCardProps) {
+export function OperatorActionCard({
+  action: cachedAction,
+  requesterName,
+  replyBody = '',
+}: OperatorActionCardProps) {
   const {action, pendingCommand, sendCommand} = useActionCommands(cachedAction);
   const isRequester = useCurrentUser().id === action.requestedBy;
   const status = getActionStatus(action);
-  const {card} = action;
+  const {card, failureReason} = action;
 
   return (
     <Card style={styles.card}>
@@ -67,8 +73,8 @@ export function OperatorActionCard({action: cachedAction, requesterName}: Operat
         {card.table && <ActionReportTable table={card.table} />}
         {card.steps.length > 0 && <ActionStepList steps={card.steps} />}
         <ActionDelivery card={card} />
-        {status === 'failed' && action.failureReason !== null && (
-          <AppText tone="danger">{action.failureReason}</AppText>
+        {status === 'failed' && failureReason !== null && !replyBody.includes(failureReason) && (
+          <AppText tone="danger">{failureReason}</AppText>
         )}
         {isRequester && (status === 'needs_approval' || action.canRetry) && (
           <ActionButtons

@@ -6,6 +6,7 @@ import type {Destination} from '@features/outbox';
 import {BottomActionBar} from '@shared/components/BottomActionBar';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 
+import {SuggestionBar} from '../operators/SuggestionBar';
 import {EditComposer} from './EditComposer';
 import {JoinBar} from './JoinBar';
 import {MessageComposer} from './MessageComposer';
@@ -14,6 +15,8 @@ interface ComposerAreaProps {
   destination: Destination;
   conversation: Conversation | undefined;
   isUnavailable: boolean;
+  /** The last entry of the list, unless that entry is unsent or newer ones are not loaded. */
+  latestMessage: Message | undefined;
   editedMessage: Message | null;
   onEditEnd: () => void;
 }
@@ -23,6 +26,7 @@ export function ComposerArea({
   destination,
   conversation,
   isUnavailable,
+  latestMessage,
   editedMessage,
   onEditEnd,
 }: ComposerAreaProps) {
@@ -52,6 +56,13 @@ export function ComposerArea({
   }
   return (
     <>
+      {latestMessage && (
+        <SuggestionBar
+          destination={destination}
+          conversation={conversation}
+          latestMessage={latestMessage}
+        />
+      )}
       {conversation && <JoinBar conversation={conversation} />}
       <MessageComposer destination={destination} conversation={conversation} />
     </>

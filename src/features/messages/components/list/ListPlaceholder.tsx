@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {getErrorMessage} from '@core/api/errorMessages';
@@ -13,6 +14,8 @@ import {useMessageActions} from '../../hooks/useMessageActions';
 import {MessageListSkeleton} from './MessageListSkeleton';
 
 interface ListPlaceholderProps {
+  /** Replaces the notice of a loaded, empty list. */
+  introduction: ReactElement | null;
   isLoaded: boolean;
   isUnavailable: boolean;
   error: unknown;
@@ -28,7 +31,13 @@ export function ListPlaceholder(props: ListPlaceholderProps) {
   );
 }
 
-function PlaceholderContent({isLoaded, isUnavailable, error, onRetry}: ListPlaceholderProps) {
+function PlaceholderContent({
+  introduction,
+  isLoaded,
+  isUnavailable,
+  error,
+  onRetry,
+}: ListPlaceholderProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const {isReadOnly} = useMessageActions();
 
@@ -41,6 +50,9 @@ function PlaceholderContent({isLoaded, isUnavailable, error, onRetry}: ListPlace
         message="You don’t have access to this conversation. Ask one of its members to add you."
       />
     );
+  }
+  if (isLoaded && introduction) {
+    return introduction;
   }
   if (isLoaded) {
     return (

@@ -1,5 +1,5 @@
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 
 import {SPACING} from '@shared/constants/theme';
@@ -21,6 +21,8 @@ interface MessageListProps {
   list: MessageListState;
   scroll: ListScroll;
   anchorId: string | undefined;
+  /** Shown before the conversation's first message. */
+  introduction: ReactElement | null;
 }
 
 function getRowKey(row: MessageRowData): string {
@@ -35,7 +37,7 @@ function isAnchorRow({entry}: MessageRowData, anchorId: string | undefined): boo
   return isStoredMessage(entry) && entry.id === anchorId;
 }
 
-export function MessageList({rows, list, scroll, anchorId}: MessageListProps) {
+export function MessageList({rows, list, scroll, anchorId, introduction}: MessageListProps) {
   const {isInThread} = useMessageActions();
   const isMotionReduced = useReducedMotion();
   const [anchorIndex] = useState(() => rows.findIndex(row => isAnchorRow(row, anchorId)));
@@ -70,7 +72,9 @@ export function MessageList({rows, list, scroll, anchorId}: MessageListProps) {
         onEndReached={list.hasNewer ? () => list.loadPage('newer') : undefined}
         onEndReachedThreshold={1}
         onScroll={scroll.handleScroll}
-        ListHeaderComponent={list.hasOlder || (!list.isLoaded && !isInThread) ? pageStatus : null}
+        ListHeaderComponent={
+          list.hasOlder || (!list.isLoaded && !isInThread) ? pageStatus : introduction
+        }
         ListFooterComponent={list.hasNewer || (!list.isLoaded && isInThread) ? pageStatus : null}
         keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
         keyboardShouldPersistTaps="handled"

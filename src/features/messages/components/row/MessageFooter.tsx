@@ -1,25 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 
 import type {Message} from '@core/api/generated';
-import {formatCount} from '@shared/utils/numbers';
-import {formatClockTime, formatDate, getDayOffset} from '@shared/utils/time';
 
 import {useMessageActions} from '../../hooks/useMessageActions';
 import {REACTION_KINDS} from '../../services/reactions';
-import {InlineAction} from './InlineAction';
 import {ReactionChip} from './ReactionChip';
+import {ThreadLink} from './ThreadLink';
 
 interface MessageFooterProps {
   message: Message;
 }
 
-function describeLastReply(time: string): string {
-  return `last ${getDayOffset(time) === 0 ? formatClockTime(time) : formatDate(time)}`;
-}
-
 /** A message's reactions and reply count. */
 export function MessageFooter({message}: MessageFooterProps) {
-  const {isInThread, openThread} = useMessageActions();
+  const {isInThread} = useMessageActions();
   const kinds = REACTION_KINDS.filter(kind =>
     message.reactions.some(reaction => reaction.kind === kind),
   );
@@ -33,13 +27,7 @@ export function MessageFooter({message}: MessageFooterProps) {
       {kinds.map(kind => (
         <ReactionChip key={kind} message={message} kind={kind} />
       ))}
-      {showsReplies && (
-        <InlineAction
-          label={formatCount(message.replyCount, 'reply', 'replies')}
-          detail={message.lastReplyAt ? describeLastReply(message.lastReplyAt) : undefined}
-          onPress={() => openThread(message)}
-        />
-      )}
+      {showsReplies && <ThreadLink message={message} />}
     </View>
   );
 }

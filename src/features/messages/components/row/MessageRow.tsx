@@ -6,6 +6,8 @@ import {SPACING} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 
 import {isStoredMessage, type MessageRowData} from '../../services/listRows';
+import {MessageActionCard} from '../operators/MessageActionCard';
+import {PendingAnswer} from '../operators/PendingAnswer';
 import {AuthorLine} from './AuthorLine';
 import {DayDivider, RepliesDivider, UnreadDivider} from './Dividers';
 import {MessageAttachments} from './MessageAttachments';
@@ -54,6 +56,10 @@ function MessageRowContent({
           <View style={[styles.content, isOwn ? styles.ownContent : styles.otherContent]}>
             {showsAuthor && <AuthorLine message={entry} />}
             <MessageBubble entry={entry} isOwn={isOwn} />
+            {isStored &&
+              entry.operatorActions.map(action => (
+                <MessageActionCard key={action.id} action={action} replyBody={entry.body} />
+              ))}
             <MessageAttachments entry={entry} isOwn={isOwn} />
             {isStored ? <MessageFooter message={entry} /> : <UnsentStatus item={entry} />}
             {isStored && isOwn && (endsGroup || showsReceipt || isHighlighted) && (
@@ -63,6 +69,16 @@ function MessageRowContent({
         </View>
       </MessageGestures>
       {isStored && isThreadParent && <RepliesDivider replyCount={entry.replyCount} />}
+      {isStored &&
+        entry.pendingOperatorIds.map(id => (
+          <PendingAnswer
+            key={id}
+            request={entry}
+            operatorId={id}
+            isOwn={isOwn}
+            avatarSize={AVATAR_SIZE}
+          />
+        ))}
     </View>
   );
 }

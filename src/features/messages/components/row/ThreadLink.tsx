@@ -1,0 +1,46 @@
+import type {Message} from '@core/api/generated';
+import {selectEnabledOperators} from '@features/conversations';
+import {OperatorAnswerLink} from '@features/operators';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+import {formatCount} from '@shared/utils/numbers';
+import {formatClockTime, formatDate, getDayOffset} from '@shared/utils/time';
+import type {RootState} from '@store/types';
+
+import {useMessageActions} from '../../hooks/useMessageActions';
+import {InlineAction} from './InlineAction';
+
+interface ThreadLinkProps {
+  /** A message that has replies. */
+  message: Message;
+}
+
+function describeLastReply(time: string): string {
+  return `last ${getDayOffset(time) === 0 ? formatClockTime(time) : formatDate(time)}`;
+}
+
+function selectAnsweringOperator(state: RootState, message: Message) {
+  const {authorKind, editedAt, mentionIds, pendingOperatorIds} = message;
+  // Only a user's new message starts an operator. A mention that an edit added does not.
+  if (authorKind !== 'user' || editedAt !== null) {
+    return undefined;
+  }
+  return selectEnabledOperators(state).find(
+    ({id}) => mentionIds.includes(id) && !pendingOperatorIds.includes(id),
+  );
+}
+
+export function ThreadLink({message}: ThreadLinkProps) {
+  const {openThread} = useMessageActions();
+  const operator = useAppSelector(state => selectAnsweringOperator(state, message));
+  const handlePress = () => openThread(message);
+
+  return operator ? (
+    <OperatorAnswerLink request={message} operatorName={operator.name} onPress={handlePress} />
+  ) : (
+    <InlineAction
+      label={formatCount(message.replyCount, 'reply', 'replies')}
+      detail={message.lastReplyAt ? describeLastReply(message.lastReplyAt) : undefined}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type {ReactNode} from 'react';
+import {TextInput, View} from 'react-native';
+
+import {IconButton} from '@shared/components/IconButton';
+import {MIN_TOUCH_TARGET, RADIUS, SPACING, TYPOGRAPHY} from '@shared/constants/theme';
+import {createStylesHook} from '@shared/hooks/createStylesHook';
+import {useTheme} from '@shared/hooks/useTheme';
+
+interface OperatorRequestFieldProps {
+  /** The accessible name and the placeholder. */
+  label: string;
+  value: string;
+  /** Replaces the send button while the field is empty. */
+  idleAction?: ReactNode;
+  isSubmitDisabled?: boolean;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function OperatorRequestField({
+  label,
+  value,
+  idleAction,
+  isSubmitDisabled,
+  onChangeText,
+  onSubmit,
+}: OperatorRequestFieldProps) {
+  const styles = useStyles();
+  const {colors, tones, isDark} = useTheme();
+  const isEmpty = value.trim() === '';
+  const canSubmit = !isEmpty && !isSubmitDisabled;
+
+  return (
+    <View style={styles.field}>
+      <Sparkles size={20} color={tones.operator.foreground} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondaryText}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        enterKeyHint="send"
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={canSubmit ? () => onSubmit() : undefined}
+        style={styles.input}
+      />
+      {isEmpty && idleAction ? (
+        idleAction
+      ) : (
+        <IconButton
+          icon={ArrowUp}
+          label="Send request"
+          variant={canSubmit ? 'primary' : 'tinted'}
+          isDisabled={!canSubmit}
+          onPress={onSubmit}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.xs,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingLeft: SPACING.sm,
+    paddingRight: 0,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+  },
+}));
