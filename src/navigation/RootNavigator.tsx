@@ -10,6 +10,7 @@ import {
 } from '@features/conversations';
 import {FileViewerScreen, LoadDetailScreen} from '@features/loads';
 import {ConversationFilesScreen, ConversationScreen, ThreadScreen} from '@features/messages';
+import {ConversationSearchScreen} from '@features/search';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -36,6 +37,7 @@ export function RootNavigator() {
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="ConversationFiles" component={ConversationFilesScreen} />
+          <Stack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
           <Stack.Screen name="LoadDetail" component={LoadDetailScreen} />
           <Stack.Screen
             name="FileViewer"

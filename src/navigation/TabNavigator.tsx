@@ -5,9 +5,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import Container from 'lucide-react-native/icons/container';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Search from 'lucide-react-native/icons/search';
 
 import {ConversationsScreen, selectUnreadConversationCount} from '@features/conversations';
 import {LoadsScreen} from '@features/loads';
+import {SearchScreen} from '@features/search';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {createTabIcon} from './createTabIcon';
@@ -34,6 +36,11 @@ export function TabNavigator() {
         name="Loads"
         component={LoadsScreen}
         options={{tabBarIcon: createTabIcon(Container)}}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={{tabBarIcon: createTabIcon(Search), headerShown: false}}
       />
     </Tab.Navigator>
   );

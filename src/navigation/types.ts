@@ -11,7 +11,7 @@ export type TabParamList = {
   Home: undefined;
   Conversations: undefined;
   Loads: {filter?: LoadFilter} | undefined;
-  Search: {query?: string} | undefined;
+  Search: undefined;
 };
 
 export type RootStackParamList = {
@@ -25,6 +25,7 @@ export type RootStackParamList = {
   BrowseChannels: undefined;
   Members: {conversationId: string};
   ConversationFiles: {conversationId: string};
+  ConversationSearch: {conversationId: string};
   NotificationSettings: {conversationId: string};
   LoadDetail: {loadId: string};
   FileViewer: {fileId: string; pageNumber?: number};

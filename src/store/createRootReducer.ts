@@ -25,6 +25,7 @@ import {
   OUTBOX_PERSISTENCE,
   outboxReducer,
 } from '@features/outbox';
+import {RECENT_SEARCHES_PERSISTENCE, recentSearchesReducer} from '@features/search';
 import {SETTINGS_PERSISTENCE, settingsReducer} from '@features/settings';
 
 import {persistSlice} from './persistSlice';
@@ -44,6 +45,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     openedFiles: persistSlice(storage, openedFilesReducer, OPENED_FILES_PERSISTENCE),
     outbox: persistSlice(storage, outboxReducer, OUTBOX_PERSISTENCE),
     readReceipts: readReceiptsReducer,
+    recentSearches: persistSlice(storage, recentSearchesReducer, RECENT_SEARCHES_PERSISTENCE),
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),
   });
 }

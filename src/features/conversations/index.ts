@@ -1,4 +1,4 @@
-export {ConversationIcon} from './components/ConversationIcon';
+export {ChannelIcon, ConversationIcon} from './components/ConversationIcon';
 export {ConversationRow} from './components/ConversationRow';
 export {ListFallback} from './components/ListFallback';
 export {MemberAvatar, OPERATOR_ICONS} from './components/MemberAvatar';

@@ -8,6 +8,8 @@ import {AppText} from './AppText';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibleName?: string;
   /** Makes the chip a radio button, unless it has a `trailingIcon`. */
   isSelected?: boolean;
   /** Marks a chip that opens a menu or removes a filter. */
@@ -15,7 +17,13 @@ interface ChipProps {
   onPress: () => void;
 }
 
-export function Chip({label, isSelected, trailingIcon: TrailingIcon, onPress}: ChipProps) {
+export function Chip({
+  label,
+  accessibleName,
+  isSelected,
+  trailingIcon: TrailingIcon,
+  onPress,
+}: ChipProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const color = isSelected ? colors.onPrimary : colors.text;
@@ -24,6 +32,7 @@ export function Chip({label, isSelected, trailingIcon: TrailingIcon, onPress}: C
   return (
     <Pressable
       role={isRadio ? 'radio' : 'button'}
+      aria-label={accessibleName}
       aria-checked={isRadio ? isSelected : undefined}
       onPress={() => onPress()}
       style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>

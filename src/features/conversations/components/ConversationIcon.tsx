@@ -22,6 +22,18 @@ const LINK_ICONS: Record<LinkType, LucideIcon> = {
   load: Container,
 };
 
+interface ChannelIconProps {
+  channel: Pick<Conversation, 'archived' | 'visibility' | 'linkType'>;
+  size?: number;
+}
+
+export function ChannelIcon({channel: {archived, visibility, linkType}, size}: ChannelIconProps) {
+  if (archived) {
+    return <IconTile icon={Archive} tone="neutral" size={size} />;
+  }
+  return <IconTile icon={visibility === 'private' ? Lock : LINK_ICONS[linkType]} size={size} />;
+}
+
 interface ConversationIconProps {
   conversation: Conversation;
   size?: number;
@@ -29,16 +41,12 @@ interface ConversationIconProps {
 
 export function ConversationIcon({conversation, size}: ConversationIconProps) {
   const peerId = useAppSelector(state => selectPeerId(state, conversation));
-  const {kind, archived, visibility, linkType} = conversation;
 
   if (peerId) {
     return <MemberAvatar memberId={peerId} size={size} />;
   }
-  if (kind === 'dm') {
+  if (conversation.kind === 'dm') {
     return <IconTile icon={Users} size={size} />;
   }
-  if (archived) {
-    return <IconTile icon={Archive} tone="neutral" size={size} />;
-  }
-  return <IconTile icon={visibility === 'private' ? Lock : LINK_ICONS[linkType]} size={size} />;
+  return <ChannelIcon channel={conversation} size={size} />;
 }

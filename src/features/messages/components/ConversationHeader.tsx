@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 
 import type {Conversation} from '@core/api/generated';
@@ -26,6 +27,11 @@ export function ConversationHeader({conversation}: ConversationHeaderProps) {
       onBack={navigation.goBack}
       actions={
         <>
+          <IconButton
+            icon={Search}
+            label="Search this conversation"
+            onPress={() => navigation.navigate('ConversationSearch', params)}
+          />
           <IconButton
             icon={conversation.notifyLevel === 'muted' ? BellOff : Bell}
             label="Notification settings"

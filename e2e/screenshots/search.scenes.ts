@@ -1,0 +1,101 @@
+import {disconnectNetwork} from '../support/appActions';
+import {clickButton} from '../support/conversationActions';
+import {buildPdf, createLoadChannel, uploadFile} from '../support/fileActions';
+import {openConversation} from '../support/messagingActions';
+import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
+import {
+  getResult,
+  getSearchBox,
+  searchText,
+  selectTab,
+  waitForFileMatches,
+} from '../support/searchActions';
+
+const PDF_TEXTS = {
+  'INV-20318.pdf': 'Line haul $685.00, chassis 2 days. Reference BOL 4471',
+  'BOL-4471.pdf': 'Bill of lading no. 4471, Bluefin Foods, 22 pallets',
+};
+
+test('search results of each type', async ({org, openApp, connectUser}) => {
+  const [billing, driver] = await Promise.all([org.billing, org.driver].map(connectUser));
+  const load = await org.createLoad({container: 'CMAU5044710', status: 'stuck', atRisk: true});
+  const loadChannel = await createLoadChannel(billing, load.id);
+  for (const [name, text] of Object.entries(PDF_TEXTS)) {
+    const file = await uploadFile(billing, await buildPdf(name, [text]));
+    await billing.sendMessage(loadChannel.id, '', {fileIds: [file.id]});
+  }
+  await billing.sendMessage(loadChannel.id, '@billing send invoice');
+  const {id} = await billing.createChannel();
+  const parent = await billing.sendMessage(id, 'Bluefin is asking about the box ending 4471.', {
+    loadId: load.id,
+  });
+  await driver.sendMessage(id, 'CMAU 504471 0 is still on customs hold.', {parentId: parent.id});
+  await waitForFileMatches(billing, '"4471"', 2);
+  const page = await openApp(org.dispatcher);
+
+  await searchText(page, '4471');
+  await expect(getResult(page, 'customs hold')).toBeVisible();
+  await captureScene(page, 'search-messages');
+
+  await selectTab(page, 'Files');
+  await expect(getResult(page, 'Line haul')).toBeVisible();
+  await captureScene(page, 'search-files');
+
+  await selectTab(page, 'Loads');
+  await expect(getResult(page, 'Stuck')).toBeVisible();
+  await captureScene(page, 'search-loads');
+
+  await selectTab(page, 'Operator actions');
+  await expect(page.getByText('No operator actions found')).toBeVisible();
+  await captureScene(page, 'search-no-results');
+
+  await getSearchBox(page).fill('invoice');
+  await expect(getResult(page, 'Billing in DR-1001')).toBeVisible();
+  await captureScene(page, 'search-actions');
+});
+
+test('search start, suggestions, filters and notices', async ({openApp, consoleMonitor}) => {
+  consoleMonitor.allowHttpStatus(422);
+  const page = await openApp(getDemoLogin('dispatcher'));
+
+  await searchText(page, 'chasis');
+  await getSearchBox(page).press('Enter');
+  await expect(page.getByText('No exact matches.')).toBeVisible();
+  await captureScene(page, 'search-typo');
+
+  await getSearchBox(page).fill('bill');
+  await getSearchBox(page).press('Enter');
+  await expect(page.getByText('Channels and people')).toBeVisible();
+  await captureScene(page, 'search-channels-and-people');
+
+  await getSearchBox(page).fill('on:someday');
+  await expect(page.getByText('The on: filter needs a date')).toBeVisible();
+  await captureScene(page, 'search-invalid-filter');
+
+  await clickButton(page, 'Clear search');
+  await captureScene(page, 'search-start');
+
+  await page.getByRole('button', {name: /^from:/}).click();
+  await captureScene(page, 'search-suggestions');
+
+  await clickButton(page, 'Add filter From Maria Chen');
+  await clickButton(page, 'Date');
+  await expect(page.getByRole('radio', {name: 'Past 7 days'})).toBeInViewport();
+  await captureScene(page, 'search-date-picker');
+
+  await page.getByRole('radio', {name: 'Past 7 days'}).click();
+  await expect(page.getByRole('button', {name: 'Remove filter Past 7 days'})).toBeVisible();
+  await captureScene(page, 'search-filters');
+});
+
+test('search within a conversation, offline', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('dispatcher'));
+  await openConversation(page, 'dispatch');
+  await expect(page.getByTestId('message-row').first()).toBeVisible();
+  await disconnectNetwork(page);
+
+  await clickButton(page, 'Search this conversation');
+  await getSearchBox(page).fill('chass');
+  await expect(page.getByTestId('search-highlight').first()).toBeVisible();
+  await captureScene(page, 'search-offline');
+});

@@ -1,0 +1,3 @@
+export {ConversationSearchScreen} from './screens/ConversationSearchScreen';
+export {SearchScreen} from './screens/SearchScreen';
+export {RECENT_SEARCHES_PERSISTENCE, recentSearchesReducer} from './state/recentSearchesSlice';
