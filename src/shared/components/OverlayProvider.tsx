@@ -8,6 +8,12 @@ import {ConfirmDialog} from './ConfirmDialog';
 import {OptionMenu} from './OptionMenu';
 import {Toast} from './Toast';
 
+interface MenuState {
+  /** Remounts the sheet when one menu replaces another within a single render. */
+  id: number;
+  content: MenuContent;
+}
+
 interface ToastState {
   id: number;
   message: string;
@@ -21,9 +27,10 @@ interface OverlayProviderProps {
 /** Renders the overlays of `useConfirm`, `useOptionMenu` and `useToast`. */
 export function OverlayProvider({children}: OverlayProviderProps) {
   const [dialog, setDialog] = useState<ConfirmOptions | null>(null);
-  const [menu, setMenu] = useState<MenuContent | null>(null);
+  const [menu, setMenu] = useState<MenuState | null>(null);
   const [toast, setToast] = useState<ToastState | null>(null);
   const resolveDialogRef = useRef<(isConfirmed: boolean) => void>(null);
+  const nextMenuIdRef = useRef(0);
   const hideToast = useCallback(() => setToast(null), []);
 
   const actions = useMemo<OverlayActions>(
@@ -41,7 +48,7 @@ export function OverlayProvider({children}: OverlayProviderProps) {
         setDialog(null);
         setMenu(null);
       },
-      showMenu: setMenu,
+      showMenu: content => setMenu({id: nextMenuIdRef.current++, content}),
       showToast: (message, kind = 'success') =>
         setToast(previous => ({id: (previous?.id ?? 0) + 1, message, kind})),
     }),
@@ -58,7 +65,7 @@ export function OverlayProvider({children}: OverlayProviderProps) {
   return (
     <OverlayContext value={actions}>
       {children}
-      {menu && <OptionMenu {...menu} onClose={() => setMenu(null)} />}
+      {menu && <OptionMenu key={menu.id} {...menu.content} onClose={() => setMenu(null)} />}
       {dialog && <ConfirmDialog {...dialog} onAnswer={handleAnswer} />}
       {toast && (
         <Toast key={toast.id} message={toast.message} kind={toast.kind} onExpire={hideToast} />

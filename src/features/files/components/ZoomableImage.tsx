@@ -7,6 +7,9 @@ import {DARK_THEME} from '@shared/constants/theme';
 
 import {useZoomGesture} from '../hooks/useZoomGesture';
 
+/** Android crashes when it draws a bitmap of more than 100 MB, at 4 bytes a pixel. */
+const MAX_FULL_DECODE_PIXELS = 16_000_000;
+
 interface ZoomableImageProps {
   file: FileRecord;
   uri: string;
@@ -19,6 +22,7 @@ export function ZoomableImage({file: {name, width, height}, uri, onError}: Zooma
     width && height ? {width, height} : viewport,
     viewport,
   );
+  const pixelCount = width && height ? width * height : Infinity;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -29,8 +33,8 @@ export function ZoomableImage({file: {name, width, height}, uri, onError}: Zooma
           aria-label={name}
           source={{uri}}
           resizeMode="contain"
-          // Android would otherwise decode a local file at the view's size, which blurs a zoom.
-          resizeMethod="none"
+          // By default Android decodes a local file at the view's size, which blurs a zoom.
+          resizeMethod={pixelCount <= MAX_FULL_DECODE_PIXELS ? 'none' : 'resize'}
           onError={onError}
           style={[styles.image, {transform}]}
         />

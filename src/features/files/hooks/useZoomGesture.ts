@@ -26,6 +26,11 @@ export function useZoomGesture(image: ImageSize, viewport: ImageSize) {
   function applyZoom(zoom: Zoom, duration = 0) {
     zoomRef.current = clampTranslation(zoom, image, viewport);
     const {x, y} = zoomRef.current;
+    if (duration === 0) {
+      scale.setValue(zoom.scale);
+      translation.setValue({x, y});
+      return;
+    }
     const config = {duration, useNativeDriver: true};
     Animated.timing(scale, {...config, toValue: zoom.scale}).start();
     Animated.timing(translation, {...config, toValue: {x, y}}).start();

@@ -1,4 +1,4 @@
-import type {Message} from '@core/api/generated';
+import {api, type Message} from '@core/api/generated';
 import {getServerEventAction, syncRequested} from '@core/realtime/actions';
 import {conversationRemoved, isMessageEvent, selectConversation} from '@features/conversations';
 import {conversationFilesRemoved} from '@features/files';
@@ -74,6 +74,12 @@ export function registerLoadListeners(startListening: StartListening): void {
   startListening({
     predicate: isMessageEvent,
     effect: ({payload: message}, {dispatch}) => dispatch(applyMessage(message)),
+  });
+
+  startListening({
+    predicate: api.endpoints.listMessageChanges.matchFulfilled,
+    effect: ({payload}, {dispatch}) =>
+      payload.items.forEach(message => dispatch(applyMessage(message))),
   });
 
   // The files feature cannot import the conversations feature, so the removal is relayed here.
