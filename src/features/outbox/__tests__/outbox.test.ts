@@ -109,6 +109,19 @@ describe('attempts', () => {
     expect(outbox.listItems()).toMatchObject([{sendState: 'pending', failedAttemptCount: 0}]);
   });
 
+  test.each(['rate_limited', 'service_unavailable'])('%s uses no attempt', async code => {
+    const outbox = await createOutbox();
+    outbox.queueText('hello');
+
+    for (let refusalCount = 0; refusalCount < 4; refusalCount++) {
+      await outbox.refuseFirstItem(code);
+      await jest.advanceTimersByTimeAsync(10_000);
+    }
+
+    expect(outbox.listSentBodies()).toHaveLength(5);
+    expect(outbox.listItems()).toMatchObject([{sendState: 'pending', failedAttemptCount: 0}]);
+  });
+
   test('a reply to a reply fails at once with its reason and its text', async () => {
     const outbox = await createOutbox();
     outbox.queueText('hello', {...CHANNEL, parentId: 'reply'});

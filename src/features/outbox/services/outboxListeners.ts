@@ -1,3 +1,4 @@
+import type {ApiErrorCode} from '@core/api/ApiError';
 import {selectIsConnected} from '@core/realtime/connectionSlice';
 import {selectIsSignedIn} from '@features/auth';
 import type {RootState, StartListening} from '@store/types';
@@ -6,9 +7,11 @@ import {getTargetKey} from '../state/destinations';
 import {attemptFailed, selectOutboxItem, selectOutboxItems} from '../state/outboxSlice';
 import type {ListenerApi, OutboxItem} from '../types';
 import {registerSavedFileCleanup} from './savedFileCleanup';
+import {isDeferralError} from './sendRules';
 import {runNextStep} from './sendSteps';
 
 const RETRY_DELAY_MS = 2_000;
+const MAX_DEFERRAL_DELAY_MS = 30_000;
 
 function selectCanSend(state: RootState): boolean {
   return selectIsSignedIn(state) && selectIsConnected(state);
@@ -23,11 +26,13 @@ function selectNextItem(state: RootState, targetKey: string): OutboxItem | undef
   );
 }
 
-async function attemptNextStep(item: OutboxItem, listenerApi: ListenerApi): Promise<void> {
-  const {dispatch, getState, delay} = listenerApi;
-  const errorCode = await runNextStep(item, listenerApi);
+async function recordFailure(
+  item: OutboxItem,
+  errorCode: ApiErrorCode,
+  {dispatch, getState, delay}: ListenerApi,
+): Promise<void> {
   // An attempt that ends while disconnected does not count.
-  if (!errorCode || !selectCanSend(getState())) {
+  if (!selectCanSend(getState())) {
     return;
   }
   dispatch(attemptFailed({clientId: item.clientId, errorCode}));
@@ -48,8 +53,17 @@ export function registerOutboxListeners(startListening: StartListening): void {
     activeTargetKeys.add(targetKey);
     try {
       let item = selectNextItem(listenerApi.getState(), targetKey);
+      let deferralCount = 0;
       while (item) {
-        await attemptNextStep(item, listenerApi);
+        const errorCode = await runNextStep(item, listenerApi);
+        if (!errorCode) {
+          deferralCount = 0;
+        } else if (isDeferralError(errorCode)) {
+          deferralCount += 1;
+          await listenerApi.delay(Math.min(RETRY_DELAY_MS * deferralCount, MAX_DEFERRAL_DELAY_MS));
+        } else {
+          await recordFailure(item, errorCode, listenerApi);
+        }
         item = selectNextItem(listenerApi.getState(), targetKey);
       }
     } finally {

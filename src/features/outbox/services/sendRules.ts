@@ -5,12 +5,13 @@ import type {OutboxItem} from '../types';
 export const MAX_BODY_LENGTH = 4000;
 export const MAX_SEND_ATTEMPTS = 3;
 
+const DEFERRAL_ERROR_CODES: ApiErrorCode[] = ['rate_limited', 'service_unavailable'];
+
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
+  ...DEFERRAL_ERROR_CODES,
   'file_expired',
   'internal_error',
   'invalid_token',
-  'rate_limited',
-  'service_unavailable',
   'timeout',
   'unreachable',
 ];
@@ -18,6 +19,11 @@ const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
 /** Returns whether the same request can succeed later. */
 export function isTransientError(errorCode: ApiErrorCode): boolean {
   return TRANSIENT_ERROR_CODES.includes(errorCode);
+}
+
+/** Returns whether the server asks the app to wait, which does not count as a failed attempt. */
+export function isDeferralError(errorCode: ApiErrorCode): boolean {
+  return DEFERRAL_ERROR_CODES.includes(errorCode);
 }
 
 /** Counts code points after trimming, as the server does. */

@@ -81,5 +81,9 @@ export async function uploadAttachment(
   if (result.httpStatus === 401 && token === serverAccess.getToken()) {
     serverAccess.onUnauthorized();
   }
-  return body?.error ? getErrorCode(body.error) : 'service_unavailable';
+  if (body?.error) {
+    return getErrorCode(body.error);
+  }
+  // The outbox waits out a proxy's gateway error. Any other page counts as a failed attempt.
+  return result.httpStatus >= 502 ? 'service_unavailable' : 'unreachable';
 }
