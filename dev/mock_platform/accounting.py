@@ -147,7 +147,6 @@ def record_invoice_email(org_id: str) -> records.InvoiceEmail:
     email = records.InvoiceEmail.model_validate_json(request.get_data())
     for invoice_id in email.invoice_ids:
         invoice = get_record(get_ledger(org_id).invoices, invoice_id)
-        invoice.last_email_key = request.headers["Idempotency-Key"]
         if email.kind == records.EmailKind.INVOICE:
             invoice.last_sent_at = datetime.now(UTC)
         else:

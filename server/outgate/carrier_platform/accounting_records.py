@@ -57,7 +57,6 @@ class Invoice(RecordReference):
     payments: list[Payment] = Field(default_factory=list)
     last_sent_at: Timestamp | None = None
     last_reminder_at: Timestamp | None = None
-    last_email_key: Text | None = None
 
     @property
     def balance_cents(self) -> int:

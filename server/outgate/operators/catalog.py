@@ -107,6 +107,8 @@ class ChargeArguments(LoadArguments):
     charge_type: ChargeType
     # Hours for detention; days for a daily charge.
     quantity: PositiveFloat | None = None
+    # Whether `quantity` is the driver's whole wait, free time included.
+    is_whole_wait: bool = False
     # The total of the charge, not a rate.
     amount_cents: PositiveInt | None = None
 

@@ -50,8 +50,7 @@ def compose_reply(context: ToolContext, message: Message) -> Reply | None:
         case Question(call=call) | Referral(call=call) if find_refusal(context, call.tool):
             return build_tool_reply(context, call)
         case Question():
-            suggestions = _suggest_choices(context, interpretation.choices)
-            return Reply(interpretation.prompt, suggestions, interpretation=interpretation)
+            return _ask_question(context, interpretation)
         case Choices() | NoTool() | Referral() if not _is_addressed_directly(context, message):
             return None
         case Referral():
@@ -90,6 +89,12 @@ def _is_addressed_directly(context: ToolContext, message: Message) -> bool:
 
 def _suggest_choices(context: ToolContext, choices: list[Choice]) -> list[SuggestionSchema]:
     return [build_suggestion(context, choice.label, choice.text) for choice in choices]
+
+
+def _ask_question(context: ToolContext, question: Question) -> Reply:
+    reference = question.call.arguments.get("load_reference")
+    body = f"{reference}: {question.prompt}" if reference else question.prompt
+    return Reply(body, _suggest_choices(context, question.choices), interpretation=question)
 
 
 def _offer_choices(context: ToolContext, choices: list[Choice]) -> Reply:

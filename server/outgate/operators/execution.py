@@ -17,6 +17,7 @@ from outgate.operators.interpreter.interface import ToolCall
 from outgate.operators.models import ActionResult, Decision, Operator, OperatorAction
 from outgate.operators.replies import Reply
 from outgate.operators.schemas import ActionCardSchema, StepState
+from outgate.operators.tools.cards import list_warning_titles
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.result import Confirmation, ToolError, ToolResult
 from outgate.operators.tools.runner import call_tool, convert_errors
@@ -97,7 +98,7 @@ def _execute_proposal(action: OperatorAction, proposal: ToolResult) -> Confirmat
         not proposal.execute
         or action.load_id != proposal.load_id
         or _get_delivery_details(approved) != _get_delivery_details(current)
-        or _get_warnings(current) - _get_warnings(approved)
+        or set(list_warning_titles(current.steps)) - set(list_warning_titles(approved.steps))
     ):
         raise ProposalChangedError("the details changed after I asked")
     with convert_errors():
@@ -106,10 +107,6 @@ def _execute_proposal(action: OperatorAction, proposal: ToolResult) -> Confirmat
 
 def _get_delivery_details(card: ActionCardSchema) -> tuple[object, ...]:
     return card.recipient, card.text, [attachment.file_id for attachment in card.attachments]
-
-
-def _get_warnings(card: ActionCardSchema) -> set[str]:
-    return {step.title for step in card.steps if step.state == StepState.WARNING}
 
 
 def _finish_action(

@@ -77,6 +77,15 @@ class OperatorAction(Model):
         self.is_running = False
 
 
+class EmailAttempt(Model):
+    """An action's email, committed apart from its job so that it survives a crash of the job."""
+
+    __tablename__ = "operator_email_attempts"
+
+    action_id: Mapped[UUID] = mapped_column(ForeignKey("operator_actions.id"), primary_key=True)
+    is_accepted: Mapped[bool] = mapped_column(default=False)
+
+
 class OperatorTurn(Model):
     """The context that an operator's reply, `message_id`, gives the next request in its thread."""
 

@@ -9,14 +9,19 @@ from outgate.files.models import FileRecord
 from outgate.loads.attention import add_attention_requests
 from outgate.messages.models import Message
 from outgate.operators.catalog import TOOLS
-from outgate.operators.interpreter.interface import Interpretation, ToolCall
+from outgate.operators.interpreter.interface import (
+    Interpretation,
+    Question,
+    QuestionReason,
+    ToolCall,
+)
 from outgate.operators.interpreter.sentences import format_sentence
 from outgate.operators.models import ActionResult, OperatorAction, OperatorTurn
 from outgate.operators.posting import post_operator_message
 from outgate.operators.schemas import SuggestionSchema
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.permissions import find_refusal
-from outgate.operators.tools.result import ToolError
+from outgate.operators.tools.result import MissingArgumentError, ToolError
 from outgate.operators.tools.runner import call_tool
 from outgate.operators.triggers import is_operator_dm
 from outgate.voice.transcript import record_operator_reply
@@ -49,14 +54,14 @@ def prepare_action(context: ToolContext, action: OperatorAction) -> Reply:
     call = ToolCall.model_validate(action.call)
     try:
         result = call_tool(context, call)
+    except MissingArgumentError as error:
+        _record_failure(context, action, call, error)
+        question = Question(
+            reason=QuestionReason.MISSING, argument=error.argument, prompt=error.reason, call=call
+        )
+        return Reply(question.prompt, load_id=action.load_id, interpretation=question)
     except ToolError as error:
-        reference = call.arguments.get("load_reference")
-        load = context.find_load(str(reference)) if reference else None
-        label = TOOLS[call.tool].label
-        action.load_id = load.id if load else None
-        action.summary = f"{label} for {reference}" if reference else label
-        action.card_fields = {"title": label}
-        action.set_result(ActionResult.FAILED, error.reason, can_retry=error.can_retry)
+        _record_failure(context, action, call, error)
         body, next_calls = error.body, error.next_calls
     else:
         action.load_id = result.load_id
@@ -110,3 +115,15 @@ def post_reply(
 def request_attention(message: Message, action: OperatorAction) -> None:
     if action.result == ActionResult.NEEDS_APPROVAL and action.load_id:
         add_attention_requests(message, action.load_id, [action.requested_by])
+
+
+def _record_failure(
+    context: ToolContext, action: OperatorAction, call: ToolCall, error: ToolError
+) -> None:
+    reference = call.arguments.get("load_reference")
+    load = context.find_load(str(reference)) if reference else None
+    label = TOOLS[call.tool].label
+    action.load_id = load.id if load else None
+    action.summary = f"{label} for {reference}" if reference else label
+    action.card_fields = {"title": label}
+    action.set_result(ActionResult.FAILED, error.reason, can_retry=error.can_retry)

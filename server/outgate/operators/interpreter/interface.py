@@ -11,7 +11,7 @@ from outgate.operators.catalog import ToolName
 from outgate.operators.interpreter.entities import KnownEntities
 from outgate.operators.models import OperatorDomain
 
-Arguments = dict[str, str | int | float]
+Arguments = dict[str, str | bool | int | float]
 
 
 class ToolCall(BaseModel):

@@ -90,6 +90,8 @@ def _format_detail(call: ToolCall, name: str) -> str | None:
     if name in ("quantity", "overdue_days"):
         unit = "hour" if call.arguments.get("charge_type") == "detention" else "day"
         return f"{value:g} {unit}{'' if value == 1 else 's'}"
+    if name == "is_whole_wait":
+        return "on site"
     if name == "due_by":
         due_date = date.fromisoformat(str(value))
         return f"by {due_date:%b} {due_date.day}"

@@ -14,6 +14,9 @@ from outgate.operators.interpreter.values import parse_cents
 MAX_UNITLESS_QUANTITY = 12
 LAST_FREE_DAY_FILTERS = {0: LoadFilter.LAST_FREE_DAY_TODAY, 1: LoadFilter.LAST_FREE_DAY_TOMORROW}
 PLAIN_NUMBER = re.compile(r"[\d,.]{1,12}")
+WHOLE_WAIT = re.compile(
+    r"\b(?:sat|sitting|waited|on ?site|(?:was|been) (?:there|waiting|stuck|held))\b"
+)
 
 
 def extract_values(tool: ToolDefinition, command: ParsedText, today: date) -> Arguments:
@@ -51,6 +54,8 @@ def _extract_charge_values(command: ParsedText) -> Arguments:
     if not totals:
         totals = [parse_cents(str(number)) for number in numbers if number > MAX_UNITLESS_QUANTITY]
     arguments: Arguments = {"quantity": quantities[0]} if quantities else {}
+    if quantities and WHOLE_WAIT.search(command.template):
+        arguments["is_whole_wait"] = True
     if len(totals) == 1 and totals[0] >= 1:
         arguments["amount_cents"] = round(totals[0])
     return arguments

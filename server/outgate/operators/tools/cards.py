@@ -22,6 +22,10 @@ def build_warning(title: str, detail: str | None = None) -> ActionStepSchema:
     return ActionStepSchema(title=title, detail=detail, state=StepState.WARNING)
 
 
+def list_warning_titles(steps: Sequence[ActionStepSchema]) -> list[str]:
+    return [step.title for step in steps if step.state == StepState.WARNING]
+
+
 def build_pending_step(title: str) -> ActionStepSchema:
     return ActionStepSchema(title=title, state=StepState.PENDING)
 

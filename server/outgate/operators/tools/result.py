@@ -51,5 +51,13 @@ class ToolError(Exception):
         self.next_calls = next_calls
 
 
+class MissingArgumentError(ToolError):
+    """The platform's data makes an optional argument necessary, so the operator asks for it."""
+
+    def __init__(self, argument: str, prompt: str) -> None:
+        super().__init__(prompt, can_retry=False)
+        self.argument = argument
+
+
 def build_call(tool: ToolName, **arguments: str) -> ToolCall:
     return ToolCall(tool=tool, arguments=arguments)

@@ -4,6 +4,7 @@ import pytest
 import requests
 from sqlalchemy import select
 
+from outgate.carrier_platform.accounting import AccountingClient
 from outgate.extensions import celery, db
 from outgate.jobs.models import Job
 from outgate.operators import execution
@@ -116,7 +117,14 @@ def test_worker_killed_after_the_platform_write_adds_one_charge(channel, action,
     assert list_detention_amounts(ledger) == [17000]
 
 
-@pytest.mark.parametrize("step", [(emails, "send_email"), (execution, "lock_message")])
+@pytest.mark.parametrize(
+    "step",
+    [
+        (AccountingClient, "download_invoice_pdf"),
+        (emails, "record_email_request"),
+        (execution, "lock_message"),
+    ],
+)
 def test_worker_killed_while_invoicing_issues_and_emails_once(channel, ledger, mail_sink, step):
     channel.send_file()
     action = channel.request_action("@billing send invoice")
@@ -129,8 +137,21 @@ def test_worker_killed_while_invoicing_issues_and_emails_once(channel, ledger, m
     assert len(mail_sink.messages) == 1
 
 
-def test_worker_killed_after_a_reminder_emails_once(dm, mail_sink):
-    action = dm.request_action("send Bluefin a payment reminder")
+def test_worker_killed_during_an_email_leaves_the_retry_to_the_asker(dm, mail_sink):
+    action = dm.request_action("send the customer an update on 1002")
+    dm.post_decision(action)
+
+    kill_worker_at(emails, "send_email")
+
+    assert "may or may not have gone out" in dm.get_updated_action(action)["failureReason"]
+    assert (dm.retry_action(action)["result"], len(mail_sink.messages)) == ("done", 1)
+
+
+@pytest.mark.parametrize(
+    "text", ["send Bluefin a payment reminder", "dispute TC-88213", "update the customer on 1002"]
+)
+def test_worker_killed_after_an_email_does_not_send_it_again(dm, mail_sink, text):
+    action = dm.request_action(text)
     dm.post_decision(action)
 
     kill_worker_at(execution, "lock_message")

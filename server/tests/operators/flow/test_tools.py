@@ -48,6 +48,7 @@ def test_stale_load_data_is_mentioned(dm, org):
     ("text", "expected_cents"),
     [
         ("add detention, driver sat 4 hrs", 17000),
+        ("add detention, driver sat 3 hrs", 8500),
         ("add 1.5 hrs detention", 12750),
         ("add $200 detention", 20000),
         ("add a chassis split", 9500),
@@ -58,10 +59,26 @@ def test_charge_is_priced_from_the_request_or_the_terms(channel, text, expected_
     assert channel.request_action(f"@billing {text}")["card"]["amountCents"] == expected_cents
 
 
-def test_charge_without_a_rate_is_not_guessed(channel):
-    action = channel.request_action("@billing add a lumper fee")
+@pytest.mark.parametrize(
+    ("text", "answer", "expected_cents"),
+    [("add a lumper fee to 1001", "$120", 12000), ("add storage to 1001", "3 days", 15000)],
+)
+def test_missing_amount_or_day_count_is_asked_for(dm, text, answer, expected_cents):
+    assert dm.request_reply(text)["operatorActions"] == []
 
-    assert action["failureReason"] == "Bluefin Foods has no lumper rate."
+    assert dm.request_action(answer)["card"]["amountCents"] == expected_cents
+
+
+def test_hours_that_differ_from_the_recorded_times_are_flagged(channel):
+    reply = channel.request_reply("@billing add 4 hrs detention")
+
+    assert "The recorded times come to $170.00. Add $340.00 detention" in reply["body"]
+
+
+def test_search_finds_a_loads_file_whatever_its_name(channel, dm):
+    channel.send_file("scan.pdf")
+
+    assert dm.request_reply("find the pod for DR-1001")["body"] == 'I found 1 file for "DR-1001".'
 
 
 def test_second_charge_of_one_type_is_flagged(channel):

@@ -3,7 +3,7 @@ from outgate.operators.catalog import ChargeArguments, ToolName
 from outgate.operators.formatting import capitalize_first, format_money
 from outgate.operators.schemas import ActionCardSchema
 from outgate.operators.tools.billing.charge_pricing import get_charge_name, price_charge
-from outgate.operators.tools.cards import build_pending_step, build_warning
+from outgate.operators.tools.cards import build_pending_step, build_warning, list_warning_titles
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.result import Confirmation, ToolResult, build_call
 
@@ -13,7 +13,6 @@ def add_charge(context: ToolContext, arguments: ChargeArguments) -> ToolResult:
     price = price_charge(context, load, arguments)
     name = get_charge_name(arguments.charge_type)
     subject = f"{format_money(price.amount_cents)} {name} to {load.reference}"
-    sentences = [f"I can bill {price.quantity_text}."] if price.quantity_text else []
     steps = list(price.steps)
 
     # An interrupted run of this action may have added its charge already.
@@ -24,12 +23,14 @@ def add_charge(context: ToolContext, arguments: ChargeArguments) -> ToolResult:
     ]
     if duplicates := [charge for charge in other_charges if charge.type == arguments.charge_type]:
         charged = format_money(sum(charge.amount_cents for charge in duplicates))
-        warning = f"The load already has {charged} {name}"
-        sentences.append(f"{warning}.")
-        steps.append(build_warning(warning, "This may be a duplicate"))
+        steps.append(
+            build_warning(f"The load already has {charged} {name}", "This may be a duplicate")
+        )
     if any(charge.invoice_id for charge in other_charges):
         steps.append(build_warning("The load is already invoiced", "This needs a second invoice"))
 
+    sentences = [f"I can bill {price.quantity_text}"] if price.quantity_text else []
+    sentences += list_warning_titles(steps)
     next_tools = (ToolName.GET_INVOICE_STATUS, ToolName.SEND_INVOICE)
     next_calls = [build_call(tool, load_reference=load.reference) for tool in next_tools]
 
@@ -44,7 +45,7 @@ def add_charge(context: ToolContext, arguments: ChargeArguments) -> ToolResult:
         return Confirmation(f"Added {subject}", next_calls=next_calls)
 
     return ToolResult(
-        body=" ".join([*sentences, f"Add {subject}?"]),
+        body=". ".join([*sentences, f"Add {subject}?"]),
         summary=f"Add {subject}",
         card=ActionCardSchema(
             title=f"Add {name}",

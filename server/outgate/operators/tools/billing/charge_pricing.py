@@ -16,11 +16,11 @@ from outgate.operators.tools.billing.calculate_detention import (
 )
 from outgate.operators.tools.cards import build_step, build_warning
 from outgate.operators.tools.context import ToolContext
-from outgate.operators.tools.result import ToolError
+from outgate.operators.tools.result import MissingArgumentError, ToolError
 
 DAILY_CHARGES = {ChargeType.CHASSIS, ChargeType.DEMURRAGE, ChargeType.PER_DIEM, ChargeType.STORAGE}
 CHARGE_NAMES = {ChargeType.PREPULL: "pre-pull", ChargeType.OTHER: "accessorial"}
-# Stated hours this close to the recorded wait describe that wait, as in "the driver sat 4 hours".
+# A stated wait this close to the recorded one is a rounding of it.
 WAIT_TOLERANCE_MINUTES = 30
 
 
@@ -40,24 +40,24 @@ def price_charge(context: ToolContext, load: Load, arguments: ChargeArguments) -
         step = build_step(f"Amount given by {context.asker.display_name}")
         return Price(arguments.amount_cents, [step])
     if arguments.charge_type == ChargeType.DETENTION:
-        return _price_detention(context, load, arguments.quantity)
+        return _price_detention(context, load, arguments)
     return _price_from_rate(context, load, arguments)
 
 
-def _price_detention(context: ToolContext, load: Load, stated_hours: float | None) -> Price:
+def _price_detention(context: ToolContext, load: Load, arguments: ChargeArguments) -> Price:
     terms = get_detention_terms(context, load)
     steps = [build_terms_step(context, load, terms)]
-    stated_minutes = round((stated_hours or 0) * 60)
-    detention = price_waiting_time(terms, terms.free_minutes + stated_minutes)
+    stated_minutes = round((arguments.quantity or 0) * 60)
+    waiting_minutes = stated_minutes + (0 if arguments.is_whole_wait else terms.free_minutes)
+    detention = price_waiting_time(terms, waiting_minutes)
 
-    if stated_hours and not (load.appointment_at and load.arrived_at and load.departed_at):
-        detail = "I took your hours as billable, after the free time"
-        steps.append(build_warning("No recorded times to check against", detail))
+    if stated_minutes and not (load.appointment_at and load.arrived_at and load.departed_at):
+        steps.append(build_warning("The load has no recorded times to check against"))
     else:
         recorded, waiting_step = measure_detention(context, load, terms)
         steps.insert(0, waiting_step)
-        describes_wait = abs(stated_minutes - recorded.waiting_minutes) <= WAIT_TOLERANCE_MINUTES
-        if not stated_hours or describes_wait:
+        is_close = abs(waiting_minutes - recorded.waiting_minutes) <= WAIT_TOLERANCE_MINUTES
+        if not stated_minutes or (arguments.is_whole_wait and is_close):
             detention = recorded
         elif detention.amount_cents != recorded.amount_cents:
             amount = format_money(recorded.amount_cents)
@@ -74,18 +74,11 @@ def _price_from_rate(context: ToolContext, load: Load, arguments: ChargeArgument
     terms = context.accounting.find_customer_terms(load.customer_id)
     rate_cents = terms.rates_cents.get(arguments.charge_type) if terms else None
     if not rate_cents:
-        raise ToolError(
-            f"{customer_name} has no {name} rate.",
-            hint=f'Give me the amount, as in "add $150 {name} to {load.reference}".',
-            can_retry=False,
-        )
+        prompt = f"{customer_name} has no {name} rate. What is the amount for {load.reference}?"
+        raise MissingArgumentError("amount_cents", prompt)
     is_daily = arguments.charge_type in DAILY_CHARGES
     if is_daily and not arguments.quantity:
-        raise ToolError(
-            f"{customer_name} pays {name} by the day.",
-            hint=f'Give me the days, as in "add 3 days {name} to {load.reference}".',
-            can_retry=False,
-        )
+        raise MissingArgumentError("quantity", f"How many days of {name} on {load.reference}?")
     quantity = arguments.quantity or 1
     units = format_count(quantity, "day") if is_daily else f"{quantity:g}"
     quantity_text = f"{units} at {format_money(rate_cents)}"

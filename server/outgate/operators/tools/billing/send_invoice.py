@@ -15,7 +15,7 @@ from outgate.operators.tools.cards import build_pending_step, build_step, build_
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.emails import (
     compose_email,
-    is_emailed_by_action,
+    is_email_sent,
     record_invoice_email,
     send_email_for_asker,
 )
@@ -56,7 +56,7 @@ def send_invoice(context: ToolContext, arguments: LoadArguments) -> ToolResult:
 def _build_card(context: ToolContext, state: BillingState, text: str) -> ActionCardSchema:
     invoice = state.issued_invoice
     steps = [build_step("Delivered, with a POD on file")]
-    if invoice and invoice.last_sent_at and not is_emailed_by_action(context, invoice):
+    if invoice and invoice.last_sent_at and not is_email_sent(context):
         sent_at = format_time(invoice.last_sent_at, context.zone)
         steps.append(build_warning(f"Already sent {sent_at}", "The same invoice goes out again"))
     steps.append(build_pending_step(f"{'Email' if invoice else 'Issue and email'} the invoice"))
@@ -87,15 +87,14 @@ def _issue_and_email_invoice(
     accounting = context.accounting
     invoice = state.issued_invoice or accounting.issue_invoice(request, context.idempotency_key)
     name, content = f"{invoice.number}.pdf", accounting.download_invoice_pdf(invoice.id)
-    if not is_emailed_by_action(context, invoice):
-        send_email_for_asker(
-            context,
-            recipient,
-            f"Invoice {invoice.number} for load {load.reference}",
-            text,
-            [Attachment(name, validate_content(BytesIO(content)).mime, content), *pod_attachments],
-            completed_work=f"Invoice {invoice.number} for {load.reference} is issued.",
-        )
+    send_email_for_asker(
+        context,
+        recipient,
+        f"Invoice {invoice.number} for load {load.reference}",
+        text,
+        [Attachment(name, validate_content(BytesIO(content)).mime, content), *pod_attachments],
+        completed_work=f"Invoice {invoice.number} for {load.reference} is issued.",
+    )
     record_invoice_email(context, [invoice], EmailKind.INVOICE)
 
     client_id = f"invoice:{invoice.id}:{context.conversation.id}"

@@ -46,10 +46,9 @@ def send_payment_reminder(context: ToolContext, arguments: PaymentReminderArgume
         steps.append(build_step(f"Left out {disputed_numbers}", "Disputed by the customer"))
 
     def email_reminder() -> Confirmation:
-        if not emails.is_emailed_by_action(context, invoices[0]):
-            emails.send_email_for_asker(
-                context, recipient, f"Payment reminder: {amount} past due", text
-            )
+        emails.send_email_for_asker(
+            context, recipient, f"Payment reminder: {amount} past due", text
+        )
         emails.record_invoice_email(context, invoices, EmailKind.REMINDER)
         return Confirmation(f"Reminded {subject}")
 
@@ -90,13 +89,10 @@ def _format_invoice_line(invoice: Invoice) -> str:
 
 
 def _build_last_reminder_step(context: ToolContext, invoices: list[Invoice]) -> ActionStepSchema:
-    sent_times = [
-        invoice.last_reminder_at
-        for invoice in invoices
-        if invoice.last_reminder_at and not emails.is_emailed_by_action(context, invoice)
-    ]
+    sent_times = [invoice.last_reminder_at for invoice in invoices if invoice.last_reminder_at]
     if not sent_times:
         return build_step("No reminder has gone out yet")
     title = f"The last reminder went {format_time(max(sent_times), context.zone)}"
     is_recent = context.now - max(sent_times) < RECENT_REMINDER_PERIOD
-    return build_warning(title) if is_recent else build_step(title)
+    is_repeat = is_recent and not emails.is_email_sent(context)
+    return build_warning(title) if is_repeat else build_step(title)

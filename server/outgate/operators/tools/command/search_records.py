@@ -46,6 +46,9 @@ def _find_shareable_results(
     context: ToolContext, query: str, search_type: SearchType
 ) -> tuple[list[SearchResultSchema], bool]:
     """Return the results, and whether the search stopped at RESULT_LIMIT."""
+    if search_type == SearchType.FILES and context.find_load(query.upper()):
+        # A load's files need not have its reference in their name or text.
+        query = f'load:"{query}"'
     try:
         request = SearchQuery(q=query, type=search_type, limit=RESULT_LIMIT)
         page = service.search_records(context.asker, request)

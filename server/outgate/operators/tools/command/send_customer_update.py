@@ -29,7 +29,7 @@ def send_customer_update(context: ToolContext, arguments: CustomerUpdateArgument
 
     def email_update() -> Confirmation:
         send_email_for_asker(context, recipient, heading, text)
-        record_email_request(context.asker, load.customer_id)
+        record_email_request(context.asker, load.customer_id, load.id)
         return Confirmation(f"Emailed {subject}")
 
     return ToolResult(

@@ -61,11 +61,11 @@ def _calculate_expected_charge(
 
 def _describe_result(audit: BillAudit) -> str:
     if audit.duplicate_of:
-        return f"looks like a duplicate of {audit.duplicate_of.number}"
+        return "looks like a duplicate"
     if audit.has_wrong_container:
         return "names a different container"
     if audit.variance_cents is None:
-        return "is not a duplicate, but I have no gate times and rate to check it against"
+        return "has no gate times and agreed rate to check against"
     if audit.variance_cents:
         direction = "high" if audit.variance_cents > 0 else "low"
         return f"is {format_money(abs(audit.variance_cents))} too {direction}"
