@@ -904,9 +904,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("file_id", "page_number", name=op.f("pk_file_pages")),
     )
+    op.create_table(
+        "operator_email_attempts",
+        sa.Column("action_id", sa.Uuid(), nullable=False),
+        sa.Column("is_accepted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["action_id"],
+            ["operator_actions.id"],
+            name=op.f("fk_operator_email_attempts_action_id"),
+        ),
+        sa.PrimaryKeyConstraint("action_id", name=op.f("pk_operator_email_attempts")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("operator_email_attempts")
     op.drop_table("file_pages")
     op.drop_table("voice_transcript_entries")
     op.drop_table("reactions")
