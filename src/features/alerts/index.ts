@@ -1,0 +1,11 @@
+export {AlertsButton} from './components/AlertsButton';
+export {NotificationPermissionBanner} from './components/NotificationPermissionBanner';
+export {NotificationSwitches} from './components/NotificationSwitches';
+export {RecentTime} from './components/RecentTime';
+export {useLoadAlertSource, useMessageAlertSource} from './hooks/useAlertSource';
+export {useOpenMessage} from './hooks/useOpenMessage';
+export {AlertsScreen} from './screens/AlertsScreen';
+export {ALERT_APPEARANCES, ESCALATION_APPEARANCES} from './services/alertLabels';
+export {registerAlertListeners} from './services/alertListeners';
+export {syncAlerts} from './services/alertSync';
+export {ALERTS_PERSISTENCE, alertsReducer} from './state/alertsSlice';

@@ -1,0 +1,26 @@
+import {getErrorMessage} from '@core/api/errorMessages';
+import {selectIsOffline} from '@core/realtime/connectionSlice';
+import {ErrorNotice} from '@shared/components/ErrorNotice';
+import {ListSkeleton} from '@shared/components/ListSkeleton';
+import {ScrollScreen} from '@shared/components/ScrollScreen';
+import {useAppSelector} from '@shared/hooks/useAppStore';
+
+interface HomeFallbackProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Shown until the first fetch, because counts of zero would read as all clear. */
+export function HomeFallback({error, onRetry}: HomeFallbackProps) {
+  const isOffline = useAppSelector(selectIsOffline);
+
+  return (
+    <ScrollScreen>
+      {error || isOffline ? (
+        <ErrorNotice message={getErrorMessage(error ?? {code: 'unreachable'})} onRetry={onRetry} />
+      ) : (
+        <ListSkeleton />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import {syncAlerts} from '@features/alerts';
+import {selectUnreadConversations, syncConversations} from '@features/conversations';
+import {
+  selectAreLoadsFetched,
+  selectLoadsByFilter,
+  selectLoadsError,
+  selectOwnLoads,
+  isOpen,
+  syncLoads,
+} from '@features/loads';
+import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
+
+import {getHeadline, type HeadlineCounts} from '../services/headlines';
+import {syncEscalations} from '../services/homeSync';
+import {selectEscalations, selectHomeError} from '../state/homeSlice';
+
+const SYNC_THUNKS = [syncLoads, syncEscalations, syncConversations, syncAlerts];
+
+export function useHome() {
+  const dispatch = useAppDispatch();
+  const areLoadsFetched = useAppSelector(selectAreLoadsFetched);
+  const loadsByFilter = useAppSelector(selectLoadsByFilter);
+  const ownLoads = useAppSelector(selectOwnLoads);
+  const escalations = useAppSelector(selectEscalations);
+  const unreadConversations = useAppSelector(selectUnreadConversations);
+  const error = useAppSelector(state => selectLoadsError(state) ?? selectHomeError(state));
+  const counts: HeadlineCounts = {
+    ownLoadCount: ownLoads.filter(isOpen).length,
+    needsMeCount: loadsByFilter.needsMe.length,
+    escalationCount: escalations?.length ?? 0,
+    needsAttentionCount: loadsByFilter.needsAttention.length,
+    unreadCount: unreadConversations.length,
+  };
+
+  return {
+    isLoaded: areLoadsFetched && escalations !== null,
+    error,
+    headline: getHeadline(counts),
+    isCaughtUp: counts.needsMeCount + counts.escalationCount + counts.unreadCount === 0,
+    loadsByFilter,
+    ownLoads,
+    escalations: escalations ?? [],
+    unreadConversations,
+    refresh: () => Promise.all(SYNC_THUNKS.map(createThunk => dispatch(createThunk()))),
+  };
+}

@@ -1,0 +1,3 @@
+export {HomeScreen} from './screens/HomeScreen';
+export {registerHomeListeners} from './services/homeSync';
+export {HOME_PERSISTENCE, homeReducer} from './state/homeSlice';

@@ -1,0 +1,43 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+
+import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {api} from '@core/api/generated';
+import {getServerEventAction, syncRequested} from '@core/realtime/actions';
+import {selectIsSignedIn} from '@features/auth';
+import type {AppThunk, RootState, StartListening} from '@store/types';
+
+import {selectEscalations} from '../state/homeSlice';
+
+const alertReceived = getServerEventAction('alert:new');
+
+const isMessageChange = isAnyOf(
+  getServerEventAction('message:new'),
+  getServerEventAction('message:update'),
+);
+
+export function syncEscalations(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // A running request may predate the change that caused this one.
+    await dispatch(api.util.getRunningQueryThunk('getHome', undefined));
+    if (selectIsSignedIn(getState())) {
+      await dispatch(api.endpoints.getHome.initiate(undefined, UNCACHED_QUERY));
+    }
+  };
+}
+
+function changesEscalations(action: unknown, state: RootState): boolean {
+  if (isMessageChange(action)) {
+    const {id, escalation} = action.payload;
+    // A deleted message has no `escalation`.
+    return Boolean(escalation ?? selectEscalations(state)?.some(item => item.messageId === id));
+  }
+  // A driver's list gains an escalation only when its alert is stored.
+  return alertReceived.match(action) && action.payload.kind === 'escalation';
+}
+
+export function registerHomeListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state) => changesEscalations(action, state) || syncRequested.match(action),
+    effect: (_action, {dispatch}) => dispatch(syncEscalations()),
+  });
+}
