@@ -12,7 +12,7 @@ from outgate.alerts.candidates import list_candidates
 from outgate.alerts.delivery import deliver_alerts
 from outgate.alerts.listing import list_alerts_by_id
 from outgate.alerts.models import Alert, AlertKind, EscalationState
-from outgate.alerts.notices import Notice, build_follow_up_notice, build_message_link
+from outgate.alerts.notices import Notice, build_follow_up_notice
 from outgate.alerts.rules import Candidate
 from outgate.config import get_settings
 from outgate.extensions import db
@@ -72,7 +72,7 @@ def email_escalation(user_id: str, event_key: str) -> None:
             email = Email(
                 recipient=db.session.get_one(User, user_id).email,
                 subject=alert.title,
-                body=f"{message.body}\n\nOpen Outgate to answer:\n{build_message_link(message)}",
+                body=f"{message.body}\n\nOpen Outgate to answer:\n{alert.deep_link_url}",
                 idempotency_key=str(alert.id),
             )
             send_email(email)

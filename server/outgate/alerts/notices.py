@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass, replace
 from datetime import datetime
-from urllib.parse import quote
 
 from outgate.accounts.models import User
+from outgate.alerts.links import build_load_link, build_message_link
 from outgate.alerts.listing import MAX_PREVIEW_LENGTH
 from outgate.alerts.models import LoadAlertReason
 from outgate.conversations.models import Conversation
@@ -42,7 +42,7 @@ def build_load_notice(load: Load, reason: LoadAlertReason, occurrence_key: str) 
         event_key=f"{load.id}/{reason}/{occurrence_key}",
         title=LOAD_TITLES[reason].format(reference=load.reference),
         body=(stuck_reason or f"{load.container} · {load.lane}")[:MAX_PREVIEW_LENGTH],
-        deep_link_url=f"outgate://loads/{quote(load.id, safe='')}",
+        deep_link_url=build_load_link(load.id),
         occurred_at=get_utc_now(),
         load_id=load.id,
     )
@@ -54,7 +54,7 @@ def build_message_notice(conversation: Conversation, message: Message) -> Notice
         event_key=str(message.id),
         title=_build_message_title(conversation, message),
         body=body[:MAX_PREVIEW_LENGTH],
-        deep_link_url=build_message_link(message),
+        deep_link_url=build_message_link(message.conversation_id, message.parent_id, message.id),
         occurred_at=message.created_at,
         message=message,
     )
@@ -68,11 +68,6 @@ def build_follow_up_notice(conversation: Conversation, message: Message) -> Noti
         title=f"Still no owner: {notice.title}",
         occurred_at=get_utc_now(),
     )
-
-
-def build_message_link(message: Message) -> str:
-    thread_path = f"/threads/{message.parent_id}" if message.parent_id else ""
-    return f"outgate://conversations/{message.conversation_id}{thread_path}?messageId={message.id}"
 
 
 def _build_message_title(conversation: Conversation, message: Message) -> str:

@@ -3,7 +3,6 @@ export {NotificationPermissionBanner} from './components/NotificationPermissionB
 export {NotificationSwitches} from './components/NotificationSwitches';
 export {RecentTime} from './components/RecentTime';
 export {useLoadAlertSource, useMessageAlertSource} from './hooks/useAlertSource';
-export {useOpenMessage} from './hooks/useOpenMessage';
 export {AlertsScreen} from './screens/AlertsScreen';
 export {ALERT_APPEARANCES, ESCALATION_APPEARANCES} from './services/alertLabels';
 export {registerAlertListeners} from './services/alertListeners';

@@ -5,9 +5,9 @@ import type {Alert} from '@core/api/generated';
 import {IconTile} from '@shared/components/IconTile';
 import {ListRow} from '@shared/components/ListRow';
 import {useAppDispatch} from '@shared/hooks/useAppStore';
+import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 import {formatTimeAgo} from '@shared/utils/time';
 
-import {useOpenMessage} from '../hooks/useOpenMessage';
 import {ALERT_APPEARANCES, ESCALATION_APPEARANCES} from '../services/alertLabels';
 import {alertsRead} from '../state/alertsSlice';
 import {RecentTime} from './RecentTime';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import type {HomeEscalation} from '@core/api/generated';
-import {ESCALATION_APPEARANCES, RecentTime, useOpenMessage} from '@features/alerts';
+import {ESCALATION_APPEARANCES, RecentTime} from '@features/alerts';
 import {getFirstName, selectMemberName} from '@features/conversations';
 import {selectEscalationStatus} from '@features/messages';
 import {IconTile} from '@shared/components/IconTile';
@@ -9,6 +9,7 @@ import {ListRow} from '@shared/components/ListRow';
 import {RowGroup} from '@shared/components/RowGroup';
 import {SectionLabel} from '@shared/components/SectionLabel';
 import {useAppSelector} from '@shared/hooks/useAppStore';
+import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 
 interface EscalationRowProps {
   item: HomeEscalation;

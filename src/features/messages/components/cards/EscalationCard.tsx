@@ -8,13 +8,14 @@ import {
   type Message,
 } from '@core/api/generated';
 import {useRequestFeedback} from '@core/api/useRequestFeedback';
-import {ESCALATION_APPEARANCES, useOpenMessage} from '@features/alerts';
+import {ESCALATION_APPEARANCES} from '@features/alerts';
 import {useCurrentUser} from '@features/auth';
 import {AppText} from '@shared/components/AppText';
 import {Button} from '@shared/components/Button';
 import {SPACING} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {useConfirm} from '@shared/hooks/useConfirm';
+import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 
 import {selectEscalationStatus} from '../../services/escalationLabels';
 import {isStoredMessage} from '../../services/listRows';

@@ -1,5 +1,5 @@
-import type {LucideIcon} from 'lucide-react-native';
 import {useNavigation} from '@react-navigation/native';
+import type {LucideIcon} from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -9,12 +9,15 @@ import {useRef} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {getErrorMessage} from '@core/api/errorMessages';
+import type {Conversation} from '@core/api/generated';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
+import {useCurrentUser} from '@features/auth';
+import {selectTargetLoadId} from '@features/loads';
 import {queueMessage, type Destination} from '@features/outbox';
 import {AppText} from '@shared/components/AppText';
 import {OPACITY, RADIUS, SPACING, type Tone} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
-import {useAppDispatch} from '@shared/hooks/useAppStore';
+import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 import {useTheme} from '@shared/hooks/useTheme';
 import {useToast} from '@shared/hooks/useToast';
 import {formatClockTime} from '@shared/utils/time';
@@ -52,17 +55,23 @@ function UpdateButton({label, icon: Icon, tone, onPress}: UpdateButtonProps) {
 
 interface DriverUpdatesProps {
   destination: Destination;
-  loadId: string;
+  conversation: Conversation | undefined;
 }
 
-/** One-tap messages for a load channel. The platform still owns the load's status. */
-export function DriverUpdates({destination, loadId}: DriverUpdatesProps) {
+/** A driver's one-tap messages in a load channel. The platform still owns the load's status. */
+export function DriverUpdates({destination, conversation}: DriverUpdatesProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {haptics} = useDeviceServices();
   const showToast = useToast();
   const lastBodyRef = useRef('');
+  const isDriver = useCurrentUser().role === 'driver';
+  const loadId = useAppSelector(state => selectTargetLoadId(state, destination.target));
+
+  if (!isDriver || !loadId || destination.parentId || conversation?.visibility === 'private') {
+    return null;
+  }
 
   function postUpdate(label: string) {
     // The body states the time, because a message queued without signal is stored later.

@@ -1,0 +1,75 @@
+import {openAlerts} from './support/alertActions';
+import {disconnectNetwork} from './support/appActions';
+import {expect, test} from './support/fixtures';
+
+function getLoadCards(page) {
+  return page.getByRole('button', {name: /^DR-\d+ /});
+}
+
+test('acceptance check 9: a stuck load is under the Stuck filter, and the Home count rises by 1', async ({
+  org,
+  openApp,
+}) => {
+  const load = await org.createLoad();
+  const page = await openApp(org.dispatcher);
+  await expect(page.getByRole('button', {name: '0 Stuck'})).toBeVisible();
+
+  await org.updateLoad(load.id, {status: 'stuck'});
+
+  await page.getByRole('button', {name: '1 Stuck', exact: true}).click();
+  await expect(page.getByRole('radio', {name: /^Stuck/})).toBeChecked();
+  await expect(getLoadCards(page)).toContainText([load.reference]);
+});
+
+test('each Home count equals the length of the list it opens', async ({
+  org,
+  connectUser,
+  openApp,
+}) => {
+  const loadFields = [
+    {status: 'stuck', dispatcherId: org.dispatcher.id},
+    {atRisk: true, needsUserIds: [org.dispatcher.id]},
+    {atRisk: true},
+    {atRisk: true, status: 'delivered'},
+    {},
+  ];
+  for (const [index, fields] of loadFields.entries()) {
+    await org.createLoad({id: `L${index}`, reference: `DR-100${index}`, ...fields});
+  }
+  const dispatcher = await connectUser(org.dispatcher);
+  await dispatcher.fetchJson('POST', '/loads/L0/channel');
+  const page = await openApp(org.dispatcher);
+
+  for (const [label, count] of Object.entries({Stuck: 1, 'At risk': 3, 'Needs me': 2})) {
+    await page.getByRole('tab', {name: 'Home'}).click();
+    await page.getByRole('button', {name: `${count} ${label}`, exact: true}).click();
+    await expect(getLoadCards(page)).toHaveCount(count);
+  }
+  expect(await dispatcher.fetchJson('GET', '/home')).toMatchObject({
+    stuckCount: 1,
+    atRiskCount: 3,
+    needsMeCount: 2,
+  });
+});
+
+test('Home and Alerts are readable after an offline restart', async ({
+  org,
+  connectUser,
+  openApp,
+}) => {
+  const billing = await connectUser(org.billing);
+  const channel = await billing.createChannel();
+  await billing.sendMessage(channel.id, 'Bluefin is on credit hold', {escalation: {}});
+  const page = await openApp(org.dispatcher);
+  for (const key of ['persist:home', 'persist:alerts']) {
+    await page.waitForFunction(name => sessionStorage.getItem(name)?.includes('credit hold'), key);
+  }
+  await page.waitForFunction(() => /fetchedAt":"\d/.test(sessionStorage.getItem('persist:loads')));
+
+  await disconnectNetwork(page);
+  await page.reload();
+
+  await expect(page.getByRole('heading', {name: '1 open escalation'})).toBeVisible();
+  await openAlerts(page);
+  await expect(page.getByRole('button', {name: /^Aisha Bello escalated/})).toBeVisible();
+});

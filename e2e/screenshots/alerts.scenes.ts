@@ -1,0 +1,79 @@
+import {openAlerts, sendCustomerReply} from '../support/alertActions';
+import {disconnectNetwork} from '../support/appActions';
+import {getMessageRow, openConversation} from '../support/messagingActions';
+import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
+
+test('dispatcher home, alerts and switches', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('dispatcher'));
+  await expect(page.getByText('Unread', {exact: true})).toBeVisible();
+  await captureScene(page, 'home');
+
+  await openAlerts(page);
+  await expect(page.getByText('New', {exact: true})).toBeVisible();
+  await captureScene(page, 'alerts');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.evaluate(() => sessionStorage.setItem('permission:notifications', 'blocked'));
+  await page.getByRole('button', {name: 'Settings', exact: true}).click();
+  await expect(page.getByRole('switch', {name: 'Mentions'})).toBeVisible();
+  await captureScene(page, 'settings-notifications-off');
+});
+
+test('driver home', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('driver'));
+  await expect(page.getByText('Your loads')).toBeVisible();
+  await captureScene(page, 'home-driver');
+});
+
+test('all clear', async ({org, openApp}) => {
+  const page = await openApp(org.dispatcher);
+  await expect(page.getByText('All clear')).toBeVisible();
+  await captureScene(page, 'home-all-clear');
+
+  await page.evaluate(() => sessionStorage.setItem('permission:notifications', 'prompt'));
+  await openAlerts(page);
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+  await captureScene(page, 'alerts-empty');
+});
+
+test('escalation', async ({org, connectUser, openApp}) => {
+  const load = await org.createLoad({dispatcherId: org.dispatcher.id, driverId: org.driver.id});
+  const dispatcher = await connectUser(org.dispatcher);
+  const {id} = await dispatcher.fetchJson<{id: string}>('POST', `/loads/${load.id}/channel`);
+  const page = await openApp(org.driver);
+  await page.getByRole('button', {name: 'Send update'}).click();
+  await dispatcher.sendMessage(id, 'Customs hold is still showing. Go to the trouble window.', {
+    escalation: {assigneeId: org.driver.id},
+  });
+  await expect(page.getByRole('button', {name: 'I’m on it'})).toBeVisible();
+
+  await page.getByRole('button', {name: 'Problem'}).click();
+  await captureScene(page, 'escalate');
+
+  await disconnectNetwork(page);
+  await page.getByRole('button', {name: 'No chassis'}).click();
+  await page.getByRole('button', {name: 'Send escalation'}).click();
+  await expect(getMessageRow(page, 'No chassis')).toBeVisible();
+  await captureScene(page, 'escalation-cards');
+});
+
+test('customer email', async ({org, openApp}) => {
+  const body = 'Our accounts team can’t release payment without the signed copy. '.repeat(7);
+  await sendCustomerReply(org, {body: `Hi Sofia,\n\n${body}\n\nDana`});
+  const page = await openApp(org.customerService);
+  await openConversation(page, 'Bluefin Foods');
+  await expect(page.getByRole('button', {name: 'Answer by email'})).toBeVisible();
+  await captureScene(page, 'customer-reply');
+
+  await page.getByRole('button', {name: 'Read the whole email'}).click();
+  await captureScene(page, 'customer-email');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Answer by email'}).click();
+  await page.getByRole('textbox', {name: 'Your answer'}).fill('Hi Dana, it’s on its way now.');
+  await captureScene(page, 'email-answer');
+
+  await page.getByRole('button', {name: 'Send email'}).click();
+  await expect(page.getByText('Emailed to the customer')).toBeVisible();
+  await captureScene(page, 'email-answer-sent');
+});

@@ -1,0 +1,121 @@
+import {waitFor} from '@testing-library/react-native';
+
+import {foregroundChanged} from '@core/realtime/connectionSlice';
+import {buildPushMessage} from '@dev/fakes/buildPushMessage';
+import {createErrorResponse} from '@dev/testing/createFakeTransport';
+import {createTestStore} from '@dev/testing/createTestStore';
+import {signedOut} from '@features/auth';
+
+import {selectUnreadAlertCount, sourceFocused} from '../state/alertsSlice';
+import {buildAlert, createAlertServer} from './createAlertServer';
+
+const DISPATCH = {conversationId: 'dispatch', parentId: null};
+
+async function startSession(alerts = []) {
+  const context = await createTestStore({transport: createAlertServer(alerts)});
+  const {notifications} = context.services;
+  await waitFor(() => expect(notifications.badgeCount).toBe(alerts.length));
+
+  function emitPush(fields = {}) {
+    const message = buildPushMessage({userId: 'maria', conversationId: 'dispatch', ...fields});
+    context.transport.emitServerEvent('push:message', message);
+  }
+  return {...context, notifications, emitPush};
+}
+
+test('displays a push', async () => {
+  const {notifications, emitPush} = await startSession();
+
+  emitPush({body: 'At the gate'});
+
+  expect(notifications.displayedMessages).toMatchObject([{body: 'At the gate'}]);
+});
+
+test('displays nothing for the conversation on screen', async () => {
+  const {store, notifications, emitPush} = await startSession();
+  store.dispatch(sourceFocused(DISPATCH));
+
+  emitPush();
+
+  expect(notifications.displayedMessages).toEqual([]);
+});
+
+test('displays a push for the open conversation while the app is in the background', async () => {
+  const {store, notifications, emitPush} = await startSession();
+  store.dispatch(sourceFocused(DISPATCH));
+  store.dispatch(foregroundChanged(false));
+
+  emitPush();
+
+  expect(notifications.displayedMessages).toHaveLength(1);
+});
+
+test('displays an escalation that an open thread hides', async () => {
+  const {store, notifications, emitPush} = await startSession();
+  store.dispatch(sourceFocused({...DISPATCH, parentId: 'message-9'}));
+
+  emitPush({kind: 'escalation'});
+
+  expect(notifications.displayedMessages).toHaveLength(1);
+});
+
+test('displays nothing that is addressed to another user', async () => {
+  const {notifications, emitPush} = await startSession();
+
+  emitPush({userId: 'luis'});
+
+  expect(notifications.displayedMessages).toEqual([]);
+});
+
+test('displays nothing when a push arrives after an offline sign-out', async () => {
+  const {store, transport, notifications, emitPush} = await startSession([buildAlert()]);
+  transport.setSocketReachable(false);
+  store.dispatch(signedOut({reason: 'user'}));
+
+  emitPush();
+
+  expect(notifications).toMatchObject({displayedMessages: [], badgeCount: 0});
+});
+
+test('clears a notification when its conversation is read on another device', async () => {
+  const {transport, notifications, emitPush} = await startSession();
+  emitPush();
+
+  const position = {conversationId: 'dispatch', userId: 'maria', lastReadSequence: 1};
+  transport.emitServerEvent('read:update', position);
+
+  expect(notifications.displayedMessages).toEqual([]);
+});
+
+test('opening a load clears its notification and the icon badge', async () => {
+  const fields = {kind: 'load_at_risk', conversationId: null, deepLinkUrl: 'outgate://loads/L1'};
+  const {store, notifications, emitPush} = await startSession([buildAlert({...fields, refId: 'L1'})]);
+  emitPush(fields);
+
+  store.dispatch(sourceFocused({loadId: 'L1'}));
+
+  await waitFor(() => expect(notifications).toMatchObject({displayedMessages: [], badgeCount: 0}));
+});
+
+test('opening a conversation leaves the alerts of its replies unread', async () => {
+  const {store} = await startSession([buildAlert(), buildAlert({id: 'alert-2', parentId: 'parent'})]);
+
+  store.dispatch(sourceFocused(DISPATCH));
+
+  expect(selectUnreadAlertCount(store.getState())).toBe(1);
+});
+
+test('sends a read that the server missed after a restart', async () => {
+  const {store, persistor, services, transport} = await startSession([buildAlert()]);
+  transport.setHandler('POST /alerts/read', () => createErrorResponse(503, 'service_unavailable'));
+  store.dispatch(sourceFocused(DISPATCH));
+  await persistor.flush();
+
+  const restarted = await createTestStore({services, transport: createAlertServer([buildAlert()])});
+
+  await waitFor(() =>
+    expect(restarted.transport.listRequests('POST /alerts/read')).toMatchObject([
+      {body: {alertIds: ['alert-1']}},
+    ]),
+  );
+});
