@@ -4,9 +4,10 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, and_, cast, func, or_, select, tuple_
+from sqlalchemy import Row, Select, Text, and_, cast, func, or_, select, tuple_
 
 from outgate.accounts.models import User
+from outgate.alerts.links import build_load_link, build_message_link
 from outgate.alerts.models import Alert, Escalation
 from outgate.alerts.schemas import AlertListQuery, AlertPageSchema, AlertSchema
 from outgate.conversations.access import Reader, is_readable_by
@@ -43,7 +44,15 @@ def list_alerts_by_id(alert_ids: Collection[UUID]) -> list[AlertSchema]:
 
 
 def _fetch_alerts(statement: Select[*tuple[Any, ...]]) -> list[AlertSchema]:
-    return [AlertSchema.model_validate(row) for row in db.session.execute(statement)]
+    return [_build_alert(row) for row in db.session.execute(statement)]
+
+
+def _build_alert(row: Row[*tuple[Any, ...]]) -> AlertSchema:
+    if row.conversation_id:
+        deep_link_url = build_message_link(row.conversation_id, row.parent_id, UUID(row.ref_id))
+    else:
+        deep_link_url = build_load_link(row.ref_id)
+    return AlertSchema(**row._asdict(), deep_link_url=deep_link_url)
 
 
 def _select_visible_alerts() -> Select[*tuple[Any, ...]]:

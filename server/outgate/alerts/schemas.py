@@ -2,9 +2,8 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
-from outgate.alerts.links import build_load_link, build_message_link
 from outgate.alerts.models import AlertKind, EscalationState, PushKind
 from outgate.messages.schemas import MessageBody
 from outgate.paging import Page, PageSizeQuery
@@ -46,13 +45,7 @@ class AlertSchema(OutputSchema):
     conversation_id: UUID | None
     parent_id: UUID | None
     escalation_state: EscalationState | None
-
-    @computed_field  # type: ignore[prop-decorator]  # mypy rejects any decorator on a property.
-    @property
-    def deep_link_url(self) -> str:
-        if self.conversation_id is None:
-            return build_load_link(self.ref_id)
-        return build_message_link(self.conversation_id, self.parent_id, UUID(self.ref_id))
+    deep_link_url: str = Field(description="The same as in the alert's push")
 
 
 class AlertPageSchema(Page[AlertSchema]):

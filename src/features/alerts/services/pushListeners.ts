@@ -6,6 +6,8 @@ import type {RootState, StartListening, StoreDependencies} from '@store/types';
 import {selectCachedUnreadAlerts, selectUnreadAlertCount} from '../state/alertsSlice';
 import {selectVisibleSource, showsPush} from './sources';
 
+const readPositionUpdated = getServerEventAction('read:update');
+
 function shouldDisplay(state: RootState, message: PushMessage): boolean {
   const source = selectVisibleSource(state);
   return message.userId === selectCurrentUser(state)?.id && !(source && showsPush(source, message));
@@ -37,7 +39,7 @@ export function registerPushListeners(startListening: StartListening): void {
   });
 
   startListening({
-    actionCreator: getServerEventAction('read:update'),
+    actionCreator: readPositionUpdated,
     effect: async ({payload}, {getState, extra: {services}}) => {
       if (payload.userId === selectCurrentUser(getState())?.id) {
         await services.notifications.clearConversation(payload.conversationId);
