@@ -24,6 +24,11 @@ export function createFakeNotifications(): FakeNotifications {
         message => message.conversationId !== conversationId,
       );
     },
+    async clearLinks(deepLinkUrls) {
+      fake.displayedMessages = fake.displayedMessages.filter(
+        message => !deepLinkUrls.includes(message.deepLinkUrl),
+      );
+    },
     async clearAll() {
       fake.displayedMessages = [];
       fake.badgeCount = 0;

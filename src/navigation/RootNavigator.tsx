@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {AlertsScreen} from '@features/alerts';
 import {InactiveAccountScreen, selectIsSignedIn, SignInScreen} from '@features/auth';
 import {
   BrowseChannelsScreen,
@@ -9,7 +10,14 @@ import {
   NotificationSettingsScreen,
 } from '@features/conversations';
 import {FileViewerScreen, LoadDetailScreen} from '@features/loads';
-import {ConversationFilesScreen, ConversationScreen, ThreadScreen} from '@features/messages';
+import {
+  ConversationFilesScreen,
+  ConversationScreen,
+  CustomerEmailScreen,
+  EmailAnswerScreen,
+  EscalateScreen,
+  ThreadScreen,
+} from '@features/messages';
 import {ConversationSearchScreen} from '@features/search';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -44,6 +52,10 @@ export function RootNavigator() {
             component={FileViewerScreen}
             options={{fullScreenGestureEnabled: false}}
           />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="Escalate" component={EscalateScreen} />
+          <Stack.Screen name="CustomerEmail" component={CustomerEmailScreen} />
+          <Stack.Screen name="EmailAnswer" component={EmailAnswerScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>

@@ -4,10 +4,12 @@ import {
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
 import Container from 'lucide-react-native/icons/container';
+import House from 'lucide-react-native/icons/house';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Search from 'lucide-react-native/icons/search';
 
 import {ConversationsScreen, selectUnreadConversationCount} from '@features/conversations';
+import {HomeScreen} from '@features/home';
 import {LoadsScreen} from '@features/loads';
 import {SearchScreen} from '@features/search';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -27,6 +29,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{header: renderHeader}}>
+      <Tab.Screen name="Home" component={HomeScreen} options={{tabBarIcon: createTabIcon(House)}} />
       <Tab.Screen
         name="Conversations"
         component={ConversationsScreen}

@@ -1,6 +1,7 @@
 import type {BottomTabHeaderProps} from '@react-navigation/bottom-tabs';
 import {Pressable, StyleSheet} from 'react-native';
 
+import {AlertsButton} from '@features/alerts';
 import {useCurrentOrg, useCurrentUser} from '@features/auth';
 import {Avatar} from '@shared/components/Avatar';
 import {TabHeader} from '@shared/components/TabHeader';
@@ -22,6 +23,7 @@ export function TabScreenHeader({navigation, route}: BottomTabHeaderProps) {
           <Avatar id={user.id} name={user.displayName} size={32} />
         </Pressable>
       }
+      right={<AlertsButton />}
     />
   );
 }

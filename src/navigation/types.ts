@@ -2,6 +2,8 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {AlertKind} from '@core/api/generated';
+
 export type LoadFilter = 'needsAttention' | 'stuck' | 'moving' | 'all' | 'atRisk' | 'needsMe';
 
 /** A load identifies its load channel, which may not exist until the first message is sent. */
@@ -29,7 +31,9 @@ export type RootStackParamList = {
   NotificationSettings: {conversationId: string};
   LoadDetail: {loadId: string};
   FileViewer: {fileId: string; pageNumber?: number};
-  Alerts: undefined;
+  Alerts: {kind?: AlertKind} | undefined;
+  CustomerEmail: {conversationId: string; messageId: string};
+  EmailAnswer: {conversationId: string; messageId: string};
   Escalate: {loadId: string} | {conversationId: string; messageId: string};
   Voice: {conversationId: string};
   Settings: undefined;

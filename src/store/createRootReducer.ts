@@ -3,6 +3,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import {api} from '@core/api/generated';
 import type {KeyValueStorage} from '@core/device/KeyValueStorage';
 import {connectionSlice} from '@core/realtime/connectionSlice';
+import {ALERTS_PERSISTENCE, alertsReducer} from '@features/alerts';
 import {AUTH_PERSISTENCE, authReducer} from '@features/auth';
 import {
   CONVERSATIONS_PERSISTENCE,
@@ -11,6 +12,7 @@ import {
   directoryReducer,
 } from '@features/conversations';
 import {OPENED_FILES_PERSISTENCE, openedFilesReducer} from '@features/files';
+import {HOME_PERSISTENCE, homeReducer} from '@features/home';
 import {
   LOAD_DETAILS_PERSISTENCE,
   loadDetailsReducer,
@@ -32,6 +34,7 @@ import {persistSlice} from './persistSlice';
 
 export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
+    alerts: persistSlice(storage, alertsReducer, ALERTS_PERSISTENCE),
     api: api.reducer,
     approvals: persistSlice(storage, approvalsReducer, APPROVALS_PERSISTENCE),
     auth: persistSlice(storage, authReducer, AUTH_PERSISTENCE),
@@ -39,6 +42,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     conversations: persistSlice(storage, conversationsReducer, CONVERSATIONS_PERSISTENCE),
     directory: persistSlice(storage, directoryReducer, DIRECTORY_PERSISTENCE),
     drafts: persistSlice(storage, draftsReducer, DRAFTS_PERSISTENCE),
+    home: persistSlice(storage, homeReducer, HOME_PERSISTENCE),
     loadDetails: persistSlice(storage, loadDetailsReducer, LOAD_DETAILS_PERSISTENCE),
     loads: persistSlice(storage, loadsReducer, LOADS_PERSISTENCE),
     messages: persistSlice(storage, messagesReducer, MESSAGES_PERSISTENCE),

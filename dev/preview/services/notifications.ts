@@ -12,6 +12,7 @@ function createBanner(message: PushMessage): HTMLButtonElement {
   banner.ariaLabel = `Notification: ${message.title}. ${message.body}`;
   banner.dataset.kind = message.kind;
   banner.dataset.conversationId = message.conversationId ?? '';
+  banner.dataset.deepLinkUrl = message.deepLinkUrl;
   banner.append(
     Object.assign(document.createElement('strong'), {textContent: message.title}),
     Object.assign(document.createElement('span'), {textContent: message.body}),
@@ -49,6 +50,11 @@ export function createNotifications(): NotificationService {
     subscribeToPresses: presses.subscribe,
     async clearConversation(conversationId) {
       if (region.querySelector('button')?.dataset.conversationId === conversationId) {
+        region.replaceChildren();
+      }
+    },
+    async clearLinks(deepLinkUrls) {
+      if (deepLinkUrls.some(url => region.querySelector('button')?.dataset.deepLinkUrl === url)) {
         region.replaceChildren();
       }
     },

@@ -627,6 +627,8 @@ export type Alert = {
   body: string;
   conversationId: string | null;
   createdAt: string;
+  /** The same as in the alert's push */
+  deepLinkUrl: string;
   escalationState: EscalationState | null;
   id: string;
   kind: AlertKind;

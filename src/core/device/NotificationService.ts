@@ -10,6 +10,8 @@ export interface NotificationService {
    */
   subscribeToPresses(listener: (deepLinkUrl: string) => void): Unsubscribe;
   clearConversation(conversationId: string): Promise<void>;
+  /** Removes the notifications that open one of `deepLinkUrls`. */
+  clearLinks(deepLinkUrls: string[]): Promise<void>;
   /** Removes every notification and the icon badge. */
   clearAll(): Promise<void>;
   /** Android launchers ignore `count` and derive the badge from the displayed notifications. */

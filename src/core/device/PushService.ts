@@ -1,14 +1,7 @@
+import type {ServerEvents} from '../realtime/events';
 import type {Unsubscribe} from './createEmitter';
 
-export interface PushMessage {
-  title: string;
-  body: string;
-  deepLinkUrl: string;
-  kind: 'message' | 'mention' | 'customer_reply' | 'load_at_risk' | 'escalation';
-  conversationId: string | null;
-  /** The recipient. */
-  userId: string;
-}
+export type PushMessage = ServerEvents['push:message'];
 
 /** Subscribes to the `push:message` socket event. */
 export type PushSource = (listener: (message: PushMessage) => void) => Unsubscribe;

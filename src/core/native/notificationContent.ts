@@ -47,7 +47,9 @@ export function buildNotification(message: PushMessage): Notification {
   return {
     // Android drops an app's notifications past about 50, escalations included, so an ordinary
     // message replaces the previous one of its conversation.
-    id: buildIdPrefix(conversationId) + (kind === 'message' ? 'message' : displayId),
+    id:
+      buildIdPrefix(conversationId) +
+      (kind === 'message' ? 'message' : `${displayId}:${deepLinkUrl}`),
     title: escapeText(message.title),
     body,
     data: {displayId, deepLinkUrl},

@@ -4,6 +4,11 @@ import {createPressChannel} from '../device/createPressChannel';
 import type {NotificationService} from '../device/NotificationService';
 import {buildIdPrefix, buildNotification, getAndroidChannel} from './notificationContent';
 
+async function cancelNotifications(isMatch: (id: string) => boolean): Promise<void> {
+  const ids = (await notifee.getDisplayedNotifications()).flatMap(({id}) => id ?? []);
+  await notifee.cancelDisplayedNotifications(ids.filter(isMatch));
+}
+
 /** Call it from the entry point: Android delivers a background press before any screen mounts. */
 export function createNotifications(): NotificationService {
   const presses = createPressChannel();
@@ -41,10 +46,11 @@ export function createNotifications(): NotificationService {
     },
 
     async clearConversation(conversationId) {
-      const ids = (await notifee.getDisplayedNotifications())
-        .flatMap(({id}) => id ?? [])
-        .filter(id => id.startsWith(buildIdPrefix(conversationId)));
-      await notifee.cancelDisplayedNotifications(ids);
+      await cancelNotifications(id => id.startsWith(buildIdPrefix(conversationId)));
+    },
+
+    async clearLinks(deepLinkUrls) {
+      await cancelNotifications(id => deepLinkUrls.some(url => id.endsWith(url)));
     },
 
     async clearAll() {

@@ -1,12 +1,9 @@
 export {ChannelIcon, ConversationIcon} from './components/ConversationIcon';
 export {ConversationRow} from './components/ConversationRow';
-export {ListFallback} from './components/ListFallback';
 export {MemberAvatar, OPERATOR_ICONS} from './components/MemberAvatar';
-export {SectionedCardList} from './components/SectionedCardList';
 export {useConversation} from './hooks/useConversation';
 export {useJoinChannel} from './hooks/useJoinChannel';
 export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
-export {useRequestFeedback} from './hooks/useRequestFeedback';
 export {useRequestQuery} from './hooks/useSearchQuery';
 export {BrowseChannelsScreen} from './screens/BrowseChannelsScreen';
 export {ConversationsScreen} from './screens/ConversationsScreen';

@@ -14,6 +14,7 @@ export {useOpenLoadByIdentifier} from './hooks/useOpenLoadByIdentifier';
 export {FileViewerScreen} from './screens/FileViewerScreen';
 export {LoadDetailScreen} from './screens/LoadDetailScreen';
 export {LoadsScreen} from './screens/LoadsScreen';
+export {isOpen} from './services/deadlines';
 export {findLoadIdentifiers, type TextRange} from './services/identifiers';
 export {describeLoad} from './services/loadLabels';
 export {registerLoadListeners} from './services/loadListeners';

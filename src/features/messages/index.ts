@@ -1,6 +1,10 @@
 export {ConversationFilesScreen} from './screens/ConversationFilesScreen';
 export {ConversationScreen} from './screens/ConversationScreen';
+export {CustomerEmailScreen} from './screens/CustomerEmailScreen';
+export {EmailAnswerScreen} from './screens/EmailAnswerScreen';
+export {EscalateScreen} from './screens/EscalateScreen';
 export {ThreadScreen} from './screens/ThreadScreen';
+export {selectEscalationStatus} from './services/escalationLabels';
 export {registerMessageListeners} from './services/messageListeners';
 export {MESSAGES_PERSISTENCE, messagesReducer} from './state/messagesSlice';
 export {readReceiptsReducer} from './state/readReceiptsSlice';

@@ -2,6 +2,7 @@ import type {ListenerEffectAPI} from '@reduxjs/toolkit';
 
 import type {ApiErrorCode} from '@core/api/ApiError';
 import type {FileKind} from '@core/api/generated';
+import type {ClientEvents} from '@core/realtime/events';
 import type {ConversationTarget} from '@navigation/types';
 import type {AppDispatch, RootState, StoreDependencies} from '@store/types';
 
@@ -32,6 +33,7 @@ export interface MessageContent {
   /** The load that the message links to. */
   loadId?: string;
   attachments?: Attachment[];
+  escalation?: ClientEvents['message:send']['escalation'];
 }
 
 export interface OutboxItem extends Destination, MessageContent {

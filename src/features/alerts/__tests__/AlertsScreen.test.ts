@@ -72,7 +72,9 @@ test('a blocked permission leads to the system settings', async () => {
 test('a switch that the server did not store returns to its value', async () => {
   const transport = createAlertServer();
   transport.setHandler('GET /notification-switches', () => ({silencedKinds: []}));
-  transport.setHandler('PUT /notification-switches', () => createErrorResponse(500, 'internal_error'));
+  transport.setHandler('PUT /notification-switches', () =>
+    createErrorResponse(500, 'internal_error'),
+  );
   await renderScreen('Settings', undefined, {transport});
 
   await pressControl('switch', 'Mentions');

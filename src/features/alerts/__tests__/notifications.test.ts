@@ -89,7 +89,9 @@ test('clears a notification when its conversation is read on another device', as
 
 test('opening a load clears its notification and the icon badge', async () => {
   const fields = {kind: 'load_at_risk', conversationId: null, deepLinkUrl: 'outgate://loads/L1'};
-  const {store, notifications, emitPush} = await startSession([buildAlert({...fields, refId: 'L1'})]);
+  const {store, notifications, emitPush} = await startSession([
+    buildAlert({...fields, refId: 'L1'}),
+  ]);
   emitPush(fields);
 
   store.dispatch(sourceFocused({loadId: 'L1'}));
@@ -98,7 +100,10 @@ test('opening a load clears its notification and the icon badge', async () => {
 });
 
 test('opening a conversation leaves the alerts of its replies unread', async () => {
-  const {store} = await startSession([buildAlert(), buildAlert({id: 'alert-2', parentId: 'parent'})]);
+  const {store} = await startSession([
+    buildAlert(),
+    buildAlert({id: 'alert-2', parentId: 'parent'}),
+  ]);
 
   store.dispatch(sourceFocused(DISPATCH));
 

@@ -27,7 +27,12 @@ function AlertRowView({alert, now}: AlertRowProps) {
   const {conversationId, parentId, refId, escalationState: state, createdAt} = alert;
   const appearance = state ? ESCALATION_APPEARANCES[state] : ALERT_APPEARANCES[alert.kind];
   const subtitle = (state ? STATE_PREFIXES[state] : '') + alert.body.replace(/\s+/g, ' ');
-  const labelParts = [alert.title, !alert.read && 'unread', subtitle, formatTimeAgo(createdAt, now)];
+  const labelParts = [
+    alert.title,
+    !alert.read && 'unread',
+    subtitle,
+    formatTimeAgo(createdAt, now),
+  ];
 
   function openSource() {
     if (!alert.read) {

@@ -19,7 +19,10 @@ export function showsAlert(source: AlertSource, alert: Alert): boolean {
 }
 
 /** A conversation shows its threads' reply counts, but a thread hides the rest of it. */
-export function showsPush(source: AlertSource, {conversationId, deepLinkUrl}: PushMessage): boolean {
+export function showsPush(
+  source: AlertSource,
+  {conversationId, deepLinkUrl}: PushMessage,
+): boolean {
   if ('loadId' in source) {
     return decodeURIComponent(deepLinkUrl).endsWith(`/loads/${source.loadId}`);
   }

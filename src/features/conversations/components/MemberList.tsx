@@ -9,6 +9,7 @@ import {AppText} from '@shared/components/AppText';
 import {IconTile} from '@shared/components/IconTile';
 import {ListRow} from '@shared/components/ListRow';
 import {RowGroup} from '@shared/components/RowGroup';
+import {SectionedCardList} from '@shared/components/SectionedCardList';
 import {SPACING} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import type {RootState} from '@store/types';
@@ -22,7 +23,6 @@ import {selectUserId} from '../state/selectors';
 import {ChannelSettingsCard} from './ChannelSettingsCard';
 import {MemberRow} from './MemberRow';
 import {MembersHeading} from './MembersHeading';
-import {SectionedCardList} from './SectionedCardList';
 
 const READ_ONLY_HINTS = {
   channel: 'The channel’s creator, or an admin who is a member, can add and remove people.',

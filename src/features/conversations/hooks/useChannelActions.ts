@@ -6,11 +6,10 @@ import {
   useUpdateChannelMutation,
   type Conversation,
 } from '@core/api/generated';
+import {useRequestFeedback} from '@core/api/useRequestFeedback';
 import {useCurrentUser} from '@features/auth';
 import {useConfirm} from '@shared/hooks/useConfirm';
 import {formatCount} from '@shared/utils/numbers';
-
-import {useRequestFeedback} from './useRequestFeedback';
 
 /** Each action asks before a destructive change and reports its outcome in a toast. */
 export function useChannelActions({id: conversationId, name, visibility}: Conversation) {

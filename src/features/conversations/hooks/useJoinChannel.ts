@@ -1,8 +1,8 @@
 import {useAddMembersMutation, type Conversation} from '@core/api/generated';
+import {useRequestFeedback} from '@core/api/useRequestFeedback';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {selectUserId} from '../state/selectors';
-import {useRequestFeedback} from './useRequestFeedback';
 
 export function useJoinChannel() {
   const userId = useAppSelector(selectUserId);

@@ -5,13 +5,13 @@ import {OfflineBanner, useCurrentUser} from '@features/auth';
 import type {RootScreenProps} from '@navigation/types';
 import {Button} from '@shared/components/Button';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
+import {ListFallback} from '@shared/components/ListFallback';
 import {NextPageFooter} from '@shared/components/NextPageFooter';
 import {Screen} from '@shared/components/Screen';
+import {SectionedCardList} from '@shared/components/SectionedCardList';
 
-import {ListFallback} from '../components/ListFallback';
 import {PublicChannelRow} from '../components/PublicChannelRow';
 import {SearchHeader} from '../components/SearchHeader';
-import {SectionedCardList} from '../components/SectionedCardList';
 import {usePublicChannels} from '../hooks/usePublicChannels';
 import {canCreateChannel} from '../services/channelRules';
 

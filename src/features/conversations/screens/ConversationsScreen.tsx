@@ -11,13 +11,13 @@ import {FLOATING_BUTTON_CLEARANCE} from '@shared/components/FloatingActionButton
 import {ListSkeleton} from '@shared/components/ListSkeleton';
 import {Screen} from '@shared/components/Screen';
 import {ScrollScreen} from '@shared/components/ScrollScreen';
+import {SectionedCardList} from '@shared/components/SectionedCardList';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 
 import {ConversationRow} from '../components/ConversationRow';
 import {NewConversationButton} from '../components/NewConversationButton';
 import {NoConversationsNotice} from '../components/NoConversationsNotice';
 import {OperatorShortcuts} from '../components/OperatorShortcuts';
-import {SectionedCardList} from '../components/SectionedCardList';
 import {CONVERSATION_FILTERS, useConversationList} from '../hooks/useConversationList';
 
 export function ConversationsScreen() {

@@ -10,13 +10,13 @@ import {CheckboxRow} from '@shared/components/CheckboxRow';
 import {Chip} from '@shared/components/Chip';
 import {ChipRow} from '@shared/components/ChipRow';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
+import {ListFallback} from '@shared/components/ListFallback';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 import {Screen} from '@shared/components/Screen';
+import {SectionedCardList} from '@shared/components/SectionedCardList';
 
-import {ListFallback} from '../components/ListFallback';
 import {MemberAvatar} from '../components/MemberAvatar';
 import {SearchHeader} from '../components/SearchHeader';
-import {SectionedCardList} from '../components/SectionedCardList';
 import {useOpenDirectMessage} from '../hooks/useOpenDirectMessage';
 import {MAX_RECIPIENT_COUNT, useRecipientSelection} from '../hooks/useRecipientSelection';
 import {describeMember} from '../services/memberLabels';

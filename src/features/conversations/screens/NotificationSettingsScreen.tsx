@@ -5,6 +5,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import {View} from 'react-native';
 
 import {useSetNotifyPrefMutation, type NotifyLevel} from '@core/api/generated';
+import {useRequestFeedback} from '@core/api/useRequestFeedback';
 import {OfflineBanner} from '@features/auth';
 import type {RootScreenProps} from '@navigation/types';
 import {IconTile} from '@shared/components/IconTile';
@@ -18,7 +19,6 @@ import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {ConversationFallbackScreen} from '../components/ConversationFallbackScreen';
 import {useConversation} from '../hooks/useConversation';
-import {useRequestFeedback} from '../hooks/useRequestFeedback';
 import {selectConversationTitle} from '../state/labelSelectors';
 
 const LEVEL_OPTIONS = [

@@ -53,6 +53,9 @@ export function selectPreviewText(state: RootState, conversation: Conversation):
   if (lastMessage.authorId === selectUserId(state)) {
     return `You: ${content}`;
   }
+  if (lastMessage.authorKind === 'customer') {
+    return `Customer: ${content}`;
+  }
   const author = selectMember(state, lastMessage.authorId);
   const isAuthorShown = author && !selectPeerId(state, conversation);
   return isAuthorShown ? `${getFirstName(author.name)}: ${content}` : content;

@@ -1,5 +1,5 @@
 import {api, type FileKind} from '@core/api/generated';
-import {useRequestFeedback} from '@features/conversations';
+import {useRequestFeedback} from '@core/api/useRequestFeedback';
 import {FILE_KIND_LABELS} from '@features/files';
 import {useAppDispatch} from '@shared/hooks/useAppStore';
 

@@ -1,6 +1,10 @@
+import Siren from 'lucide-react-native/icons/siren';
+
 import {getErrorMessage} from '@core/api/errorMessages';
+import {useLoadAlertSource} from '@features/alerts';
 import type {RootScreenProps} from '@navigation/types';
 import {ErrorNotice} from '@shared/components/ErrorNotice';
+import {IconButton} from '@shared/components/IconButton';
 import {ListSkeleton} from '@shared/components/ListSkeleton';
 import {ScrollScreen} from '@shared/components/ScrollScreen';
 import {StackHeader} from '@shared/components/StackHeader';
@@ -20,6 +24,7 @@ export function LoadDetailScreen({navigation, route}: RootScreenProps<'LoadDetai
   const {load, detail, errorCode, refetch} = useLoadDetail(route.params.loadId);
   const now = useCurrentTime();
   const {ageText} = useLoadsAge(now);
+  useLoadAlertSource(route.params.loadId);
 
   if (!load) {
     return (
@@ -39,7 +44,18 @@ export function LoadDetailScreen({navigation, route}: RootScreenProps<'LoadDetai
     <ScrollScreen
       header={
         <>
-          <StackHeader title={load.reference} subtitle={ageText} onBack={navigation.goBack} />
+          <StackHeader
+            title={load.reference}
+            subtitle={ageText}
+            actions={
+              <IconButton
+                icon={Siren}
+                label="Escalate"
+                onPress={() => navigation.navigate('Escalate', {loadId: load.id})}
+              />
+            }
+            onBack={navigation.goBack}
+          />
           <LoadsSyncBanner now={now} />
         </>
       }

@@ -17,8 +17,8 @@ async function receiveMessage(channel) {
 
 describe('message actions', () => {
   test.each([
-    ['maria', ['React', 'Reply in thread', 'Copy', 'Edit', 'Delete']],
-    ['luis', ['React', 'Reply in thread', 'Copy']],
+    ['maria', ['React', 'Reply in thread', 'Copy', 'Escalate', 'Edit', 'Delete']],
+    ['luis', ['React', 'Reply in thread', 'Copy', 'Escalate']],
   ])('a message by %s has the accessibility actions %j', async (authorId, expectedLabels) => {
     const channel = createFakeChannel();
     channel.addMessage({authorId});

@@ -36,6 +36,8 @@ export function MessageActionsProvider({
       openThread: ({conversationId, id}) =>
         navigation.navigate('Thread', {conversationId, parentId: id}),
       startEditing: onEdit,
+      startEscalation: ({conversationId, id}) =>
+        navigation.navigate('Escalate', {conversationId, messageId: id}),
     }),
     [commands, isInThread, isReadOnly, navigation, onEdit],
   );

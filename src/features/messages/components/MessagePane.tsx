@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {getErrorCode} from '@core/api/errorMessages';
 import type {Conversation, Message} from '@core/api/generated';
+import {useMessageAlertSource} from '@features/alerts';
 import {selectPeerOperator} from '@features/conversations';
 import type {Destination} from '@features/outbox';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -38,11 +39,9 @@ export function MessagePane({
 }: MessagePaneProps) {
   const {target, parentId} = destination;
   const isInThread = parentId !== null;
-  const list = useMessageList(
-    'conversationId' in target ? target.conversationId : undefined,
-    parentId,
-    anchorId,
-  );
+  const conversationId = 'conversationId' in target ? target.conversationId : undefined;
+  useMessageAlertSource(conversationId, parentId);
+  const list = useMessageList(conversationId, parentId, anchorId);
   const scroll = useListScroll(destination, list, anchorId, onClearAnchor);
   const latestMessage = list.messages.at(-1);
   const latestSequence = latestMessage?.sequence ?? 0;

@@ -11,6 +11,7 @@ export interface MessageActions extends MessageCommands {
   openMenu: (entry: ListEntry) => void;
   openThread: (parent: Message) => void;
   startEditing: (message: Message) => void;
+  startEscalation: (message: Message) => void;
 }
 
 export const MessageActionsContext = createContext<MessageActions | null>(null);

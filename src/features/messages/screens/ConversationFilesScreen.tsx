@@ -2,17 +2,14 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import moment from 'moment';
 
 import {OfflineBanner} from '@features/auth';
-import {
-  ListFallback,
-  SectionedCardList,
-  selectConversationTitle,
-  useConversation,
-} from '@features/conversations';
+import {selectConversationTitle, useConversation} from '@features/conversations';
 import {PostedFileRow} from '@features/loads';
 import type {RootScreenProps} from '@navigation/types';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
+import {ListFallback} from '@shared/components/ListFallback';
 import {NextPageFooter} from '@shared/components/NextPageFooter';
 import {Screen} from '@shared/components/Screen';
+import {SectionedCardList} from '@shared/components/SectionedCardList';
 import {StackHeader} from '@shared/components/StackHeader';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';

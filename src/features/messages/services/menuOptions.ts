@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import MessageSquareReply from 'lucide-react-native/icons/message-square-reply';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type {Message} from '@core/api/generated';
@@ -43,7 +44,10 @@ export function listMenuOptions(
   if (entry.body) {
     options.push({label: 'Copy', icon: Copy, onPress: () => actions.copyText(entry)});
   }
-  if (isChangeable && !actions.isReadOnly) {
+  if (isStored && !entry.deleted && !entry.escalation && !actions.isReadOnly) {
+    options.push({label: 'Escalate', icon: Siren, onPress: () => actions.startEscalation(entry)});
+  }
+  if (isChangeable && !entry.email && !actions.isReadOnly) {
     options.push({label: 'Edit', icon: Pencil, onPress: () => actions.startEditing(entry)});
   }
   // A pending message cannot be deleted, because the server may already have stored it.

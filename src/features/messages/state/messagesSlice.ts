@@ -59,6 +59,10 @@ const isMessageChange = isAnyOf(
   api.endpoints.editMessage.matchFulfilled,
   api.endpoints.deleteMessage.matchFulfilled,
   api.endpoints.setReaction.matchFulfilled,
+  api.endpoints.acknowledgeEscalation.matchFulfilled,
+  api.endpoints.resolveEscalation.matchFulfilled,
+  api.endpoints.answerCustomer.matchFulfilled,
+  api.endpoints.retryEmailAnswer.matchFulfilled,
 );
 
 function receiveMessage(state: MessagesState, message: Message): void {

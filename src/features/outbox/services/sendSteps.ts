@@ -39,12 +39,12 @@ async function resolveLoadChannel(loadId: string, {dispatch}: ListenerApi): Step
 }
 
 async function emitItem(
-  {clientId, body, mentionIds, loadId, parentId, attachments}: OutboxItem,
+  {clientId, body, mentionIds, loadId, parentId, attachments, escalation}: OutboxItem,
   conversationId: string,
   {take, extra: {realtime}}: ListenerApi,
 ): StepResult {
   const fileIds = attachments.flatMap(({fileId}) => fileId ?? []);
-  const payload = {clientId, conversationId, body, mentionIds, fileIds, loadId};
+  const payload = {clientId, conversationId, body, mentionIds, fileIds, loadId, escalation};
   const wasEmitted = parentId
     ? realtime.emitEvent('thread:reply', {...payload, parentId})
     : realtime.emitEvent('message:send', payload);

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
+import {NotificationPermissionBanner, NotificationSwitches} from '@features/alerts';
 import type {RootScreenProps} from '@navigation/types';
 import {AppText} from '@shared/components/AppText';
 import {Button} from '@shared/components/Button';
@@ -23,6 +24,9 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
       <RowGroup>
         <ProfileRow onPress={() => navigation.navigate('Profile')} />
       </RowGroup>
+      <SectionLabel title="Notifications" />
+      <NotificationPermissionBanner isRounded />
+      <NotificationSwitches />
       <SectionLabel title="App" />
       <RowGroup>
         <AppearanceRow />

@@ -7,6 +7,7 @@ import {BottomActionBar} from '@shared/components/BottomActionBar';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 
 import {SuggestionBar} from '../operators/SuggestionBar';
+import {DriverUpdates} from './DriverUpdates';
 import {EditComposer} from './EditComposer';
 import {JoinBar} from './JoinBar';
 import {MessageComposer} from './MessageComposer';
@@ -64,6 +65,7 @@ export function ComposerArea({
         />
       )}
       {conversation && <JoinBar conversation={conversation} />}
+      <DriverUpdates destination={destination} conversation={conversation} />
       <MessageComposer destination={destination} conversation={conversation} />
     </>
   );

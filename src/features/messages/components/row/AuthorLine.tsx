@@ -13,11 +13,12 @@ interface AuthorLineProps {
 
 export function AuthorLine({message}: AuthorLineProps) {
   const name = useAppSelector(state => selectMemberName(state, message.authorId));
+  const isCustomer = message.authorKind === 'customer';
 
   return (
     <View style={styles.line}>
       <AppText variant="captionStrong" numberOfLines={1} style={styles.name}>
-        {name}
+        {isCustomer ? message.email?.customerName : name}
       </AppText>
       {message.authorKind === 'operator' && <StatusPill label="AI" tone="operator" />}
       <AppText variant="caption" tone="neutral">

@@ -7,6 +7,9 @@ import {createStylesHook} from '@shared/hooks/createStylesHook';
 import {useAccessibilityActions} from '../../hooks/useAccessibilityActions';
 import {isStoredMessage} from '../../services/listRows';
 import type {ListEntry} from '../../types';
+import {CustomerReplyCard} from '../cards/CustomerReplyCard';
+import {EmailAnswerCard} from '../cards/EmailAnswerCard';
+import {EscalationCard} from '../cards/EscalationCard';
 import {BodySpans} from './BodySpans';
 
 const SQUARED_CORNER_RADIUS = 6;
@@ -25,24 +28,41 @@ export function MessageBubble({entry, isOwn}: MessageBubbleProps) {
   if (!entry.body && !isDeleted) {
     return null;
   }
-  return (
-    <View style={[styles.bubble, isOwn ? styles.own : styles.other, isDeleted && styles.deleted]}>
-      {isDeleted ? (
+  if (isDeleted) {
+    return (
+      <View style={[styles.bubble, isOwn ? styles.own : styles.other, styles.deleted]}>
         <AppText {...accessibilityProps} tone="neutral" style={styles.deletedText}>
           Message deleted
         </AppText>
-      ) : (
-        <AppText {...accessibilityProps} variant="message" style={isOwn && styles.ownText}>
-          <BodySpans body={entry.body} mentionIds={entry.mentionIds} isOwn={isOwn} />
-          {isEdited && (
-            <AppText variant="caption" tone="neutral" style={isOwn && styles.ownText}>
-              {' (edited)'}
-            </AppText>
-          )}
+      </View>
+    );
+  }
+  const email = isStoredMessage(entry) && entry.email;
+  const isOnPrimary = isOwn && !entry.escalation && !email;
+  const text = (
+    <AppText {...accessibilityProps} variant="message" style={isOnPrimary && styles.ownText}>
+      <BodySpans body={entry.body} mentionIds={entry.mentionIds} isOwn={isOnPrimary} />
+      {isEdited && (
+        <AppText variant="caption" tone="neutral" style={isOnPrimary && styles.ownText}>
+          {' (edited)'}
         </AppText>
       )}
-    </View>
+    </AppText>
   );
+
+  if (entry.escalation) {
+    return <EscalationCard entry={entry}>{text}</EscalationCard>;
+  }
+  if (email) {
+    return email.state === 'received' ? (
+      <CustomerReplyCard message={entry} email={email} accessibilityProps={accessibilityProps} />
+    ) : (
+      <EmailAnswerCard message={entry} state={email.state} address={email.address}>
+        {text}
+      </EmailAnswerCard>
+    );
+  }
+  return <View style={[styles.bubble, isOwn ? styles.own : styles.other]}>{text}</View>;
 }
 
 const useStyles = createStylesHook(({colors}) => ({

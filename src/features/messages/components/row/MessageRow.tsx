@@ -1,13 +1,13 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 
-import {MemberAvatar} from '@features/conversations';
 import {SPACING} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 
 import {isStoredMessage, type MessageRowData} from '../../services/listRows';
 import {MessageActionCard} from '../operators/MessageActionCard';
 import {PendingAnswer} from '../operators/PendingAnswer';
+import {AuthorAvatar} from './AuthorAvatar';
 import {AuthorLine} from './AuthorLine';
 import {DayDivider, RepliesDivider, UnreadDivider} from './Dividers';
 import {MessageAttachments} from './MessageAttachments';
@@ -51,7 +51,7 @@ function MessageRowContent({
             isHighlighted && styles.highlighted,
           ]}>
           <View style={styles.avatar}>
-            {showsAuthor && <MemberAvatar memberId={entry.authorId} size={AVATAR_SIZE} />}
+            {showsAuthor && <AuthorAvatar message={entry} size={AVATAR_SIZE} />}
           </View>
           <View style={[styles.content, isOwn ? styles.ownContent : styles.otherContent]}>
             {showsAuthor && <AuthorLine message={entry} />}

@@ -2,10 +2,10 @@ import {FlashList, type FlashListProps, type ListRenderItemInfo} from '@shopify/
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {CardListItem} from '@shared/components/CardListItem';
-import {SectionLabel} from '@shared/components/SectionLabel';
-import {useContentPadding} from '@shared/hooks/useContentPadding';
-import {usePullToRefresh} from '@shared/hooks/usePullToRefresh';
+import {CardListItem} from './CardListItem';
+import {SectionLabel} from './SectionLabel';
+import {useContentPadding} from '../hooks/useContentPadding';
+import {usePullToRefresh} from '../hooks/usePullToRefresh';
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,

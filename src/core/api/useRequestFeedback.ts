@@ -1,5 +1,6 @@
-import {getErrorMessage} from '@core/api/errorMessages';
 import {useToast} from '@shared/hooks/useToast';
+
+import {getErrorMessage} from './errorMessages';
 
 /** Returns a function that shows a mutation's outcome in a toast and resolves to its success. */
 export function useRequestFeedback() {
@@ -7,11 +8,13 @@ export function useRequestFeedback() {
 
   return async function reportOutcome(
     request: {unwrap: () => Promise<unknown>},
-    successMessage: string,
+    successMessage?: string,
   ): Promise<boolean> {
     try {
       await request.unwrap();
-      showToast(successMessage);
+      if (successMessage) {
+        showToast(successMessage);
+      }
       return true;
     } catch (error) {
       showToast(getErrorMessage(error), 'error');

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {ErrorNotice} from '@shared/components/ErrorNotice';
-import {ListSkeleton} from '@shared/components/ListSkeleton';
-import {SPACING} from '@shared/constants/theme';
+import {ErrorNotice} from './ErrorNotice';
+import {ListSkeleton} from './ListSkeleton';
+import {SPACING} from '../constants/theme';
 
 interface ListFallbackProps {
   isLoading: boolean;
