@@ -1,0 +1,85 @@
+import type {Page} from '@playwright/test';
+
+import {disconnectNetwork} from '../support/appActions';
+import {captureScene, expect, test} from '../support/sceneFixtures';
+import {
+  clickButton,
+  getFakeMicrophoneOptions,
+  getTranscript,
+  setSpeech,
+  startVoiceFromCommandDm,
+} from '../support/voiceActions';
+
+test.use(getFakeMicrophoneOptions({isLooping: false}));
+
+// Voice posts messages, so these scenes leave the shared demo data alone.
+test.beforeEach(async ({org}) => {
+  await org.createLoad({status: 'stuck', stuckReason: 'Customs hold'});
+  await org.createLoad({id: 'L2', reference: 'DR-1023', container: 'CMAU5044710'});
+});
+
+/** From the first server frame that matches `pattern`, only heartbeats reach the app. */
+async function holdEventsFrom(page: Page, pattern: RegExp): Promise<void> {
+  let isHeld = false;
+  await page.routeWebSocket(/socket\.io/, pageSocket => {
+    pageSocket.connectToServer().onMessage(frame => {
+      isHeld ||= pattern.test(String(frame));
+      if (!isHeld || !/"voice:(state|transcript)"/.test(String(frame))) {
+        pageSocket.send(frame);
+      }
+    });
+  });
+  await page.reload();
+}
+
+test('voice connecting', async ({org, openApp}) => {
+  setSpeech("what's stuck");
+  const page = await openApp(org.dispatcher);
+  await holdEventsFrom(page, /"state":"live"/);
+  await startVoiceFromCommandDm(page);
+  await captureScene(page, 'voice-connecting');
+});
+
+test('voice live', async ({org, openApp}) => {
+  setSpeech("what's stuck", 'where is load ten twenty three', 'la '.repeat(400));
+  const page = await openApp(org.dispatcher);
+  await holdEventsFrom(page, /DR-1023\?/);
+  await startVoiceFromCommandDm(page);
+  await expect(getTranscript(page)).toContainText('DR-1023…');
+  await expect(page.getByRole('meter')).toHaveAttribute('aria-valuenow', '0');
+  await expect(page.getByRole('meter')).not.toHaveAttribute('aria-valuenow', '0');
+  await captureScene(page, 'voice-live');
+});
+
+test('voice muted with an approval, then failed', async ({org, openApp}) => {
+  setSpeech('tell Luis to call me');
+  const page = await openApp(org.dispatcher);
+  await startVoiceFromCommandDm(page);
+  await expect(page.getByRole('button', {name: 'Approve'})).toBeVisible();
+  await clickButton(page, 'Mute');
+  await captureScene(page, 'voice-muted');
+
+  await disconnectNetwork(page);
+  await expect(page.getByText(/lost its connection/)).toBeVisible();
+  await captureScene(page, 'voice-failed');
+
+  await clickButton(page, 'Try again');
+  await captureScene(page, 'voice-offline');
+});
+
+test('voice ended', async ({org, openApp}) => {
+  setSpeech("what's stuck");
+  const page = await openApp(org.dispatcher);
+  await startVoiceFromCommandDm(page);
+  await expect(getTranscript(page)).toContainText('DR-1001');
+  await startVoiceFromCommandDm(await openApp(org.dispatcher));
+  await expect(page.getByText(/another device/)).toBeVisible();
+  await captureScene(page, 'voice-ended');
+});
+
+test('voice without permission', async ({org, openApp}) => {
+  const page = await openApp(org.dispatcher);
+  await page.evaluate(() => sessionStorage.setItem('permission:microphone', 'blocked'));
+  await startVoiceFromCommandDm(page);
+  await captureScene(page, 'voice-permission');
+});
