@@ -6,7 +6,11 @@ from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from outgate.database import CreatedAt, Model
-from outgate.messages.models import AuthorKind
+
+
+class Speaker(StrEnum):
+    USER = auto()
+    OPERATOR = auto()
 
 
 class VoiceState(StrEnum):
@@ -37,7 +41,7 @@ class TranscriptEntry(Model):
     user_id: Mapped[str] = mapped_column(primary_key=True)
     session_id: Mapped[str] = mapped_column(primary_key=True)
     index: Mapped[int] = mapped_column(primary_key=True)
-    speaker: Mapped[AuthorKind]
+    speaker: Mapped[Speaker]
     text: Mapped[str]
     at: Mapped[datetime]
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"))

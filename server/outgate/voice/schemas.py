@@ -4,9 +4,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Base64Bytes, Field
 
-from outgate.messages.models import AuthorKind
 from outgate.schemas import Identifier, InputSchema, OutputSchema
-from outgate.voice.models import VoiceEndReason, VoiceState
+from outgate.voice.models import Speaker, VoiceEndReason, VoiceState
 from outgate.voice.recognition.interface import BYTES_PER_SECOND
 
 MAX_CHUNK_BYTES = 2 * BYTES_PER_SECOND
@@ -45,7 +44,7 @@ class VoiceEndRequest(VoiceRequest):
 
 class TranscriptEntrySchema(OutputSchema):
     index: int
-    speaker: AuthorKind
+    speaker: Speaker
     text: str
     at: datetime
     message_id: UUID
@@ -69,7 +68,7 @@ class VoiceEventSchema(OutputSchema):
 class PartialTranscriptSchema(VoiceEventSchema):
     """Replaces the previous partial text. It is empty when an utterance ends without words."""
 
-    speaker: AuthorKind = AuthorKind.USER
+    speaker: Speaker = Speaker.USER
     text: str
     at: datetime
     is_final: Literal[False] = False

@@ -8,7 +8,7 @@ from outgate.extensions import db
 from outgate.messages.models import Message
 from outgate.operators.interpreter.interface import Interpretation, Question
 from outgate.realtime.publish import get_user_room, publish_event
-from outgate.voice.models import TranscriptEntry, VoiceSession
+from outgate.voice.models import Speaker, TranscriptEntry, VoiceSession
 from outgate.voice.schemas import FinalTranscriptSchema
 
 
@@ -33,7 +33,7 @@ def append_entry(session: VoiceSession, message: Message) -> None:
         user_id=session.user_id,
         session_id=session.id,
         index=session.entry_count,
-        speaker=message.author_kind,
+        speaker=Speaker(message.author_kind),
         text=message.body,
         at=message.created_at,
         message_id=message.id,

@@ -8,12 +8,12 @@ from outgate.conversations.access import lock_conversation
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MAX_BODY_LENGTH
 from outgate.messages.send import post_message
-from outgate.voice.models import VoiceSession
+from outgate.voice.models import Speaker, VoiceSession
 
 HEADING = "Voice transcript"
 CONTINUATION_HEADING = "Voice transcript, continued"
 MAX_LINE_LENGTH = MAX_BODY_LENGTH - len(f"{CONTINUATION_HEADING}\n")
-SPEAKER_LABELS = {AuthorKind.USER: "You", AuthorKind.OPERATOR: "Command"}
+SPEAKER_LABELS = {Speaker.USER: "You", Speaker.OPERATOR: "Command"}
 
 
 def save_transcript(session: VoiceSession) -> None:

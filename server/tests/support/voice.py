@@ -3,6 +3,7 @@
 from base64 import b64encode
 from uuid import uuid4
 
+import pytest
 from flask import current_app
 
 from outgate.voice.recognition.interface import RecognitionResult, ResultKind
@@ -36,6 +37,22 @@ class FakeRecognizer:
         self.has_exited = kind == ResultKind.CLOSED
         with isolate_session(current_app):
             self._listener(RecognitionResult(kind, text))
+
+
+@pytest.fixture
+def recognizers(app, app_context):
+    created_recognizers = []
+
+    def create_recognizer(vocabulary, listener):
+        created_recognizers.append(FakeRecognizer(vocabulary, listener))
+        return created_recognizers[-1]
+
+    stream_registry.init_app(app, create_recognizer)
+    yield created_recognizers
+    for recognizer in created_recognizers:
+        if not recognizer.has_exited:
+            recognizer.emit_result(ResultKind.CLOSED)
+    stream_registry.init_app(app)
 
 
 class VoiceClient:

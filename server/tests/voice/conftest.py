@@ -6,25 +6,8 @@ from outgate.extensions import db
 from outgate.messages.models import Message
 from outgate.operators.models import OperatorDomain
 from outgate.voice.recognition.interface import ResultKind
-from outgate.voice.registry import stream_registry
 from tests.support.factories import create_dm, get_operator
-from tests.support.voice import FakeRecognizer, VoiceClient
-
-
-@pytest.fixture
-def recognizers(app, app_context):
-    created_recognizers = []
-
-    def create_recognizer(vocabulary, listener):
-        created_recognizers.append(FakeRecognizer(vocabulary, listener))
-        return created_recognizers[-1]
-
-    stream_registry.init_app(app, create_recognizer)
-    yield created_recognizers
-    for recognizer in created_recognizers:
-        if not recognizer.has_exited:
-            recognizer.emit_result(ResultKind.CLOSED)
-    stream_registry.init_app(app)
+from tests.support.voice import VoiceClient
 
 
 @pytest.fixture

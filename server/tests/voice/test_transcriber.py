@@ -12,6 +12,9 @@ class FakeDecoder:
     def decode_partial(self, pcm):
         return "What's"
 
+    def end_utterance(self):
+        pass
+
     def decode_final(self, pcm):
         return "What's stuck?"
 

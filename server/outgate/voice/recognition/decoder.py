@@ -12,6 +12,9 @@ from outgate.voice.recognition.written_text import add_question_mark, format_wor
 
 REQUEST_SEARCH = "request"
 LOAD_ANSWER_SEARCH = "load_answer"
+FINAL_OPTIONS = {"loglevel": "FATAL", "fwdflat": False, "maxhmmpf": 5000}
+# One pass over fewer hypotheses, since the final text replaces the partial text.
+PARTIAL_OPTIONS = FINAL_OPTIONS | {"bestpath": False, "maxhmmpf": 1000, "topn": 2}
 
 
 class OrgDecoder:
@@ -24,15 +27,10 @@ class OrgDecoder:
         with TemporaryDirectory() as directory:
             files = write_model_files(vocabulary, Path(directory))
             self._text_by_entry = files.text_by_entry
-            options = {"dict": str(files.dictionary_path), "loglevel": "FATAL"}
             self._partial_decoder = Decoder(
-                lm=str(files.request_model_path),
-                fwdflat=False,
-                bestpath=False,
-                maxhmmpf=2000,
-                **options,
+                dict=str(files.dictionary_path), lm=str(files.request_model_path), **PARTIAL_OPTIONS
             )
-            self._final_decoder = Decoder(lm=None, maxhmmpf=5000, **options)
+            self._final_decoder = Decoder(dict=str(files.dictionary_path), lm=None, **FINAL_OPTIONS)
             self._final_decoder.add_lm_file(REQUEST_SEARCH, str(files.request_model_path))
             self._final_decoder.add_lm_file(LOAD_ANSWER_SEARCH, str(files.load_answer_model_path))
 
@@ -43,10 +41,11 @@ class OrgDecoder:
         self._partial_decoder.process_raw(pcm)
         return self._read_text(self._partial_decoder)
 
-    def decode_final(self, pcm: bytes) -> str:
+    def end_utterance(self) -> None:
         self._partial_decoder.end_utt()
         self._is_in_utterance = False
 
+    def decode_final(self, pcm: bytes) -> str:
         decoder = self._final_decoder
         decoder.activate_search(LOAD_ANSWER_SEARCH if self.is_load_expected else REQUEST_SEARCH)
         decoder.start_utt()

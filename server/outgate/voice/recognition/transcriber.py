@@ -23,7 +23,9 @@ class UtteranceDecoder(Protocol):
         """Append audio to the current utterance and return its text so far."""
 
     def decode_final(self, pcm: bytes) -> str:
-        """End the current utterance and decode all of its audio, `pcm`, again."""
+        """Decode a whole utterance, independently of its partial text."""
+
+    def end_utterance(self) -> None: ...
 
 
 class Transcriber:
@@ -35,6 +37,7 @@ class Transcriber:
         self._leading_frames: deque[bytes] = deque(maxlen=PADDING_FRAME_COUNT)
         self._utterance_frames: list[bytes] = []
         self._partial_text = ""
+        self._final_text: str | None = None
 
     def add_audio(self, pcm: bytes) -> None:
         self._unframed_pcm += pcm
@@ -45,9 +48,10 @@ class Transcriber:
     def finish_utterance(self) -> None:
         if not self._utterance_frames:
             return
+        text = self._decode_final_text()
         frames, self._utterance_frames = self._utterance_frames, []
         self._partial_text = ""
-        text = self._decoder.decode_final(b"".join(frames))
+        self._decoder.end_utterance()
         if text and self._detector.estimate_snr_db(frames) < MIN_SNR_DB:
             self._listener(RecognitionResult(ResultKind.TOO_NOISY))
         self._listener(RecognitionResult(ResultKind.FINAL, text))
@@ -66,9 +70,18 @@ class Transcriber:
             self.finish_utterance()
         elif self._detector.silent_frame_count <= PADDING_FRAME_COUNT:
             self._extend_utterance([frame])
+        else:
+            # Decoding during the closing silence keeps its duration out of the latency.
+            self._decode_final_text()
+
+    def _decode_final_text(self) -> str:
+        if self._final_text is None:
+            self._final_text = self._decoder.decode_final(b"".join(self._utterance_frames))
+        return self._final_text
 
     def _extend_utterance(self, frames: list[bytes]) -> None:
         self._utterance_frames += frames
+        self._final_text = None
         text = self._decoder.decode_partial(b"".join(frames))
         if text and text != self._partial_text:
             self._partial_text = text

@@ -32,7 +32,7 @@ export function startSession(conversationId: string): AppThunk {
 
 /** The server starts or resumes the session, and answers with its state and transcript. */
 export function syncSession(): AppThunk {
-  return (_dispatch, getState, {realtime}) => {
+  return (dispatch, getState, {realtime}) => {
     const session = selectActiveSession(getState());
     const {isMicrophoneOpen, isMuted} = getState().voice;
     if (session && isMicrophoneOpen) {
