@@ -14,7 +14,7 @@ from outgate.jobs.models import Job
 from tests.support.clients import IsolatedHttpClient, SocketClient
 from tests.support.factories import create_org, create_token, create_user
 
-pytest_plugins = ["tests.support.mail", "tests.support.mock_platform"]
+pytest_plugins = ["tests.support.mail", "tests.support.mock_platform", "tests.support.voice"]
 
 
 @pytest.fixture(scope="session")

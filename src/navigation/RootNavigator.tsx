@@ -20,6 +20,7 @@ import {
 } from '@features/messages';
 import {ConversationSearchScreen} from '@features/search';
 import {ProfileScreen, SettingsScreen} from '@features/settings';
+import {VoiceScreen} from '@features/voice';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
 import {TabNavigator} from './TabNavigator';
@@ -56,6 +57,7 @@ export function RootNavigator() {
           <Stack.Screen name="Escalate" component={EscalateScreen} />
           <Stack.Screen name="CustomerEmail" component={CustomerEmailScreen} />
           <Stack.Screen name="EmailAnswer" component={EmailAnswerScreen} />
+          <Stack.Screen name="Voice" component={VoiceScreen} options={{animation: 'fade'}} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
         </Stack.Group>

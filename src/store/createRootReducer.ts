@@ -29,6 +29,7 @@ import {
 } from '@features/outbox';
 import {RECENT_SEARCHES_PERSISTENCE, recentSearchesReducer} from '@features/search';
 import {SETTINGS_PERSISTENCE, settingsReducer} from '@features/settings';
+import {voiceReducer} from '@features/voice';
 
 import {persistSlice} from './persistSlice';
 
@@ -51,5 +52,6 @@ export function createRootReducer(storage: KeyValueStorage) {
     readReceipts: readReceiptsReducer,
     recentSearches: persistSlice(storage, recentSearchesReducer, RECENT_SEARCHES_PERSISTENCE),
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),
+    voice: voiceReducer,
   });
 }

@@ -7,6 +7,7 @@ import {registerLoadListeners} from '@features/loads';
 import {registerMessageListeners} from '@features/messages';
 import {registerApprovalListeners} from '@features/operators';
 import {registerOutboxListeners} from '@features/outbox';
+import {registerVoiceListeners} from '@features/voice';
 
 import {registerConnectionListeners} from './connectionListeners';
 import type {StartListening} from './types';
@@ -22,4 +23,5 @@ export function registerListeners(startListening: StartListening): void {
   registerLoadListeners(startListening);
   registerMessageListeners(startListening);
   registerOutboxListeners(startListening);
+  registerVoiceListeners(startListening);
 }

@@ -874,9 +874,7 @@ def upgrade() -> None:
         sa.Column("index", sa.Integer(), nullable=False),
         sa.Column(
             "speaker",
-            sa.Enum(
-                "user", "operator", "customer", name="authorkind", native_enum=False, length=32
-            ),
+            sa.Enum("user", "operator", name="speaker", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),

@@ -1,3 +1,4 @@
+export {useMessageList} from './hooks/useMessageList';
 export {ConversationFilesScreen} from './screens/ConversationFilesScreen';
 export {ConversationScreen} from './screens/ConversationScreen';
 export {CustomerEmailScreen} from './screens/CustomerEmailScreen';

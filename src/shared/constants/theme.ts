@@ -77,6 +77,7 @@ export const DARK_THEME: Theme = {
 
 export const TYPOGRAPHY = {
   headline: {fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.4},
+  transcript: {fontSize: 20, lineHeight: 28},
   title: {fontSize: 18, lineHeight: 24, fontWeight: '700'},
   message: {fontSize: 16, lineHeight: 22},
   body: {fontSize: 15, lineHeight: 20},

@@ -2,10 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Search from 'lucide-react-native/icons/search';
+import Mic from 'lucide-react-native/icons/mic';
 import Users from 'lucide-react-native/icons/users';
 
 import type {Conversation} from '@core/api/generated';
-import {selectConversationSubtitle, selectConversationTitle} from '@features/conversations';
+import {
+  selectConversationSubtitle,
+  selectConversationTitle,
+  selectEnabledOperators,
+  selectPeerId,
+} from '@features/conversations';
 import {IconButton} from '@shared/components/IconButton';
 import {StackHeader} from '@shared/components/StackHeader';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -18,6 +24,10 @@ export function ConversationHeader({conversation}: ConversationHeaderProps) {
   const navigation = useNavigation();
   const title = useAppSelector(state => selectConversationTitle(state, conversation));
   const subtitle = useAppSelector(state => selectConversationSubtitle(state, conversation));
+  const peerId = useAppSelector(state => selectPeerId(state, conversation));
+  const isCommandDm = useAppSelector(selectEnabledOperators).some(
+    ({id, domain}) => id === peerId && domain === 'command',
+  );
   const params = {conversationId: conversation.id};
 
   return (
@@ -42,6 +52,14 @@ export function ConversationHeader({conversation}: ConversationHeaderProps) {
             label="Members"
             onPress={() => navigation.navigate('Members', params)}
           />
+          {isCommandDm && (
+            <IconButton
+              icon={Mic}
+              label="Start voice"
+              variant="tinted"
+              onPress={() => navigation.navigate('Voice', params)}
+            />
+          )}
         </>
       }
     />
