@@ -15,6 +15,7 @@ from outgate.search import lexemes
 from outgate.search.folding import compact_text, fold_characters
 from outgate.search.lexemes import Tag, build_tag
 from outgate.search.models import SearchType
+from outgate.search.periods import format_period_key
 from outgate.search.tokenizer import tokenize_text
 
 
@@ -35,9 +36,10 @@ def build_document_row(document: Document) -> dict[str, Any]:
     positions = lexemes.collect_positions(
         tokenize_text(fold_characters(text)) for text in document.texts
     )
-    tags = [*document.tags, build_tag(Tag.WEEK, lexemes.get_week_number(document.occurred_at))]
+    tags = [*document.tags, lexemes.ANY_DOCUMENT_TAG]
     if document.load_id:
         tags.append(build_tag(Tag.LOAD, document.load_id))
+    period_key = format_period_key(document.type, document.occurred_at)
     words = [lexeme for lexeme in positions if lexeme.isalnum() and not lexeme.isdecimal()]
     return {
         "org_id": document.org_id,
@@ -46,7 +48,7 @@ def build_document_row(document: Document) -> dict[str, Any]:
         "conversation_id": document.conversation_id,
         "load_id": document.load_id,
         "occurred_at": document.occurred_at,
-        "vector": lexemes.format_vector(document.org_id, tags, positions),
+        "vector": lexemes.format_vector(document.org_id, period_key, tags, positions),
         "words": words,
     }
 

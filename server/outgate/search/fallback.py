@@ -9,26 +9,25 @@ from dataclasses import dataclass
 from itertools import chain
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import func, select
 
 from outgate.conversations.access import Identity
-from outgate.extensions import db
 from outgate.search.folding import fold_characters
-from outgate.search.lexemes import remove_org_hash
 from outgate.search.lexicon import expand_slots
-from outgate.search.models import SearchDocument, SearchType
+from outgate.search.models import SearchType
 from outgate.search.parser import ParsedQuery
 from outgate.search.patterns import build_clauses
 from outgate.search.plan import ExpandedClause, QueryPlan, build_plan, expand_clause, format_clause
 from outgate.search.ranking import Rank
 from outgate.search.retrieval import find_hits
+from outgate.search.schemas import SearchResultSchema
 from outgate.search.scope import Scope
-from outgate.search.spelling import list_corrections
+from outgate.search.spelling import list_correction_stems
 from outgate.search.synonyms import list_trade_term_corrections
-from outgate.search.tokenizer import stem_word, stem_words
+from outgate.search.tokenizer import stem_word
 
 MAX_FALLBACK_TERM_COUNT = 8
 CORRECTABLE_WORD_LENGTHS = range(4, 25)
+WORD = re.compile(r"[A-Z]?[a-z]+|[^\W\d_]+")
 
 
 @dataclass(frozen=True, slots=True)
@@ -51,9 +50,11 @@ def build_fallback(
 
     mistyped_words = {}
     for index, word in words.items():
-        if _has_readable_match(reader, expand_clause(clauses[index], expansions)):
+        clause = expand_clause(clauses[index], expansions)
+        prefix_clause = expand_clause(prefix_clauses[index], expansions)
+        if _has_readable_match(reader, clause):
             continue
-        if _has_readable_match(reader, expand_clause(prefix_clauses[index], expansions)):
+        if prefix_clause != clause and _has_readable_match(reader, prefix_clause):
             prefix_indexes.add(index)
         elif len(word) in CORRECTABLE_WORD_LENGTHS:
             mistyped_words[index] = word
@@ -64,24 +65,23 @@ def build_fallback(
 
 
 def correct_query(
-    query_text: str, fallback: Fallback, search_type: SearchType, source_ids: list[str]
+    query_text: str, mistyped_words: list[str], results: list[SearchResultSchema]
 ) -> str | None:
-    """Replace each mistyped word with the closest word in the documents that were found."""
-    if not fallback.mistyped_words or not source_ids:
-        return None
-    word_counts = _count_words(fallback.plan.org_id, search_type, source_ids)
-    corrected_text = fold_characters(query_text)
-    for typed in fallback.mistyped_words:
-        stems = set(stem_words(list_corrections(typed)))
+    """Replace each mistyped word with the closest word that `results` show, if there is one."""
+    texts = (item.text for result in results for item in (result.title, result.snippet) if item)
+    word_counts = Counter(map(str.casefold, WORD.findall(fold_characters(" ".join(texts)))))
+    corrected_text = typed_text = fold_characters(query_text)
+    for typed in mistyped_words:
+        stems = list_correction_stems(typed)
         candidates = [
             (OSA.distance(typed, word), -word_counts[word], word)
             for word in [*word_counts, *list_trade_term_corrections(typed)]
             if stem_word(word) in stems
         ]
-        if candidates:
+        if candidates and results:
             whole_word = re.compile(rf"(?<![^\W_]){typed}(?![^\W_])", re.IGNORECASE)
             corrected_text = whole_word.sub(min(candidates)[-1], corrected_text)
-    return corrected_text
+    return None if corrected_text == typed_text else corrected_text
 
 
 def _has_readable_match(reader: Identity, clause: ExpandedClause) -> bool:
@@ -89,13 +89,3 @@ def _has_readable_match(reader: Identity, clause: ExpandedClause) -> bool:
         return False
     tsqueries = {Rank.WORD: format_clause(reader.org_id, clause)}
     return any(find_hits(Scope(reader), item, tsqueries, limit=1) for item in SearchType)
-
-
-def _count_words(org_id: str, search_type: SearchType, source_ids: list[str]) -> Counter[str]:
-    statement = select(func.tsvector_to_array(SearchDocument.vector)).where(
-        SearchDocument.source_id.in_(source_ids),
-        SearchDocument.org_id == org_id,
-        SearchDocument.type == search_type,
-    )
-    lexemes = map(remove_org_hash, chain(*db.session.scalars(statement)))
-    return Counter(filter(str.isalpha, lexemes))

@@ -1,5 +1,6 @@
 """Marks a query's matches in a text and cuts a snippet around them."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterator
 from itertools import takewhile
 
@@ -74,26 +75,30 @@ def _find_spans(text: str, patterns: Patterns) -> list[Span]:
 
 def _match_patterns(folded_text: str, patterns: Patterns) -> Iterator[Span]:
     tokens = tokenize_text(folded_text) if patterns else []
-    lexemes = [
-        (index, lexeme)
-        for index, token in enumerate(tokens)
-        for lexeme in (token.text, *token.aliases)
-    ]
+    indexes_by_lexeme = _map_lexemes_to_indexes(tokens)
     for first, *rest in patterns:
-        for index, lexeme in lexemes:
-            if not first.matches_lexeme(lexeme):
-                continue
-            following = tokens[index + 1 : index + 1 + len(rest)]
-            if lexeme.startswith(REFERENCE_MARKER):
-                yield tokens[index - 1].start, tokens[index].end
-            elif not rest:
-                yield _narrow_to_digits(folded_text, tokens[index], first.prefix or lexeme)
-            elif len(following) == len(rest) and all(map(_matches_token, rest, following)):
-                yield tokens[index].start, following[-1].end
+        for lexeme in first.filter_lexemes(indexes_by_lexeme):
+            for index in indexes_by_lexeme[lexeme]:
+                following = tokens[index + 1 : index + 1 + len(rest)]
+                if lexeme.startswith(REFERENCE_MARKER):
+                    yield tokens[index - 1].start, tokens[index].end
+                elif not rest:
+                    yield _narrow_to_digits(folded_text, tokens[index], first.prefix or lexeme)
+                elif len(following) == len(rest) and all(map(_matches_token, rest, following)):
+                    yield tokens[index].start, following[-1].end
+
+
+def _map_lexemes_to_indexes(tokens: list[Token]) -> dict[str, list[int]]:
+    indexes = defaultdict(list)
+    for index, token in enumerate(tokens):
+        indexes[token.text].append(index)
+        for alias in token.aliases:
+            indexes[alias].append(index)
+    return indexes
 
 
 def _matches_token(expansion: Expansion, token: Token) -> bool:
-    return any(map(expansion.matches_lexeme, (token.text, *token.aliases)))
+    return bool(expansion.filter_lexemes((token.text, *token.aliases)))
 
 
 def _narrow_to_digits(folded_text: str, token: Token, digits: str) -> Span:

@@ -1,13 +1,12 @@
 """The text form of tsvector and tsquery values.
 
-Every lexeme starts with a short hash of its org, so a lookup reads only that org's part of the
-GIN index. The hash is not an access check: queries also compare `org_id`.
+Every lexeme starts with a short hash of its org and the key of its period, so a lookup reads only
+that part of the GIN index. The hash is not an access check: queries also compare `org_id`.
 """
 
 from base64 import b64encode
 from collections import defaultdict
 from collections.abc import Iterable
-from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from functools import lru_cache
 from hashlib import blake2b
@@ -18,8 +17,9 @@ from outgate.search.tokens import Token
 MAX_POSITION = 16_383
 MAX_VECTOR_BYTES = 900_000
 MAX_TAG_VALUE_LENGTH = 255
-ORG_HASH_LENGTH = 4
-WEEK = timedelta(weeks=1)
+ORG_HASH_LENGTH = 3
+# Stands for the period's key in a quoted lexeme. No token or tag contains it.
+PERIOD_PLACEHOLDER = "\x1f"
 
 
 class Tag(StrEnum):
@@ -33,29 +33,22 @@ class Tag(StrEnum):
     KIND = auto()
     LOAD = auto()
     STATUS = auto()
-    WEEK = auto()
 
 
 def build_tag(tag: Tag, value: object) -> str:
-    return f"@{tag}:{str(value)[:MAX_TAG_VALUE_LENGTH]}"
+    return f"@{tag}:{str(value)[:MAX_TAG_VALUE_LENGTH]}".replace(PERIOD_PLACEHOLDER, "")
 
 
+ANY_DOCUMENT_TAG = build_tag(Tag.FLAG, "any")
+NO_DOCUMENT_TAG = build_tag(Tag.FLAG, "none")
 HAS_FILE_TAG = build_tag(Tag.FLAG, "file")
 IS_THREAD_TAG = build_tag(Tag.FLAG, "thread")
 AT_RISK_TAG = build_tag(Tag.STATUS, "at_risk")
 
 
-def get_week_number(time: datetime) -> int:
-    return int(time.timestamp() // WEEK.total_seconds())
-
-
 def quote_lexeme(org_id: str, lexeme: str) -> str:
     escaped_lexeme = lexeme.replace("\\", "\\\\").replace("'", "''")
-    return f"'{_hash_org_id(org_id)}{escaped_lexeme}'"
-
-
-def remove_org_hash(stored_lexeme: str) -> str:
-    return stored_lexeme[ORG_HASH_LENGTH:]
+    return f"'{_hash_org_id(org_id)}{PERIOD_PLACEHOLDER}{escaped_lexeme}'"
 
 
 def collect_positions(fields: Iterable[list[Token]]) -> dict[str, list[str]]:
@@ -73,14 +66,16 @@ def collect_positions(fields: Iterable[list[Token]]) -> dict[str, list[str]]:
     return positions
 
 
-def format_vector(org_id: str, tags: Iterable[str], positions: dict[str, list[str]]) -> str:
+def format_vector(
+    org_id: str, period_key: str, tags: Iterable[str], positions: dict[str, list[str]]
+) -> str:
     """Lexemes that first occur after MAX_VECTOR_BYTES is reached are left out."""
     entries = [quote_lexeme(org_id, tag) for tag in tags]
     entries += [
         f"{quote_lexeme(org_id, lexeme)}:{','.join(lexeme_positions)}"
         for lexeme, lexeme_positions in positions.items()
     ]
-    vector = "\n".join(entries).encode()
+    vector = "\n".join(entries).replace(PERIOD_PLACEHOLDER, period_key).encode()
     if len(vector) > MAX_VECTOR_BYTES:
         vector = vector[: vector.rindex(b"\n", 0, MAX_VECTOR_BYTES)]
     return vector.decode()

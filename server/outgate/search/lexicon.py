@@ -5,19 +5,18 @@ therefore never truncated or ranked: an extra word can only match documents that
 """
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 
 from sqlalchemy import text
 
 from outgate.extensions import db
 from outgate.search.patterns import Slot
-from outgate.search.spelling import list_corrections
-from outgate.search.tokenizer import stem_word, stem_words
+from outgate.search.spelling import list_correction_stems
+from outgate.search.tokenizer import stem_word
 
-# A prefix with more completions is matched by tsquery's `:*`, which finds the same documents but
-# cannot skip through the posting list of a frequent word.
-MAX_COMPLETION_COUNT = 24
+# A prefix with more completions is matched by tsquery's `:*`, which finds the same documents.
+MAX_COMPLETION_COUNT = 3
 
 SELECT_WORDS = text("""
     SELECT false AS is_completion, stem AS key, word
@@ -40,8 +39,12 @@ class Expansion:
     lexemes: frozenset[str]
     prefix: str | None = None
 
-    def matches_lexeme(self, lexeme: str) -> bool:
-        return lexeme in self.lexemes or bool(self.prefix and lexeme.startswith(self.prefix))
+    def filter_lexemes(self, lexemes: Collection[str]) -> frozenset[str]:
+        """Return those of `lexemes` that match."""
+        matches = self.lexemes.intersection(lexemes)
+        if prefix := self.prefix:
+            return matches.union([lexeme for lexeme in lexemes if lexeme.startswith(prefix)])
+        return matches
 
 
 def expand_slots(org_id: str, slots: Iterable[Slot]) -> dict[Slot, Expansion]:
@@ -59,7 +62,7 @@ def expand_slots(org_id: str, slots: Iterable[Slot]) -> dict[Slot, Expansion]:
 
 
 def _list_stems(slot: Slot) -> list[str]:
-    return stem_words(list_corrections(slot.text)) if slot.allows_typo else [stem_word(slot.text)]
+    return list(list_correction_stems(slot.text)) if slot.allows_typo else [stem_word(slot.text)]
 
 
 def _expand_words(org_id: str, stems_by_slot: dict[Slot, list[str]]) -> dict[Slot, Expansion]:
@@ -71,7 +74,7 @@ def _expand_words(org_id: str, stems_by_slot: dict[Slot, list[str]]) -> dict[Slo
     }
     forms: dict[str, list[str]] = defaultdict(list)
     completions: dict[str, list[str]] = defaultdict(list)
-    for is_completion, key, word in db.session.execute(SELECT_WORDS, parameters).all():
+    for is_completion, key, word in db.session.connection().execute(SELECT_WORDS, parameters).all():
         (completions if is_completion else forms)[key].append(word)
 
     expansions = {}

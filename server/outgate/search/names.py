@@ -1,45 +1,23 @@
-"""Finds people, conversations, loads and customers by a name as it was typed."""
+"""Finds conversations, loads and customers by a name as it was typed."""
 
 import re
 from collections.abc import Sequence
-from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Text, case, func, or_, select
 
-from outgate.accounts.models import User
 from outgate.conversations.access import Reader, is_readable_by
 from outgate.conversations.models import Conversation, ConversationKind, Membership
 from outgate.extensions import db
 from outgate.loads.models import Customer, Load, build_match_key
 from outgate.loads.predicates import has_identifier
-from outgate.messages.models import AuthorKind
-from outgate.operators.directory import list_operators
-from outgate.search.folding import compact_text, fold_characters
-from outgate.search.schemas import SearchPersonSchema
-from outgate.search.tokenizer import tokenize_text
+from outgate.search.folding import compact_text
+from outgate.search.people import find_person_ids
 from outgate.text import fold_text
 
 MAX_FILTER_MATCH_COUNT = 50
 NAME_SEPARATORS = " -_#/.,'&\N{EN DASH}\N{EM DASH}\N{RIGHT SINGLE QUOTATION MARK}"
 NAME_WORD = re.compile(f"[^{re.escape(NAME_SEPARATORS)}]+")
-
-
-def rank_people(org_id: str, name: str) -> list[tuple[int, SearchPersonSchema]]:
-    """List matching users and operators: whole names, then whole words, then prefixes."""
-    typed_words = _split_words(name)
-    users = select(User.id, User.display_name, User.role, User.active).where(User.org_id == org_id)
-    operators = [(item.id, item.name, None, item.enabled) for item in list_operators(org_id)]
-    matches = []
-    for person_id, full_name, role, active in [*db.session.execute(users), *operators]:
-        rank = _rank_name(typed_words, _split_words(full_name))
-        if rank is not None:
-            kind = AuthorKind.USER if role else AuthorKind.OPERATOR
-            person = SearchPersonSchema(
-                id=person_id, name=full_name, kind=kind, role=role, active=active
-            )
-            matches.append((rank, person))
-    return sorted(matches, key=lambda match: (match[0], match[1].name, match[1].id))
 
 
 def select_ranked_channels(reader: Reader, name: str) -> Select[Conversation, int]:
@@ -55,23 +33,14 @@ def select_ranked_channels(reader: Reader, name: str) -> Select[Conversation, in
     )
 
 
-def find_person_ids(reader: Reader, value: str) -> list[str]:
-    if compact_text(value) == "me":
-        return [reader.id]
-    has_id = or_(User.id == value, func.lower(User.email) == value.lower())
-    if user_id := db.session.scalar(select(User.id).where(User.org_id == reader.org_id, has_id)):
-        return [user_id]
-    if any(operator.id == value for operator in list_operators(reader.org_id)):
-        return [value]
-    matches = rank_people(reader.org_id, value)[:MAX_FILTER_MATCH_COUNT]
-    return [person.id for rank, person in matches if rank == matches[0][0]]
-
-
 def find_conversation_ids(reader: Reader, value: str) -> Sequence[UUID]:
     """Accept an id, a channel's name, or a person's name for the DMs with that person."""
     readable_ids = select(Conversation.id).where(is_readable_by(reader))
     if conversation_id := _parse_uuid(value):
         return db.session.scalars(readable_ids.where(Conversation.id == conversation_id)).all()
+    has_name = Conversation.folded_name == fold_text(value.removeprefix("#"))
+    if channel_ids := db.session.scalars(readable_ids.where(has_name)).all():
+        return channel_ids
     channels = select_ranked_channels(reader, value).limit(MAX_FILTER_MATCH_COUNT)
     if (matches := db.session.execute(channels).all()) or value.startswith("#"):
         return [channel.id for channel, rank in matches if rank == matches[0][1]]
@@ -85,8 +54,8 @@ def find_conversation_ids(reader: Reader, value: str) -> Sequence[UUID]:
 def find_load_ids(reader: Reader, value: str) -> Sequence[str]:
     conditions = [Load.id == value]
     if key := compact_text(value):
-        conditions = [
-            or_(Load.id == value, has_identifier(value)),
+        conditions += [
+            has_identifier(value),
             or_(Load.reference_key.regexp_match(rf"\D{key}$"), Load.container_key.endswith(key)),
             or_(Load.reference_key.contains(key), Load.container_key.contains(key)),
         ]
@@ -111,24 +80,6 @@ def _find_by_first_condition(
         if ids := db.session.scalars(matching_ids).all():
             return ids
     return []
-
-
-def _rank_name(typed_words: Sequence[str], name_words: Sequence[str]) -> int | None:
-    if not typed_words:
-        return None
-    if "".join(typed_words) == "".join(name_words):
-        return 0
-    if set(typed_words) <= set(name_words):
-        return 1
-    # Each word with the words after it, so that "obrien" finds "Pat O'Brien".
-    endings = ["".join(name_words[index:]) for index in range(len(name_words))]
-    has_prefixes = all(any(ending.startswith(word) for ending in endings) for word in typed_words)
-    return 2 if has_prefixes else None
-
-
-@lru_cache(maxsize=10_000)
-def _split_words(name: str) -> tuple[str, ...]:
-    return tuple(token.text for token in tokenize_text(fold_characters(name)))
 
 
 def _parse_uuid(value: str) -> UUID | None:

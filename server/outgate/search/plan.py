@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from itertools import chain
 
 from outgate.search.lexemes import (
+    ANY_DOCUMENT_TAG,
     join_with_or,
     quote_lexeme,
 )
@@ -46,7 +47,7 @@ def build_plan(
         expanded_clauses = [expand_clause(clause, expansions) for clause in clauses]
         if all(expanded_clauses):
             parts = [format_clause(org_id, clause) for clause in expanded_clauses]
-            plan.conditions[rank] = parts + exclusions
+            plan.conditions[rank] = (parts or [quote_lexeme(org_id, ANY_DOCUMENT_TAG)]) + exclusions
             plan.highlight_patterns.update(*expanded_clauses)
     return plan
 

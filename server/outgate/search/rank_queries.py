@@ -19,13 +19,13 @@ MAX_LINKED_LOAD_COUNT = 20
 def build_rank_queries(
     reader: Identity, plan: QueryPlan, search_type: SearchType
 ) -> dict[Rank, str]:
-    """Each tsquery includes the matches of the better ranks. An empty one matches everything."""
+    """Each tsquery includes the matches of the better ranks."""
     conditions = dict(plan.conditions)
     if Rank.WORD in conditions:
         if lexemes := _list_identifier_lexemes(plan.terms, search_type):
             has_identifier = format_any_lexeme(plan.org_id, lexemes)
             conditions[Rank.IDENTIFIER] = [*conditions[Rank.WORD], has_identifier]
-        if search_type == SearchType.FILES and plan.terms:
+        if search_type == SearchType.FILES:
             conditions[Rank.PREFIX] = _include_linked_loads(reader, plan)
     return {rank: " & ".join(parts) for rank, parts in conditions.items()}
 

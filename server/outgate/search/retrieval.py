@@ -1,33 +1,68 @@
-"""Finds the best hits without reading every match.
+"""Finds the best hits with one statement, without reading every match.
 
-GIN returns matches in no useful order, so a frequent word would need all of its matches sorted.
-The search instead moves back through widening periods and stops once the page cannot improve.
+GIN returns matches in no useful order. The statement therefore looks up one period at a time,
+newest first, sorts only that period's matches, and stops when the page is full.
 """
 
-from datetime import datetime, timedelta
-from typing import NamedTuple
+from datetime import datetime
+from functools import cache
 
+from pydantic_core import to_json
+from sqlalchemy import DateTime, Integer, Select, Text, Uuid, bindparam, select, text
+
+from outgate.accounts.models import User
+from outgate.conversations.access import is_readable_by
+from outgate.conversations.models import Conversation
 from outgate.extensions import db
-from outgate.search import statements
-from outgate.search.lexemes import WEEK, Tag, build_tag, format_any_lexeme, get_week_number
+from outgate.search.lexemes import PERIOD_PLACEHOLDER
 from outgate.search.models import SearchType
+from outgate.search.periods import format_period_number_sql
 from outgate.search.ranking import Hit, Rank
 from outgate.search.scope import LATEST_TIME, Scope
 
-# The newest documents are tested one by one. A file's vector is much larger than a message's.
-RECENT_DOCUMENT_COUNTS = dict.fromkeys(SearchType, 200) | {SearchType.MESSAGES: 1000}
-MIN_PERIOD_GROWTH = 4
-MAX_PERIOD_GROWTH = 32
-MIN_PERIOD = timedelta(days=1)
-# A longer period is not worth narrowing by week tags, so it extends to the oldest document.
-MAX_TAGGED_PERIOD = 26 * WEEK
 START_CURSOR = Hit(Rank.IDENTIFIER, LATEST_TIME, "")
 
-
-class Period(NamedTuple):
-    start_time: datetime
-    end_time: datetime
-    is_recent: bool = False
+# Each LATERAL item depends on the one before it, so they run as nested loops in result order.
+# OFFSET 0 stops the planner from merging a subquery into its parent and choosing another index.
+# The type is a literal, because a prepared statement could not otherwise use its partial index.
+MATCHES_SQL = """
+    SELECT ranks.rank, matches.*
+    FROM json_to_recordset(:ranks)
+        AS ranks(rank integer, template text, end_time timestamptz, end_id text),
+    LATERAL (
+        SELECT {newest_period} AS newest, {oldest_period} AS oldest
+        FROM search_documents
+        WHERE org_id = :org_id AND type = '{search_type}'
+            AND occurred_at BETWEEN :start_time AND ranks.end_time
+    ) AS bounds,
+    LATERAL generate_series(bounds.newest, bounds.oldest, -1) AS period,
+    LATERAL (
+        SELECT occurred_at, source_id, conversation_id
+        FROM (
+            SELECT * FROM search_documents
+            WHERE type = '{search_type}' AND vector @@ (
+                SELECT replace(ranks.template, :period_placeholder, to_hex(period))::tsquery
+            )
+            OFFSET 0
+        ) AS documents
+        WHERE org_id = :org_id AND occurred_at >= :start_time
+            AND (occurred_at, source_id) < (ranks.end_time, ranks.end_id)
+            {customer_condition}
+        ORDER BY occurred_at DESC, source_id DESC
+    ) AS matches
+    OFFSET 0
+"""
+CUSTOMER_CONDITION_SQL = """
+    AND (
+        load_id IN (
+            SELECT id FROM loads WHERE org_id = :org_id AND customer_id = ANY(:customer_ids)
+        )
+        OR conversation_id IN (
+            SELECT id FROM conversations
+            WHERE org_id = :org_id AND link_type = 'customer' AND link_id = ANY(:customer_ids)
+        )
+    )
+"""
 
 
 def find_hits(
@@ -38,87 +73,58 @@ def find_hits(
     cursor: Hit = START_CURSOR,
 ) -> list[Hit]:
     """Return the first `limit` readable hits after `cursor`, in result order."""
-    open_ranks = [rank for rank in tsqueries if rank >= cursor.rank]
-    if not open_ranks:
+    ranks = _list_rank_rows(scope, tsqueries, cursor)
+    if not ranks:
         return []
-    end_time = scope.end_time
-    if open_ranks == [cursor.rank]:
-        end_time = min(end_time, cursor.occurred_at + timedelta.resolution)
-    newest_time, recent_time = _find_recent_period(scope, search_type, end_time)
-    if newest_time is None:
-        return []
-
-    hits: list[Hit] = []
-    period = Period(recent_time or scope.start_time, end_time, is_recent=True)
-    while open_ranks:
-        worst_rank = max(open_ranks)
-        hits += _search_period(scope, search_type, tsqueries, worst_rank, period, limit, cursor)
-        # The sort is stable and each period is older than the last, so ties stay newest first.
-        hits = sorted(hits, key=lambda hit: hit.rank)[:limit]
-        if period.start_time == scope.start_time:
-            break
-        if len(hits) == limit:
-            open_ranks = [rank for rank in open_ranks if rank < hits[-1].rank]
-        filled_fraction = sum(hit.rank in open_ranks for hit in hits) / limit
-        period = _choose_next_period(scope, newest_time, period.start_time, filled_fraction)
-    return hits
-
-
-def _find_recent_period(
-    scope: Scope, search_type: SearchType, end_time: datetime
-) -> tuple[datetime | None, datetime | None]:
     parameters = {
-        "org_id": scope.reader.org_id,
-        "start_time": scope.start_time,
-        "end_time": end_time,
-        "recent_count": RECENT_DOCUMENT_COUNTS[search_type],
-    }
-    statement = statements.select_recent_period(search_type)
-    newest_time, recent_time = db.session.connection().execute(statement, parameters).one()
-    return newest_time, recent_time
-
-
-def _choose_next_period(
-    scope: Scope, newest_time: datetime, end_time: datetime, filled_fraction: float
-) -> Period:
-    """Choose a period that should fill the page twice over at the hit rate seen so far."""
-    growth = min(2 / filled_fraction, MAX_PERIOD_GROWTH) if filled_fraction else MAX_PERIOD_GROWTH
-    duration = max((newest_time - end_time) * max(growth, MIN_PERIOD_GROWTH), MIN_PERIOD)
-    if duration > MAX_TAGGED_PERIOD:
-        return Period(scope.start_time, end_time)
-    return Period(max(scope.start_time, end_time - duration), end_time)
-
-
-def _search_period(
-    scope: Scope,
-    search_type: SearchType,
-    tsqueries: dict[Rank, str],
-    worst_rank: Rank,
-    period: Period,
-    limit: int,
-    cursor: Hit,
-) -> list[Hit]:
-    parts = list(filter(None, [tsqueries[worst_rank], *scope.tag_tsqueries]))
-    uses_gin = bool(parts) and not period.is_recent
-    if uses_gin and period.end_time - period.start_time <= MAX_TAGGED_PERIOD:
-        weeks = range(get_week_number(period.start_time), get_week_number(period.end_time) + 1)
-        week_tags = (build_tag(Tag.WEEK, week) for week in weeks)
-        parts.append(format_any_lexeme(scope.reader.org_id, week_tags))
-    better_tsqueries = {rank: tsqueries[rank] for rank in tsqueries if rank < worst_rank}
-    parameters = {
+        "ranks": to_json(ranks).decode(),
+        "period_placeholder": PERIOD_PLACEHOLDER,
         "org_id": scope.reader.org_id,
         "reader_id": scope.reader.id,
         "customer_ids": scope.customer_ids,
-        "start_time": period.start_time,
-        "end_time": period.end_time,
-        "tsquery": " & ".join(parts) or None,
-        "identifier_tsquery": better_tsqueries.get(Rank.IDENTIFIER),
-        "word_tsquery": better_tsqueries.get(Rank.WORD),
-        "worst_rank": int(worst_rank),
-        "cursor_rank": int(cursor.rank),
-        "cursor_time": cursor.occurred_at,
-        "cursor_id": cursor.source_id,
+        "start_time": scope.start_time,
         "limit": limit,
     }
-    statement = statements.select_hits(search_type, uses_gin=uses_gin)
+    statement = _select_hits(search_type, has_customers=bool(scope.customer_ids))
     return [Hit(*row) for row in db.session.connection().execute(statement, parameters).all()]
+
+
+def _list_rank_rows(scope: Scope, tsqueries: dict[Rank, str], cursor: Hit) -> list[object]:
+    """Describe each rank from the cursor on. A rank omits the matches of the one before it."""
+    rows: list[object] = []
+    better_tsquery = None
+    for rank, tsquery in sorted(tsqueries.items()):
+        if rank >= cursor.rank and tsquery != better_tsquery:
+            omitted = [f"!({better_tsquery})"] if better_tsquery else []
+            template = " & ".join([tsquery, *omitted, *scope.tag_tsqueries])
+            end = (scope.end_time, "")
+            if rank == cursor.rank:
+                end = min(end, (cursor.occurred_at, cursor.source_id))
+            rows.append({"rank": rank, "template": template, "end_time": end[0], "end_id": end[1]})
+        better_tsquery = tsquery
+    return rows
+
+
+@cache
+def _select_hits(search_type: SearchType, *, has_customers: bool) -> Select[int, datetime, str]:
+    sql = MATCHES_SQL.format(
+        search_type=search_type,
+        newest_period=format_period_number_sql(search_type, "max(occurred_at)"),
+        oldest_period=format_period_number_sql(search_type, "min(occurred_at)"),
+        customer_condition=CUSTOMER_CONDITION_SQL if has_customers else "",
+    )
+    matches = (
+        text(sql)
+        .columns(rank=Integer, occurred_at=DateTime, source_id=Text, conversation_id=Uuid)
+        .subquery()
+    )
+    statement = select(matches.c.rank, matches.c.occurred_at, matches.c.source_id)
+    if search_type != SearchType.LOADS:
+        # A scalar subquery runs for one match at a time, and only until the page is full.
+        is_readable = (
+            select(is_readable_by(User))
+            .join_from(Conversation, User, User.id == bindparam("reader_id"))
+            .where(Conversation.id == matches.c.conversation_id)
+        )
+        statement = statement.where(is_readable.scalar_subquery())
+    return statement.limit(bindparam("limit", type_=Integer))

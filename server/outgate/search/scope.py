@@ -14,7 +14,7 @@ class Scope:
     reader: Identity
     # Expressions over tags, all of which must match.
     tag_tsqueries: list[str] = field(default_factory=list)
-    customer_ids: list[str] | None = None
+    customer_ids: list[str] = field(default_factory=list)
     start_time: datetime = EARLIEST_TIME
     # Exclusive.
     end_time: datetime = LATEST_TIME

@@ -8,6 +8,7 @@ from outgate.search.filters import build_scope
 from outgate.search.identifiers import MIN_SUFFIX_LENGTH
 from outgate.search.models import SearchType
 from outgate.search.parser import STRAIGHT_QUOTES, ParsedQuery, parse_query
+from outgate.search.people import list_matching_people
 from outgate.search.plan import QueryPlan, build_plan
 from outgate.search.rank_queries import build_rank_queries
 from outgate.search.ranking import Hit, format_cursor, parse_cursor
@@ -48,11 +49,12 @@ def search_records(reader: Reader, request: SearchQuery) -> SearchPageSchema:
         hits = find_page_hits(plan)
 
     source_ids = [hit.source_id for hit in hits[: request.limit]]
+    items = build_results(scope.reader, request.type, source_ids, plan)
     has_more = len(hits) > request.limit
     return SearchPageSchema(
-        items=build_results(scope.reader, request.type, source_ids, plan),
+        items=items,
         next_cursor=format_cursor(hits[request.limit - 1], bool(fallback)) if has_more else None,
-        corrected_query=fallback and correct_query(request.q, fallback, request.type, source_ids),
+        corrected_query=fallback and correct_query(request.q, fallback.mistyped_words, items),
     )
 
 
@@ -78,7 +80,7 @@ def find_suggestions(reader: Reader, query_text: str) -> SearchSuggestionsSchema
         return SearchSuggestionsSchema(channels=[], people=[])
     name = query_text.translate(STRAIGHT_QUOTES).replace('"', " ")
     channels = names.select_ranked_channels(reader, name).limit(MAX_SUGGESTION_COUNT)
-    people = [person for _, person in names.rank_people(reader.org_id, name) if person.active]
+    people = list_matching_people(reader.org_id, name)
     return SearchSuggestionsSchema(
         channels=db.session.scalars(channels).all(), people=people[:MAX_SUGGESTION_COUNT]
     )
@@ -96,6 +98,8 @@ def _choose_prefix_indexes(query: ParsedQuery) -> set[int]:
         return set()
     first, *rest = query.terms[-1].tokens
     has_separators = first.end - first.start > len(first.text)
+    if rest and rest[-1].is_container_serial:
+        return set()
     if first.is_number and not rest and (has_separators or len(first.text) < MIN_SUFFIX_LENGTH):
         return set()
     return {len(query.terms) - 1}

@@ -1,12 +1,20 @@
 """Lists the words that a mistyped word may stand for."""
 
 import re
+from functools import lru_cache
 from string import ascii_lowercase
+
+from outgate.search.tokenizer import stem_words
 
 DOUBLED_LETTER = re.compile(r"(.)\1")
 
 
-def list_corrections(word: str) -> set[str]:
+@lru_cache(maxsize=64)
+def list_correction_stems(word: str) -> frozenset[str]:
+    return frozenset(stem_words(_list_corrections(word)))
+
+
+def _list_corrections(word: str) -> set[str]:
     """Return the strings that are one edit from `word`, or that double a different letter."""
     corrections = set()
     for index in range(len(word) + 1):

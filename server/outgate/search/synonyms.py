@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import chain
 
-from outgate.search.spelling import list_corrections
+from outgate.search.spelling import list_correction_stems
 from outgate.search.tokenizer import stem_word, tokenize_text
 
 SYNONYM_GROUPS = [
@@ -73,4 +73,5 @@ def list_synonyms(words: Sequence[str]) -> list[Phrase]:
 
 
 def list_trade_term_corrections(word: str) -> list[str]:
-    return sorted(CORRECTABLE_TERMS & list_corrections(word))
+    stems = list_correction_stems(word)
+    return sorted(term for term in CORRECTABLE_TERMS if stem_word(term) in stems)

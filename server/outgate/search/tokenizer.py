@@ -35,8 +35,10 @@ DIGITS_BY_LETTER = {"o": "0", "i": "1", "l": "1", "s": "5"}
 
 def tokenize_text(folded_text: str) -> list[Token]:
     tokens: list[Token] = []
-    for match in TOKEN_PATTERN.finditer(repair_misread_digits(folded_text)):
+    for match in TOKEN_PATTERN.finditer(_repair_misread_digits(folded_text)):
         match match.lastgroup:
+            case "word" if match[0].islower():
+                tokens.append(Token(match[0].casefold(), match.start(), match.end()))
             case "word":
                 tokens += _split_word(match[0], match.start())
             case "serial":
@@ -54,7 +56,7 @@ def tokenize_text(folded_text: str) -> list[Token]:
     return tokens
 
 
-def repair_misread_digits(text: str) -> str:
+def _repair_misread_digits(text: str) -> str:
     return MISREAD_DIGIT.sub(lambda match: DIGITS_BY_LETTER[match[0].lower()], text)
 
 
@@ -69,7 +71,7 @@ def stem_word(word: str) -> str:
 
 
 def _split_word(word: str, start: int) -> list[Token]:
-    if word.islower() or word.istitle() or word.isupper():
+    if word.istitle() or word.isupper():
         return [Token(word.casefold(), start, start + len(word))]
     boundaries = [0, *(match.start() for match in CAMEL_CASE_BOUNDARY.finditer(word)), len(word)]
     return [

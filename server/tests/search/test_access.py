@@ -24,7 +24,7 @@ from tests.support.search import (
 
 # These sort before "settled", so a truncated expansion of "se" would lose that word.
 HIDDEN_COMPLETIONS = " ".join(
-    f"sea{letter}" for letter in ascii_lowercase[: MAX_COMPLETION_COUNT + 1]
+    f"sea{letter}" for letter in ascii_lowercase[: MAX_COMPLETION_COUNT * 2]
 )
 HIDDEN_TEXT = f"chassis chasis chases settlement confidential prepull 4471 {HIDDEN_COMPLETIONS}"
 QUERIES = [
@@ -85,7 +85,6 @@ def create_other_org_content(_teammate):
         create_records(create_channel(outsider, name=name), outsider, HIDDEN_TEXT)
 
 
-@pytest.mark.usefixtures("short_recent_period")
 @pytest.mark.parametrize("create_content", [create_private_content, create_other_org_content])
 def test_unreadable_content_changes_no_response(search, org, create_content):
     teammate = create_user(org, display_name="Quinn Adler")

@@ -7,8 +7,6 @@ from outgate.search import service
 from tests.support.factories import create_load, create_message
 from tests.support.search import list_record_ids
 
-pytestmark = pytest.mark.usefixtures("short_recent_period")
-
 NEWEST_TIME = datetime(2025, 6, 1, tzinfo=UTC)
 
 

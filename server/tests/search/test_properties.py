@@ -53,7 +53,7 @@ separators = st.lists(
 ).map("".join)
 
 
-def test_no_query_causes_a_server_error(search, channel, user, short_recent_period):
+def test_no_query_causes_a_server_error(search, channel, user):
     for _ in range(4):
         create_message(channel, user, " ".join(WORDS))
     create_indexed_file(channel, user, "B-L.pdf", WORDS)
