@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Row, bindparam, literal, null, select, union_all
+from sqlalchemy import CompoundSelect, Row, bindparam, literal, null, select, union_all
 
 from outgate.accounts.models import User
 from outgate.conversations.access import Reader
@@ -15,7 +15,7 @@ from outgate.search.folding import compact_text, fold_characters
 from outgate.search.schemas import SearchPersonSchema
 from outgate.search.tokenizer import tokenize_text
 
-SELECT_PEOPLE = union_all(
+SELECT_PEOPLE: CompoundSelect[*tuple[Any, ...]] = union_all(
     select(
         User.id,
         User.display_name.label("name"),

@@ -92,7 +92,7 @@ def find_hits(
 def _list_rank_rows(scope: Scope, tsqueries: dict[Rank, str], cursor: Hit) -> list[object]:
     """Describe each rank from the cursor on. A rank omits the matches of the one before it."""
     rows: list[object] = []
-    better_tsquery = None
+    better_tsquery = ""
     for rank, tsquery in sorted(tsqueries.items()):
         if rank >= cursor.rank and tsquery != better_tsquery:
             omitted = [f"!({better_tsquery})"] if better_tsquery else []
@@ -127,4 +127,5 @@ def _select_hits(search_type: SearchType, *, has_customers: bool) -> Select[int,
             .where(Conversation.id == matches.c.conversation_id)
         )
         statement = statement.where(is_readable.scalar_subquery())
-    return statement.limit(bindparam("limit", type_=Integer))
+    # With the limit hidden in a subquery, PostgreSQL reuses the prepared plan.
+    return statement.limit(select(bindparam("limit", type_=Integer)).scalar_subquery())
