@@ -85,7 +85,8 @@ def correct_query(
 
 
 def _has_readable_match(reader: Identity, clause: ExpandedClause) -> bool:
-    if not clause:
+    # A typo often splits into two real words, so only single words count as evidence.
+    if not (word_patterns := [pattern for pattern in clause if len(pattern) == 1]):
         return False
-    tsqueries = {Rank.WORD: format_clause(reader.org_id, clause)}
+    tsqueries = {Rank.WORD: format_clause(reader.org_id, word_patterns)}
     return any(find_hits(Scope(reader), item, tsqueries, limit=1) for item in SearchType)

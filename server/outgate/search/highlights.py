@@ -48,7 +48,9 @@ def _choose_snippet_span(text: str, spans: list[Span]) -> Span:
         matched_text = " ".join(text[left:right] for left, right in nearby_spans)
         return len(set(matched_text.casefold().split()))
 
-    anchor = spans[max(range(len(spans)), key=count_matched_words)] if spans else (0, 0)
+    anchor = spans[0] if spans else (0, 0)
+    if len(spans) > 1:
+        anchor = spans[max(range(len(spans)), key=count_matched_words)]
     start = 0
     if anchor[0] > SNIPPET_LEAD_LENGTH:
         space_index = text.find(" ", anchor[0] - SNIPPET_LEAD_LENGTH, anchor[0])

@@ -108,5 +108,6 @@ def _choose_prefix_indexes(query: ParsedQuery) -> set[int]:
 def _count_hits(scope: Scope, search_type: SearchType, plan: QueryPlan) -> int:
     if not (tsqueries := build_rank_queries(scope.reader, plan, search_type)):
         return 0
+    # The last rank's tsquery includes every match.
     rank = max(tsqueries)
     return len(find_hits(scope, search_type, {rank: tsqueries[rank]}, MAX_RESULT_COUNT))

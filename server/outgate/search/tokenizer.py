@@ -28,7 +28,7 @@ TOKEN_PATTERN = re.compile(
 CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])|(?<=[A-Z])(?=[A-Z][a-z]{2})")
 # OCR and people both put these letters where a digit belongs.
 MISREAD_DIGIT = re.compile(
-    r"[OoIilSs] (?: (?<=\d.)(?=\d\d) | (?<=\d\d.)(?=\d) | (?<=\d{3}[OoIi])\b )", re.VERBOSE
+    r"[OoIilSs] (?<=\d.) (?: (?=\d\d) | (?<=\d\d.)(?=\d) | (?<=\d{3}[OoIi])\b )", re.VERBOSE
 )
 DIGITS_BY_LETTER = {"o": "0", "i": "1", "l": "1", "s": "5"}
 
@@ -37,7 +37,7 @@ def tokenize_text(folded_text: str) -> list[Token]:
     tokens: list[Token] = []
     for match in TOKEN_PATTERN.finditer(_repair_misread_digits(folded_text)):
         match match.lastgroup:
-            case "word" if match[0].islower():
+            case "word" if match[0][1:].islower():
                 tokens.append(Token(match[0].casefold(), match.start(), match.end()))
             case "word":
                 tokens += _split_word(match[0], match.start())
@@ -71,7 +71,7 @@ def stem_word(word: str) -> str:
 
 
 def _split_word(word: str, start: int) -> list[Token]:
-    if word.istitle() or word.isupper():
+    if word.isupper() or len(word) == 1:
         return [Token(word.casefold(), start, start + len(word))]
     boundaries = [0, *(match.start() for match in CAMEL_CASE_BOUNDARY.finditer(word)), len(word)]
     return [
