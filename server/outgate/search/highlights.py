@@ -13,7 +13,8 @@ from outgate.search.tokenizer import tokenize_text
 from outgate.search.tokens import Token
 
 SNIPPET_LENGTH = 140
-# Short enough that the first match is visible in two lines on a small phone.
+# About two lines on a small phone. A snippet starts later only if its match ends past this.
+VISIBLE_LENGTH = 70
 SNIPPET_LEAD_LENGTH = 40
 ELLIPSIS = "…"
 
@@ -52,7 +53,7 @@ def _choose_snippet_span(text: str, spans: list[Span]) -> Span:
     if len(spans) > 1:
         anchor = spans[max(range(len(spans)), key=count_matched_words)]
     start = 0
-    if anchor[0] > SNIPPET_LEAD_LENGTH:
+    if anchor[0] > SNIPPET_LEAD_LENGTH and anchor[1] > VISIBLE_LENGTH:
         space_index = text.find(" ", anchor[0] - SNIPPET_LEAD_LENGTH, anchor[0])
         start = space_index + 1 if space_index >= 0 else anchor[0]
     end = start + SNIPPET_LENGTH
