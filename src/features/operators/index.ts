@@ -4,7 +4,6 @@ export {OperatorAnswerLink} from './components/OperatorAnswerLink';
 export {OperatorRequestField} from './components/OperatorRequestField';
 export {OperatorWorkingIndicator} from './components/OperatorWorkingIndicator';
 export {PromptChipList} from './components/PromptChipList';
-export {useOpenMessage} from './hooks/useOpenMessage';
 export {useSendRequest} from './hooks/useSendRequest';
 export {useStartLoadThread} from './hooks/useStartLoadThread';
 export {refreshWaitingApprovals, registerApprovalListeners} from './services/approvalListeners';

@@ -12,6 +12,7 @@ import {selectEscalations} from '../state/homeSlice';
 const ZERO_COUNTS = {
   ownLoadCount: 0,
   needsMeCount: 0,
+  approvalCount: 0,
   escalationCount: 0,
   needsAttentionCount: 0,
   unreadCount: 0,
@@ -31,6 +32,7 @@ test.each([
   [{needsMeCount: 1, escalationCount: 2}, '1 load needs you'],
   [{escalationCount: 2, needsAttentionCount: 9}, '2 open escalations'],
   [{needsAttentionCount: 9, unreadCount: 1}, '9 loads to watch'],
+  [{approvalCount: 2, unreadCount: 1}, '2 approvals waiting'],
   [{unreadCount: 1}, 'You have new messages'],
   [{}, 'All clear'],
 ])('the headline for %j is %s', (counts, expected) => {

@@ -8,13 +8,20 @@ import {
   isOpen,
   syncLoads,
 } from '@features/loads';
+import {refreshWaitingApprovals, selectWaitingApprovals} from '@features/operators';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {getHeadline, type HeadlineCounts} from '../services/headlines';
 import {syncEscalations} from '../services/homeSync';
 import {selectEscalations, selectHomeError} from '../state/homeSlice';
 
-const SYNC_THUNKS = [syncLoads, syncEscalations, syncConversations, syncAlerts];
+const SYNC_THUNKS = [
+  syncLoads,
+  syncEscalations,
+  syncConversations,
+  syncAlerts,
+  refreshWaitingApprovals,
+];
 
 export function useHome() {
   const dispatch = useAppDispatch();
@@ -22,11 +29,13 @@ export function useHome() {
   const loadsByFilter = useAppSelector(selectLoadsByFilter);
   const ownLoads = useAppSelector(selectOwnLoads);
   const escalations = useAppSelector(selectEscalations);
+  const waitingApprovals = useAppSelector(selectWaitingApprovals);
   const unreadConversations = useAppSelector(selectUnreadConversations);
   const error = useAppSelector(state => selectLoadsError(state) ?? selectHomeError(state));
   const counts: HeadlineCounts = {
     ownLoadCount: ownLoads.filter(isOpen).length,
     needsMeCount: loadsByFilter.needsMe.length,
+    approvalCount: waitingApprovals.length,
     escalationCount: escalations?.length ?? 0,
     needsAttentionCount: loadsByFilter.needsAttention.length,
     unreadCount: unreadConversations.length,
@@ -36,9 +45,12 @@ export function useHome() {
     isLoaded: areLoadsFetched && escalations !== null,
     error,
     headline: getHeadline(counts),
-    isCaughtUp: counts.needsMeCount + counts.escalationCount + counts.unreadCount === 0,
+    isCaughtUp:
+      counts.needsMeCount + counts.approvalCount + counts.escalationCount + counts.unreadCount ===
+      0,
     loadsByFilter,
     ownLoads,
+    waitingApprovals,
     escalations: escalations ?? [],
     unreadConversations,
     refresh: () => Promise.all(SYNC_THUNKS.map(createThunk => dispatch(createThunk()))),

@@ -6,12 +6,14 @@ import {EmptyListNotice} from '@shared/components/EmptyListNotice';
 import {ScrollScreen} from '@shared/components/ScrollScreen';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 
+import {CommandField} from '../components/CommandField';
 import {DriverLoads} from '../components/DriverLoads';
 import {EscalationList} from '../components/EscalationList';
 import {HomeFallback} from '../components/HomeFallback';
 import {HomeHeading} from '../components/HomeHeading';
 import {LoadCounts} from '../components/LoadCounts';
 import {UnreadList} from '../components/UnreadList';
+import {WaitingApprovals} from '../components/WaitingApprovals';
 import {useHome} from '../hooks/useHome';
 
 export function HomeScreen() {
@@ -27,6 +29,8 @@ export function HomeScreen() {
       <NotificationPermissionBanner isRounded />
       <DriverLoads loads={home.ownLoads} now={now} />
       <LoadCounts loadsByFilter={home.loadsByFilter} />
+      <CommandField />
+      <WaitingApprovals actions={home.waitingApprovals} />
       <EscalationList escalations={home.escalations} now={now} />
       <UnreadList conversations={home.unreadConversations} now={now} />
       {home.isCaughtUp && (

@@ -4,6 +4,7 @@ export interface HeadlineCounts {
   /** The open loads that the user drives. */
   ownLoadCount: number;
   needsMeCount: number;
+  approvalCount: number;
   escalationCount: number;
   needsAttentionCount: number;
   unreadCount: number;
@@ -24,6 +25,9 @@ export function getHeadline(counts: HeadlineCounts): string {
   }
   if (counts.needsMeCount > 0) {
     return `${formatCount(counts.needsMeCount, 'load needs', 'loads need')} you`;
+  }
+  if (counts.approvalCount > 0) {
+    return `${formatCount(counts.approvalCount, 'approval')} waiting`;
   }
   if (counts.escalationCount > 0) {
     return formatCount(counts.escalationCount, 'open escalation');

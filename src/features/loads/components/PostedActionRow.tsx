@@ -1,9 +1,10 @@
 import type {PostedAction} from '@core/api/generated';
 import {useCurrentUser} from '@features/auth';
 import {getFirstName, MemberAvatar, selectMemberName} from '@features/conversations';
-import {ActionStatusPill, useOpenMessage} from '@features/operators';
+import {ActionStatusPill} from '@features/operators';
 import {ListRow} from '@shared/components/ListRow';
 import {useAppSelector} from '@shared/hooks/useAppStore';
+import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 import {formatListTime} from '@shared/utils/time';
 
 export interface PostedActionRowProps {

@@ -58,10 +58,10 @@ test('only an attachment whose file exists can be opened', async () => {
   expect(screen.getByRole('button')).toHaveTextContent('POD.pdf');
 });
 
-test('a middle column is shown with its title on the second line', async () => {
+test('a middle column is shown with its title above the detail', async () => {
   await renderCardContent({table: buildTable(1)});
 
-  expect(screen.getByText('Days late: 12 · Marlow Tile')).toBeOnTheScreen();
+  expect(screen.getByText('Days late: 12 Marlow Tile')).toBeOnTheScreen();
 });
 
 test('a long table shows its remaining rows on request', async () => {

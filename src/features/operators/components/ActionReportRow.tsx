@@ -6,22 +6,21 @@ import {AppText} from '@shared/components/AppText';
 import {RowPressable} from '@shared/components/RowPressable';
 import {CARD_PADDING} from '@shared/constants/layout';
 import {MIN_TOUCH_TARGET, SPACING} from '@shared/constants/theme';
-
-import {useOpenMessage} from '../hooks/useOpenMessage';
+import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 
 interface ActionReportRowProps {
   columns: ActionColumn[];
   row: ActionRow;
 }
 
-/** A middle cell has no column on screen; it is shown with its title on the second line. */
+/** A middle cell has no column on screen; it is shown with its title in the caption. */
 export function ActionReportRow({columns, row}: ActionReportRowProps) {
   const navigation = useNavigation();
   const openMessage = useOpenMessage();
   const {cells, detail, loadId, message} = row;
   const isPressable = message !== null || loadId !== null;
   const titledCells = cells.map((cell, index) => cell && `${columns[index].title}: ${cell}`);
-  const secondLine = [...titledCells.slice(1, -1), detail].filter(Boolean).join(' · ');
+  const caption = [...titledCells.slice(1, -1), detail].filter(Boolean).join('\n');
   const label = [...titledCells, detail].filter(Boolean).join(', ');
 
   function openSource() {
@@ -40,9 +39,9 @@ export function ActionReportRow({columns, row}: ActionReportRowProps) {
         </AppText>
         {cells.length > 1 && <AppText style={styles.lastCell}>{cells.at(-1)}</AppText>}
       </View>
-      {secondLine !== '' && (
+      {caption !== '' && (
         <AppText variant="caption" tone="neutral">
-          {secondLine}
+          {caption}
         </AppText>
       )}
     </View>

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingTop: SPACING.xs,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
   ownRow: {justifyContent: 'flex-end'},

@@ -1,0 +1,95 @@
+import {disconnectNetwork} from '../support/appActions';
+import {clickButton, openConversationsTab} from '../support/conversationActions';
+import {buildPdf, createLoadChannel, getCard, uploadFile} from '../support/fileActions';
+import {getMessageRow, openConversation, sendText} from '../support/messagingActions';
+import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
+
+test('approval on Home, in its thread and on its load', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('dispatcher'));
+
+  await expect(page.getByText('Waiting for your approval')).toBeVisible();
+  await captureScene(page, 'operator-home');
+
+  await getCard(page, 'Add \\$').click();
+  await expect(page.getByText('Needs your approval')).toBeVisible();
+  await captureScene(page, 'operator-approval');
+
+  await page.getByRole('link', {name: 'DR-1012'}).click();
+  await getCard(page, 'Add \\$').scrollIntoViewIfNeeded();
+  await captureScene(page, 'operator-load-actions');
+
+  await clickButton(page, 'Ask operator');
+  await page.getByRole('radio', {name: 'Billing'}).click();
+  await captureScene(page, 'operator-ask');
+});
+
+test('introduction, report and choices', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('admin'));
+
+  await openConversationsTab(page);
+  await clickButton(page, 'Message the Collections operator');
+  await expect(page.getByRole('button', {name: 'Show the aging report'})).toBeVisible();
+  await captureScene(page, 'operator-introduction');
+
+  await clickButton(page, 'Which invoices are overdue?');
+  await expect(getMessageRow(page, 'Done')).toBeVisible();
+  await captureScene(page, 'operator-report');
+
+  await sendText(page, 'What does Northgate owe?');
+  await expect(page.getByRole('button', {name: 'Northgate Apparel', exact: true})).toBeVisible();
+  await captureScene(page, 'operator-choices');
+});
+
+test('rejected, failed and offline cards', async ({org, connectUser, openApp}) => {
+  const load = await org.createLoad({status: 'delivered', driverId: org.driver.id});
+  const driver = await connectUser(org.driver);
+  const channel = await createLoadChannel(driver, load.id);
+  const page = await openApp(org.billing);
+
+  await page.getByLabel('Ask the command assistant').fill('Add a $75 lumper charge to DR-1001');
+  await clickButton(page, 'Send request');
+  await clickButton(page, 'Reject');
+  await sendText(page, 'Send the invoice for DR-1001');
+  await expect(getMessageRow(page, 'Failed')).toBeVisible();
+  await captureScene(page, 'operator-failed');
+
+  const pod = await uploadFile(driver, await buildPdf('POD DR-1001.pdf'));
+  await driver.sendMessage(channel.id, '', {fileIds: [pod.id]});
+  await clickButton(page, 'Try again');
+  await expect(page.getByText('Needs your approval')).toBeVisible();
+  await disconnectNetwork(page);
+  await captureScene(page, 'operator-invoice-offline');
+});
+
+test('working, overdue and answered requests', async ({org, connectUser, openApp}) => {
+  const load = await org.createLoad({dispatcherId: org.dispatcher.id});
+  const dispatcher = await connectUser(org.dispatcher);
+  const channel = await createLoadChannel(dispatcher, load.id);
+  for (const body of [
+    '@Command where is this load?',
+    '@Billing add a $75 lumper charge',
+    '@Payables calculate per diem',
+    '@Billing invoice status',
+  ]) {
+    const {id} = await dispatcher.sendMessage(channel.id, body);
+    await dispatcher.waitForEvent('operator:reply', ({parentId}) => parentId === id);
+  }
+  const page = await openApp(org.dispatcher);
+  // An answer takes under a second, so the response is rewritten to the state before it.
+  await page.route(`**/conversations/${channel.id}/messages*`, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    [0, 90_000].forEach((ageMs, index) =>
+      Object.assign(json.items[index], {
+        pendingOperatorIds: json.items[index].mentionIds,
+        replyCount: 0,
+        createdAt: new Date(Date.now() - ageMs).toISOString(),
+      }),
+    );
+    await route.fulfill({response, json});
+  });
+
+  await openConversation(page, 'DR-1001');
+  await expect(page.getByText('Billing is working on it')).toBeVisible();
+  await captureScene(page, 'operator-working');
+});

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+
+import {getErrorMessage} from '@core/api/errorMessages';
+import {getOrCreateDirectMessage, selectAvailableOperators} from '@features/conversations';
+import {OperatorRequestField, PromptChipList, useSendRequest} from '@features/operators';
+import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
+import {useToast} from '@shared/hooks/useToast';
+
+interface CommandFieldProps {
+  /** Replaces the send button while the field is empty. */
+  idleAction?: ReactNode;
+}
+
+/** Sends a request in the user's DM with the command assistant, and opens that DM. */
+export function CommandField({idleAction}: CommandFieldProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const sendRequest = useSendRequest();
+  const operator = useAppSelector(selectAvailableOperators).find(
+    ({domain}) => domain === 'command',
+  );
+  const [text, setText] = useState('');
+  const [isSubmitting, setIsSubmitting] = useState(false);
+
+  async function submitRequest(body: string) {
+    if (!operator || isSubmitting) {
+      return;
+    }
+    setIsSubmitting(true);
+    try {
+      const {id: conversationId} = await dispatch(getOrCreateDirectMessage([operator.id]));
+      if (sendRequest({target: {conversationId}, parentId: null}, body)) {
+        setText(currentText => (currentText === body ? '' : currentText));
+        navigation.navigate('Conversation', {conversationId});
+      }
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+    } finally {
+      setIsSubmitting(false);
+    }
+  }
+
+  if (!operator) {
+    return null;
+  }
+  return (
+    <>
+      <OperatorRequestField
+        label="Ask the command assistant"
+        value={text}
+        idleAction={idleAction}
+        isSubmitDisabled={isSubmitting}
+        onChangeText={setText}
+        onSubmit={() => submitRequest(text)}
+      />
+      <PromptChipList layout="scroll" prompts={operator.exampleRequests} onSelect={submitRequest} />
+    </>
+  );
+}
