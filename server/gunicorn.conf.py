@@ -7,3 +7,5 @@ worker_connections = 5000
 preload_app = False
 # Sockets stay open until they are closed, and the app reconnects by itself.
 graceful_timeout = 5
+# Outlasts a load balancer's idle timeout, so that it never reuses a connection as it closes.
+keepalive = 75

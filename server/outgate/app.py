@@ -60,7 +60,9 @@ BLUEPRINTS = [
 
 def create_api() -> APIFlask:
     """Create the application with its routes only, which is enough to generate OpenAPI."""
-    app = APIFlask("outgate", title="Outgate API", version="1.0.0", enable_openapi=False)
+    app = APIFlask(
+        "outgate", title="Outgate API", version="1.0.0", enable_openapi=False, static_folder=None
+    )
     app.url_map.converters["identifier"] = IdentifierConverter
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

@@ -3,7 +3,7 @@ import json
 import pytest
 from pydantic import ValidationError
 
-from outgate.config import Settings
+from outgate.config import DatabaseSettings, Settings, load_settings
 from outgate.openapi import OUTPUT_PATH, render_document
 from tests.support.factories import build_auth_headers
 
@@ -14,6 +14,15 @@ def test_settings_require_each_secret(settings, monkeypatch, name):
 
     with pytest.raises(ValidationError, match=name):
         Settings(**settings.model_dump(exclude={name}))
+
+
+def test_missing_setting_stops_the_server_with_its_name(monkeypatch, capsys):
+    monkeypatch.setenv("DATABASE_URL", "")
+
+    with pytest.raises(SystemExit):
+        load_settings(DatabaseSettings)
+
+    assert capsys.readouterr().err == "Outgate cannot start:\n  DATABASE_URL is not set\n"
 
 
 def test_health_answers_without_a_token(client):

@@ -1,6 +1,10 @@
 import pytest
+from sqlalchemy import select
 
+from outgate.accounts.models import AuthSession
+from outgate.accounts.sessions import delete_ended_sessions
 from outgate.conversations.audience import build_conversation_change
+from outgate.extensions import db
 from outgate.realtime.connections import disconnect_ended_sessions
 from outgate.realtime.publish import publish_event
 from outgate.transaction import commit_transaction, roll_back_transaction
@@ -37,6 +41,26 @@ def test_sign_out_disconnects_the_socket(app, client, user):
     token = create_token(user)
     socket = SocketClient(app, {"token": token})
     client.post("/auth/logout", headers=build_bearer_headers(token))
+
+    disconnect_ended_sessions()
+
+    assert not socket.is_connected
+
+
+def test_purge_deletes_only_ended_sessions(client, user):
+    create_token(user)
+    client.post("/auth/logout", headers=build_bearer_headers(create_token(user)))
+
+    delete_ended_sessions()
+
+    statement = select(AuthSession.revoked).where(AuthSession.user_id == user.id)
+    assert db.session.scalars(statement).all() == [False]
+
+
+def test_socket_of_a_purged_session_is_disconnected(user, connect_socket):
+    socket = connect_socket(user)
+    user.active = False
+    delete_ended_sessions()
 
     disconnect_ended_sessions()
 

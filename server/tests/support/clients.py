@@ -47,6 +47,10 @@ class SocketClient:
     def list_payloads(self, event_name):
         return [event["args"][0] for event in self._collect_events() if event["name"] == event_name]
 
+    def list_error_codes(self):
+        payloads = [event["args"][0] for event in self._collect_events()]
+        return [payload["error"]["code"] for payload in payloads if "error" in payload]
+
     def send_message(self, conversation, body="Empty is in", **fields):
         """Emit `message:send`, or `thread:reply` if `parentId` is given, and return the ack."""
         payload = {"clientId": uuid4().hex, "conversationId": str(conversation.id), "body": body}
