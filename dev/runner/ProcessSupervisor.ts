@@ -1,4 +1,4 @@
-import {spawn, type ChildProcess} from 'node:child_process';
+import {spawn, spawnSync, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {setTimeout as delay} from 'node:timers/promises';
@@ -18,6 +18,8 @@ export interface Command {
   executable: string;
   args: string[];
   environment?: Record<string, string>;
+  /** Defaults to the current user. */
+  owner?: {uid: number; gid: number};
 }
 
 async function isUrlReady(url: string, signal: AbortSignal): Promise<boolean> {
@@ -35,13 +37,19 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearTimeout(killTimer);
 }
 
+function listChildIds(parent: ChildProcess): number[] {
+  const {stdout} = spawnSync('pgrep', ['-P', String(parent.pid)], {encoding: 'utf8'});
+  return stdout.split('\n').filter(Boolean).map(Number);
+}
+
 function buildExitError(command: Command, status: number | string): StackError {
   return new StackError(`${command.name} exited with status=${status}.`);
 }
 
 /** Runs child processes with prefixed output and stops them together. */
 export class ProcessSupervisor {
-  private readonly children = new Set<ChildProcess>();
+  private readonly children = new Map<ChildProcess, Command>();
+  private readonly killedCommands = new Set<Command>();
   private readonly abortController = new AbortController();
   private isStdoutEnabled = false;
   private isStopping = false;
@@ -49,7 +57,10 @@ export class ProcessSupervisor {
   /** Aborts when a service exits or `stopSignal` aborts. */
   readonly signal = this.abortController.signal;
 
-  constructor(stopSignal?: AbortSignal) {
+  constructor(
+    stopSignal?: AbortSignal,
+    private readonly writeLine = (line: string) => console.error('%s', line),
+  ) {
     stopSignal?.throwIfAborted();
     stopSignal?.addEventListener('abort', () => this.abortController.abort(stopSignal.reason));
   }
@@ -57,9 +68,32 @@ export class ProcessSupervisor {
   /** Starts a process that is expected to run until `stopProcesses`. */
   startService(command: Command): void {
     this.runProcess(command).then(
-      status => this.abortController.abort(buildExitError(command, status)),
+      status => {
+        if (!this.killedCommands.delete(command)) {
+          this.abortController.abort(buildExitError(command, status));
+        }
+      },
       error => this.abortController.abort(error),
     );
+  }
+
+  signalService(name: string, signal: NodeJS.Signals): void {
+    const [child] = this.getService(name);
+    child.kill(signal);
+  }
+
+  /** Ends a service without stopping the others, and returns the command that restarts it. */
+  async killService(name: string, signal: NodeJS.Signals): Promise<Command> {
+    const [child, command] = this.getService(name);
+    this.killedCommands.add(command);
+    if (signal === 'SIGKILL') {
+      // A process cannot forward SIGKILL to its workers. SIGSTOP keeps it from replacing them.
+      child.kill('SIGSTOP');
+      listChildIds(child).forEach(workerId => process.kill(workerId, signal));
+    }
+    child.kill(signal);
+    await once(child, 'exit');
+    return command;
   }
 
   /** Runs a process that is expected to exit with status 0. */
@@ -97,7 +131,15 @@ export class ProcessSupervisor {
   async stopProcesses(): Promise<void> {
     this.isStopping = true;
     this.abortController.abort();
-    await Promise.all([...this.children].map(stopProcess));
+    await Promise.all([...this.children.keys()].map(stopProcess));
+  }
+
+  private getService(name: string): [ChildProcess, Command] {
+    const service = [...this.children].find(([, command]) => command.name === name);
+    if (!service) {
+      throw new StackError(`No running service has name=${name}.`);
+    }
+    return service;
   }
 
   /** Resolves to the exit code, or to the name of the signal that ended the process. */
@@ -107,6 +149,7 @@ export class ProcessSupervisor {
       cwd: PROJECT_DIRECTORY,
       env: {...process.env, ...command.environment},
       stdio: ['ignore', 'pipe', 'pipe'],
+      ...command.owner,
     });
     createInterface(child.stderr).on('line', line => this.printLine(command, line));
     createInterface(child.stdout).on('line', line => {
@@ -115,7 +158,7 @@ export class ProcessSupervisor {
       }
     });
 
-    this.children.add(child);
+    this.children.set(child, command);
     try {
       await once(child, 'exit');
     } finally {
@@ -128,7 +171,8 @@ export class ProcessSupervisor {
 
   private printLine(command: Command, line: string): void {
     if (line.trim() && !this.isStopping) {
-      console.error('%s %s', `[${command.name}]`.padEnd(PREFIX_WIDTH), line);
+      const prefix = `[${command.name}]`.padEnd(PREFIX_WIDTH);
+      this.writeLine(`${prefix} ${line}`);
     }
   }
 }

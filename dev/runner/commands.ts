@@ -25,11 +25,27 @@ function buildWorkerArguments(queue: string, concurrency: number): string[] {
   ];
 }
 
-export function buildServerCommands(
+export function buildApiCommand(
+  options: StackOptions,
+  environment: Record<string, string>,
+): Command {
+  const moduleArguments = [
+    'gunicorn',
+    '--config=server/gunicorn.conf.py',
+    `--bind=${getBindAddress(options)}:${options.ports.api}`,
+    `--workers=${options.apiProcessCount}`,
+    '--log-level=warning',
+    '--no-control-socket',
+  ];
+  return buildPythonCommand('api', moduleArguments, environment);
+}
+
+/** Returns the commands of the mock platform, the mail sink and Celery. */
+export function buildServiceCommands(
   options: StackOptions,
   environment: Record<string, string>,
 ): Command[] {
-  const {ports, apiProcessCount, dataDirectory} = options;
+  const {ports, dataDirectory} = options;
   const argumentsByName = {
     platform: ['dev.mock_platform'],
     mail: [
@@ -38,14 +54,6 @@ export function buildServerCommands(
       `--listen=${LOOPBACK_ADDRESS}:${ports.mail}`,
       '--class=aiosmtpd.handlers.Mailbox',
       getDataPaths(dataDirectory).mail,
-    ],
-    api: [
-      'gunicorn',
-      '--config=server/gunicorn.conf.py',
-      `--bind=${getBindAddress(options)}:${ports.api}`,
-      `--workers=${apiProcessCount}`,
-      '--log-level=warning',
-      '--no-control-socket',
     ],
     worker: buildWorkerArguments('default', 2),
     'file worker': buildWorkerArguments('files', 1),

@@ -2,10 +2,11 @@ import {rmSync} from 'node:fs';
 
 import {checkPrerequisites} from './checkPrerequisites';
 import {
+  buildApiCommand,
   buildMetroCommand,
   buildPreviewCommands,
   buildPythonCommand,
-  buildServerCommands,
+  buildServiceCommands,
 } from './commands';
 import {buildEnvironment} from './environment';
 import {getDataPaths} from './paths';
@@ -27,7 +28,8 @@ async function startServer(
   {environment, urls}: Stack,
 ): Promise<void> {
   await supervisor.runTask(buildPythonCommand('database', ['dev.database', 'create'], environment));
-  buildServerCommands(options, environment).forEach(command => supervisor.startService(command));
+  supervisor.startService(buildApiCommand(options, environment));
+  buildServiceCommands(options, environment).forEach(command => supervisor.startService(command));
   await supervisor.waitForUrl(`${urls.api}/health`);
   await supervisor.waitForUrl(`${urls.platform}/health`);
   if (options.includeDemoData) {
