@@ -2,6 +2,7 @@
 
 from sqlalchemy import exists, select
 
+from dev.demo_data.alerts import create_alerts
 from dev.demo_data.check_calls import create_check_calls
 from dev.demo_data.conversations import create_conversations
 from dev.demo_data.operator_requests import create_operator_requests
@@ -21,6 +22,7 @@ def load_server_records() -> None:
     create_conversations()
     create_check_calls()
     create_operator_requests()
+    create_alerts()
     commit_transaction()
 
 
