@@ -46,5 +46,9 @@ def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
+def punctuate_sentence(text: str) -> str:
+    return capitalize_first(text) + ("." if text[-1:].isalnum() else "")
+
+
 def quote_excerpt(text: str) -> str:
     return f'"{textwrap.shorten(text, MAX_EXCERPT_LENGTH, placeholder="…")}"'

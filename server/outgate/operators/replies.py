@@ -9,6 +9,7 @@ from outgate.files.models import FileRecord
 from outgate.loads.attention import add_attention_requests
 from outgate.messages.models import Message
 from outgate.operators.catalog import TOOLS
+from outgate.operators.chip_labels import format_chip_label
 from outgate.operators.interpreter.interface import (
     Interpretation,
     Question,
@@ -25,6 +26,8 @@ from outgate.operators.tools.result import MissingArgumentError, ToolError
 from outgate.operators.tools.runner import call_tool
 from outgate.operators.triggers import is_operator_dm
 from outgate.voice.transcript import record_operator_reply
+
+MAX_SUGGESTION_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -80,10 +83,10 @@ def build_suggestion(context: ToolContext, label: str, text: str) -> SuggestionS
 
 def suggest_calls(context: ToolContext, calls: Iterable[ToolCall]) -> list[SuggestionSchema]:
     return [
-        build_suggestion(context, TOOLS[call.tool].label, format_sentence(call))
+        build_suggestion(context, format_chip_label(call), format_sentence(call))
         for call in calls
         if not find_refusal(context, call.tool)
-    ]
+    ][:MAX_SUGGESTION_COUNT]
 
 
 def post_reply(

@@ -21,6 +21,11 @@ def filter_overdue(invoices: Iterable[Invoice], today: date, days: int = 0) -> l
     return sorted(overdue, key=lambda invoice: invoice.due_on)
 
 
+def filter_collectible(invoices: Iterable[Invoice], today: date) -> list[Invoice]:
+    """Return the invoices that a reminder covers: overdue and not disputed."""
+    return [invoice for invoice in filter_overdue(invoices, today) if not invoice.disputed]
+
+
 def sum_balances(invoices: Iterable[Invoice]) -> int:
     """An overpayment of one invoice does not reduce what is owed on another."""
     return sum(max(0, invoice.balance_cents) for invoice in invoices)

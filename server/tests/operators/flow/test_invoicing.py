@@ -25,6 +25,12 @@ def test_proposal_shows_the_amount_recipient_and_attachments(action):
     assert [attachment["name"] for attachment in card["attachments"]] == ["Invoice.pdf", "POD.pdf"]
 
 
+def test_proposal_warns_of_detention_that_was_not_added(action):
+    warnings = [step["title"] for step in action["card"]["steps"] if step["state"] == "warning"]
+
+    assert warnings == ["$170.00 of billable detention isn't added yet"]
+
+
 def test_approval_emails_the_invoice_and_the_pod(channel, action, mail_sink):
     channel.approve_action(action)
 

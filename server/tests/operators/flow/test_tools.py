@@ -168,7 +168,7 @@ def test_team_message_arrives_marked_as_sent_for_the_asker(open_conversation, dm
     dm.approve_action(dm.request_action("tell Luis: grab the empty first"))
 
     [message] = as_driver.list_replies()
-    assert message["body"] == "Sent for Maria Chen: grab the empty first"
+    assert message["body"] == "Sent for Maria Chen: Grab the empty first"
 
 
 def test_customer_update_emails_the_text_on_the_card(dm, mail_sink):

@@ -31,8 +31,8 @@ def add_charge(context: ToolContext, arguments: ChargeArguments) -> ToolResult:
 
     sentences = [f"I can bill {price.quantity_text}"] if price.quantity_text else []
     sentences += list_warning_titles(steps)
-    next_tools = (ToolName.GET_INVOICE_STATUS, ToolName.SEND_INVOICE)
-    next_calls = [build_call(tool, load_reference=load.reference) for tool in next_tools]
+    status_call = build_call(ToolName.GET_INVOICE_STATUS, load_reference=load.reference)
+    invoice_call = build_call(ToolName.SEND_INVOICE, load_reference=load.reference)
 
     def create_charge() -> Confirmation:
         request = ChargeRequest(
@@ -42,7 +42,7 @@ def add_charge(context: ToolContext, arguments: ChargeArguments) -> ToolResult:
             amount_cents=price.amount_cents,
         )
         context.accounting.add_charge(request, context.idempotency_key)
-        return Confirmation(f"Added {subject}", next_calls=next_calls)
+        return Confirmation(f"Added {subject}", next_calls=[status_call, invoice_call])
 
     return ToolResult(
         body=". ".join([*sentences, f"Add {subject}?"]),
@@ -53,6 +53,6 @@ def add_charge(context: ToolContext, arguments: ChargeArguments) -> ToolResult:
             steps=[*steps, build_pending_step("Add the charge to the load")],
         ),
         load_id=load.id,
-        next_calls=next_calls,
+        next_calls=[status_call],
         execute=create_charge,
     )

@@ -84,6 +84,10 @@ def _price_from_rate(context: ToolContext, load: Load, arguments: ChargeArgument
     quantity_text = f"{units} at {format_money(rate_cents)}"
     return Price(
         calculate_amount_cents(rate_cents, quantity),
-        [build_step(quantity_text, f"{customer_name} terms")],
+        [
+            build_step(
+                quantity_text if arguments.quantity else "Flat rate", f"{customer_name} terms"
+            )
+        ],
         quantity_text if arguments.quantity else None,
     )

@@ -16,6 +16,8 @@ def get_invoice_status(context: ToolContext, arguments: LoadArguments) -> ToolRe
     if not state.issued_invoice:
         sentences.append(_describe_readiness(state))
         steps += [build_warning(f"The load {blocker}") for blocker in state.list_blockers()]
+    sentences += [f"{warning}." for warning in state.list_warnings()]
+    steps += map(build_warning, state.list_warnings())
     return ToolResult(
         body=" ".join(sentences),
         summary=f"Checked the invoice status of {load.reference}",

@@ -6,7 +6,7 @@ from sqlalchemy import and_, func, or_, select
 from outgate.extensions import db
 from outgate.files.models import FileKind
 from outgate.loads.models import Load, LoadStatus
-from outgate.operators.catalog import CustomerFilterArguments
+from outgate.operators.catalog import CustomerFilterArguments, ToolName
 from outgate.operators.formatting import (
     capitalize_first,
     format_count,
@@ -20,7 +20,7 @@ from outgate.operators.tools.billing.readiness import BillingState
 from outgate.operators.tools.cards import build_table
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.emails import find_billing_email
-from outgate.operators.tools.result import ToolResult
+from outgate.operators.tools.result import ToolResult, build_call
 
 # The platform lists paid invoices for this long, so an older load may have one that is not listed.
 INVOICE_HISTORY_PERIOD = timedelta(days=90)
@@ -43,6 +43,10 @@ def list_unbilled_loads(context: ToolContext, arguments: CustomerFilterArguments
             amount_cents=total_cents,
             table=build_table(["Load", "Delivered", "Amount"], rows),
         ),
+        next_calls=[
+            build_call(ToolName.SEND_INVOICE, load_reference=reference)
+            for reference in ready_references
+        ],
     )
 
 

@@ -1,13 +1,15 @@
 """Decides whether a load's invoice can be sent."""
 
 from dataclasses import dataclass
+from functools import partial
 
-from outgate.carrier_platform.accounting_records import Charge, Invoice
+from outgate.carrier_platform.accounting_records import Charge, CustomerTerms, Invoice
 from outgate.files.models import FileKind, FileRecord
 from outgate.loads.models import Load, LoadStatus
-from outgate.operators.catalog import ToolName
+from outgate.operators.catalog import ChargeType, ToolName
 from outgate.operators.formatting import format_money
 from outgate.operators.interpreter.interface import ToolCall
+from outgate.operators.rules.detention import calculate_detention
 from outgate.operators.schemas import ActionRowSchema, ActionTableSchema
 from outgate.operators.sharing import list_shareable_files
 from outgate.operators.tools.cards import build_table
@@ -23,6 +25,7 @@ class BillingState:
     invoices: list[Invoice]
     pods: list[FileRecord]
     recipient: str | None
+    terms: CustomerTerms | None = None
 
     @property
     def issued_invoice(self) -> Invoice | None:
@@ -41,6 +44,20 @@ class BillingState:
             return self.issued_invoice.amount_cents
         return sum(charge.amount_cents for charge in self.invoice_charges)
 
+    @property
+    def uncharged_detention_cents(self) -> int:
+        load, terms = self.load, self.terms.detention if self.terms else None
+        if not (terms and load.appointment_at and load.arrived_at and load.departed_at):
+            return 0
+        if self.issued_invoice or any(item.type == ChargeType.DETENTION for item in self.charges):
+            return 0
+        times = (load.appointment_at, load.arrived_at, load.departed_at)
+        return calculate_detention(terms, *times).amount_cents
+
+    def list_warnings(self) -> list[str]:
+        cents = self.uncharged_detention_cents
+        return [f"{format_money(cents)} of billable detention isn't added yet"] if cents else []
+
     def list_blockers(self) -> list[str]:
         """Each blocker is the predicate of a sentence about the load."""
         conditions = {
@@ -53,13 +70,19 @@ class BillingState:
         return [blocker for blocker, is_blocking in conditions.items() if is_blocking]
 
     def list_next_calls(self) -> list[ToolCall]:
-        reference = self.load.reference
+        build_load_call = partial(build_call, load_reference=self.load.reference)
+        calls = []
+        if self.uncharged_detention_cents:
+            calls.append(
+                build_load_call(ToolName.ADD_CHARGE, charge_type=ChargeType.DETENTION.value)
+            )
         if not self.list_blockers():
-            return [build_call(ToolName.SEND_INVOICE, load_reference=reference)]
-        if self.pods or not self.load.driver_id:
-            return []
-        tool = ToolName.REQUEST_DOCUMENT
-        return [build_call(tool, load_reference=reference, document_kind=FileKind.POD.value)]
+            calls.append(build_load_call(ToolName.SEND_INVOICE))
+        if not self.pods and self.load.driver_id:
+            calls.append(
+                build_load_call(ToolName.REQUEST_DOCUMENT, document_kind=FileKind.POD.value)
+            )
+        return calls
 
     def build_charge_table(self) -> ActionTableSchema | None:
         rows = [
@@ -77,4 +100,5 @@ def fetch_billing_state(context: ToolContext, load: Load) -> BillingState:
         invoices=context.accounting.list_load_invoices(load.id),
         pods=list_shareable_files(context.conversation, [load.id], FileKind.POD),
         recipient=find_billing_email(context, load.customer_id, terms),
+        terms=terms,
     )

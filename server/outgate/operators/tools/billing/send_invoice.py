@@ -7,7 +7,7 @@ from outgate.files.storage import get_variant_path
 from outgate.files.uploads import store_file
 from outgate.files.validation import validate_content
 from outgate.mail import Attachment
-from outgate.operators.catalog import LoadArguments
+from outgate.operators.catalog import LoadArguments, ToolName
 from outgate.operators.formatting import format_money, format_time, join_phrases
 from outgate.operators.schemas import ActionAttachmentSchema, ActionCardSchema
 from outgate.operators.tools.billing.readiness import BillingState, fetch_billing_state
@@ -45,17 +45,21 @@ def send_invoice(context: ToolContext, arguments: LoadArguments) -> ToolResult:
         f"{load.reference}, container {load.container}.",
     )
     return ToolResult(
-        body=f"{summary}?",
+        body=". ".join([*state.list_warnings(), f"{summary}?"]),
         summary=summary,
         card=_build_card(context, state, text),
         load_id=load.id,
+        next_calls=[call for call in state.list_next_calls() if call.tool != ToolName.SEND_INVOICE],
         execute=partial(_issue_and_email_invoice, context, state, state.recipient, text),
     )
 
 
 def _build_card(context: ToolContext, state: BillingState, text: str) -> ActionCardSchema:
     invoice = state.issued_invoice
-    steps = [build_step("Delivered, with a POD on file")]
+    steps = [
+        build_step("Delivered, with a POD on file"),
+        *map(build_warning, state.list_warnings()),
+    ]
     if invoice and invoice.last_sent_at and not is_email_sent(context):
         sent_at = format_time(invoice.last_sent_at, context.zone)
         steps.append(build_warning(f"Already sent {sent_at}", "The same invoice goes out again"))

@@ -1,3 +1,6 @@
+from collections import Counter
+
+from outgate.carrier_platform.accounting_records import Invoice
 from outgate.operators.catalog import CustomerFilterArguments, ToolName
 from outgate.operators.formatting import format_money
 from outgate.operators.rules.aging import sum_balances_by_age
@@ -11,7 +14,8 @@ BUCKET_TITLES = ["Current", "1 to 30 days", "31 to 60 days", "61 to 90 days", "O
 
 
 def get_aging_report(context: ToolContext, arguments: CustomerFilterArguments) -> ToolResult:
-    totals = sum_balances_by_age(list_unpaid_invoices(context, arguments.customer), context.today)
+    invoices = list_unpaid_invoices(context, arguments.customer)
+    totals = sum_balances_by_age(invoices, context.today)
     debtor = f"{arguments.customer} owes" if arguments.customer else "Customers owe"
     scope = f" for {arguments.customer}" if arguments.customer else ""
     rows = [
@@ -19,8 +23,11 @@ def get_aging_report(context: ToolContext, arguments: CustomerFilterArguments) -
         for title, cents in zip(BUCKET_TITLES, totals, strict=True)
     ]
     filters = arguments.model_dump(exclude_none=True)
+    body = f"{debtor} {format_money(sum(totals))}. {format_money(sum(totals[1:]))} is past due."
+    if invoices and not arguments.customer:
+        body += f" {_describe_largest_balance(context, invoices)}"
     return ToolResult(
-        body=f"{debtor} {format_money(sum(totals))}. {format_money(sum(totals[1:]))} is past due.",
+        body=body,
         summary=f"Ran the aging report{scope}",
         card=ActionCardSchema(
             title="Aging report",
@@ -29,3 +36,11 @@ def get_aging_report(context: ToolContext, arguments: CustomerFilterArguments) -
         ),
         next_calls=[build_call(ToolName.LIST_OVERDUE_INVOICES, **filters)],
     )
+
+
+def _describe_largest_balance(context: ToolContext, invoices: list[Invoice]) -> str:
+    balances = Counter[str]()
+    for invoice in invoices:
+        balances[invoice.customer_id] += invoice.balance_cents
+    [(customer_id, cents)] = balances.most_common(1)
+    return f"{context.get_customer_name(customer_id)} owes the most, {format_money(cents)}."

@@ -1,6 +1,6 @@
 from outgate.operators.catalog import CustomerArguments, ToolName
 from outgate.operators.formatting import format_count, format_money
-from outgate.operators.rules.aging import filter_overdue, sum_balances
+from outgate.operators.rules.aging import filter_collectible, filter_overdue, sum_balances
 from outgate.operators.schemas import ActionCardSchema
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.invoices import build_invoice_table, list_unpaid_invoices
@@ -23,5 +23,5 @@ def get_customer_balance(context: ToolContext, arguments: CustomerArguments) -> 
         card=ActionCardSchema(
             title=name, amount_cents=balance_cents, table=build_invoice_table(context, invoices)
         ),
-        next_calls=[reminder_call] if overdue_cents else [],
+        next_calls=[reminder_call] if filter_collectible(invoices, context.today) else [],
     )

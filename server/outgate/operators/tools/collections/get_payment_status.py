@@ -1,5 +1,5 @@
 from outgate.operators.catalog import LoadArguments, ToolName
-from outgate.operators.rules.aging import filter_overdue, sum_balances
+from outgate.operators.rules.aging import filter_collectible, sum_balances
 from outgate.operators.schemas import ActionCardSchema
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.invoices import build_history_steps, describe_invoice
@@ -11,7 +11,7 @@ def get_payment_status(context: ToolContext, arguments: LoadArguments) -> ToolRe
     invoices = context.accounting.list_load_invoices(load.id)
     sentences = [describe_invoice(invoice, load.reference, context.today) for invoice in invoices]
     next_tools = [] if invoices else [ToolName.GET_INVOICE_STATUS]
-    if filter_overdue(invoices, context.today):
+    if filter_collectible(invoices, context.today):
         next_tools.append(ToolName.SEND_PAYMENT_REMINDER)
     return ToolResult(
         body=" ".join(sentences) or f"{load.reference} isn't invoiced yet.",

@@ -10,7 +10,7 @@ from outgate.operators.formatting import (
     format_time,
     join_phrases,
 )
-from outgate.operators.rules.aging import filter_overdue, sum_balances
+from outgate.operators.rules.aging import filter_collectible, filter_overdue, sum_balances
 from outgate.operators.schemas import ActionCardSchema, ActionStepSchema
 from outgate.operators.tools import emails
 from outgate.operators.tools.cards import build_pending_step, build_step, build_warning
@@ -25,12 +25,16 @@ def send_payment_reminder(context: ToolContext, arguments: PaymentReminderArgume
     customer = context.get_customer(arguments.customer)
     load = context.get_load(arguments.load_reference) if arguments.load_reference else None
     overdue_invoices = _list_overdue_invoices(context, arguments.customer, load)
-    invoices = [invoice for invoice in overdue_invoices if not invoice.disputed]
+    invoices = filter_collectible(overdue_invoices, context.today)
     disputed_numbers = join_phrases([item.number for item in overdue_invoices if item.disputed])
     scope = f" for {load.reference}" if load else ""
     if not invoices:
         exception = f", apart from disputed {disputed_numbers}" if disputed_numbers else ""
-        raise ToolError(f"{customer.name} has nothing overdue{scope}{exception}.", can_retry=False)
+        return ToolResult(
+            body=f"{customer.name} has nothing overdue{scope}{exception}.",
+            summary=f"Found nothing to remind {customer.name} about",
+            card=ActionCardSchema(title="No reminder needed"),
+        )
     recipient = _get_recipient(context, customer)
 
     amount = format_money(sum_balances(invoices))

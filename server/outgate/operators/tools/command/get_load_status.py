@@ -12,6 +12,7 @@ def get_load_status(context: ToolContext, arguments: LoadStatusArguments) -> Too
     driver = context.find_driver(load)
     sentences = [
         f"{load.reference} is {load_text.describe_status(load)}",
+        f"The driver is {driver.display_name}" if driver else "It has no driver",
         load_text.describe_eta(context, load),
         load_text.describe_deadline(load),
     ]
@@ -28,7 +29,6 @@ def get_load_status(context: ToolContext, arguments: LoadStatusArguments) -> Too
             title=f"Load {load.reference}",
             steps=[
                 build_step(customer_name, f"{load.container} · {load.lane}"),
-                build_step(f"Driver: {driver.display_name}" if driver else "No driver assigned"),
                 load_text.build_data_age_step(context),
             ],
         ),

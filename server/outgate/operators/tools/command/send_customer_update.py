@@ -1,7 +1,7 @@
 from outgate.alerts.customer_emails import record_email_request
 from outgate.loads.models import Load, LoadStatus
 from outgate.operators.catalog import CustomerUpdateArguments
-from outgate.operators.formatting import capitalize_first, format_time, quote_excerpt
+from outgate.operators.formatting import format_time, punctuate_sentence, quote_excerpt
 from outgate.operators.schemas import ActionCardSchema
 from outgate.operators.tools.cards import build_pending_step
 from outgate.operators.tools.context import ToolContext
@@ -22,7 +22,7 @@ def send_customer_update(context: ToolContext, arguments: CustomerUpdateArgument
     if not customer or not customer.email:
         raise ToolError(f"The customer of {load.reference} has no email address on the platform.")
     recipient = customer.email
-    update = capitalize_first(arguments.message or _describe_progress(context, load))
+    update = punctuate_sentence(arguments.message or _describe_progress(context, load))
     heading = f"Update on load {load.reference}, container {load.container}"
     text = compose_email(context, f"{heading}:", update)
     subject = f"{customer.name} about {load.reference}"

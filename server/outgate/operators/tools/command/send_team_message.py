@@ -1,7 +1,7 @@
 from outgate.conversations.service import get_or_create_dm
 from outgate.messages.schemas import MAX_BODY_LENGTH
 from outgate.operators.catalog import TeamMessageArguments
-from outgate.operators.formatting import quote_excerpt
+from outgate.operators.formatting import capitalize_first, quote_excerpt
 from outgate.operators.posting import post_operator_message
 from outgate.operators.schemas import ActionCardSchema
 from outgate.operators.tools.cards import build_pending_step
@@ -13,7 +13,7 @@ def send_team_message(context: ToolContext, arguments: TeamMessageArguments) -> 
     recipient = context.get_user(arguments.recipient)
     if recipient.id == context.asker.id:
         raise ToolError("I can only message someone other than you.", can_retry=False)
-    text = f"Sent for {context.asker.display_name}: {arguments.message}"
+    text = f"Sent for {context.asker.display_name}: {capitalize_first(arguments.message)}"
     if len(text) > MAX_BODY_LENGTH:
         reason = f"A message can have up to {MAX_BODY_LENGTH:,} characters."
         raise ToolError(reason, can_retry=False)

@@ -43,7 +43,7 @@ def calculate_equipment_charges(context: ToolContext, arguments: LoadArguments) 
 
 def describe_gate_times(context: ToolContext, load: Load) -> str:
     out_gate, in_gate = (
-        format_time(gate_time, context.zone) if gate_time else "not yet"
+        format_time(gate_time, context.zone) if gate_time else "still to come"
         for gate_time in (load.out_gate_at, load.in_gate_at)
     )
     return f"Out-gate {out_gate}, in-gate {in_gate}"

@@ -6,7 +6,7 @@ from outgate.operators.formatting import capitalize_first, format_count, format_
 from outgate.operators.schemas import ActionCardSchema, ActionRowSchema
 from outgate.operators.tools.cards import build_table
 from outgate.operators.tools.context import ToolContext
-from outgate.operators.tools.payables.bills import describe_bill_status, format_bill_name
+from outgate.operators.tools.payables.bills import format_bill_name
 from outgate.operators.tools.result import ToolResult
 
 ISO_SUNDAY = 7
@@ -26,15 +26,15 @@ def list_vendor_bills(context: ToolContext, arguments: BillListArguments) -> Too
     subject = f"{format_count(len(bills), noun)}{scope}"
     body = f"There are no {noun}s{scope}."
     if bills:
-        first_bill = f"{format_bill_name(bills[0])} is {describe_bill_status(bills[0], today)}"
-        body = f"{subject}, {format_money(total_cents)} in all. {first_bill}."
+        earliest = f"{format_bill_name(bills[0])}, due {format_date(bills[0].due_on)}"
+        body = f"{subject}, {format_money(total_cents)} in all. The earliest is {earliest}."
     rows = [_build_row(bill, today) for bill in bills]
     return ToolResult(
         body=body,
         summary=f"Listed {subject}",
         card=ActionCardSchema(
             title=capitalize_first(f"{noun}s"),
-            amount_cents=total_cents,
+            amount_cents=total_cents if bills else None,
             table=build_table(["Bill", "Due", "Amount"], rows),
         ),
     )
