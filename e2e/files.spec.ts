@@ -1,3 +1,5 @@
+import {writeFile} from 'node:fs/promises';
+
 import type {LoadDetail} from '@core/api/generated';
 
 import {disconnectNetwork, reconnectNetwork} from './support/appActions';
@@ -44,6 +46,8 @@ test('acceptance check 6: a 30 MB file is refused with its size, and nothing upl
   org,
   openApp,
 }) => {
+  const filePath = test.info().outputPath('scan.pdf');
+  await writeFile(filePath, Buffer.alloc(30 * BYTES_PER_MB));
   const page = await openApp(org.driver);
   const requestedUrls: string[] = [];
   page.on('request', request => requestedUrls.push(request.url()));
@@ -51,11 +55,7 @@ test('acceptance check 6: a 30 MB file is refused with its size, and nothing upl
   await getCard(page, 'Load channel').click();
 
   await clickButton(page, 'Attach');
-  await chooseFiles(page, 'Choose a document', {
-    name: 'scan.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.alloc(30 * BYTES_PER_MB),
-  });
+  await chooseFiles(page, 'Choose a document', filePath);
 
   await expect(page.getByText('That file is 30 MB. The limit is 25 MB.')).toBeVisible();
   await clickButton(page, 'OK');

@@ -73,22 +73,34 @@ export const selectOwnLoads = createSelector([selectSortedLoads, selectUserId], 
   loads.filter(load => load.driverId === userId),
 );
 
-const selectLoadIdsByKey = createSelector(
-  [selectLoadsById],
-  byId => {
-    const loads = Object.values(byId);
-    // A container is reused, and a later entry replaces an earlier one, so its open load wins.
-    return Object.fromEntries(
-      [...loads.filter(load => !isOpen(load)), ...loads.filter(isOpen)].flatMap(load => [
-        [getMatchKeys(load).container, load.id],
-        [getMatchKeys(load).reference, load.id],
-      ]),
-    );
-  },
-  STABLE_RESULT,
-);
+function hasSameIndexEntry(load: Load, otherLoad: Load): boolean {
+  return (
+    load.id === otherLoad.id &&
+    load.reference === otherLoad.reference &&
+    load.container === otherLoad.container &&
+    isOpen(load) === isOpen(otherLoad)
+  );
+}
 
-export const selectLoadIndex = createSelector([selectLoadIdsByKey], buildLoadIndex);
+/** Ignores the changes that do not affect the index, on which every message's text depends. */
+const selectIndexedLoads = createSelector([selectLoadsById], byId => Object.values(byId), {
+  memoizeOptions: {
+    resultEqualityCheck: (loads: Load[], otherLoads: Load[]) =>
+      loads.length === otherLoads.length &&
+      loads.every((load, index) => hasSameIndexEntry(load, otherLoads[index])),
+  },
+});
+
+export const selectLoadIndex = createSelector([selectIndexedLoads], loads => {
+  // A container is reused, and a later entry replaces an earlier one, so its open load wins.
+  const entries = [...loads.filter(load => !isOpen(load)), ...loads.filter(isOpen)].flatMap(
+    load => [
+      [getMatchKeys(load).container, load.id],
+      [getMatchKeys(load).reference, load.id],
+    ],
+  );
+  return buildLoadIndex(Object.fromEntries(entries));
+});
 
 /** Returns the load to which every message in `target` belongs by default. */
 export function selectTargetLoadId(state: RootState, target: ConversationTarget): string | null {
