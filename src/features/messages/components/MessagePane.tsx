@@ -15,7 +15,7 @@ import {ComposerArea} from './composer/ComposerArea';
 import {ListPlaceholder} from './list/ListPlaceholder';
 import {MessageList} from './list/MessageList';
 import {MessageActionsProvider} from './MessageActionsProvider';
-import {OperatorIntroduction} from './operators/OperatorIntroduction';
+import {OperatorIntroduction} from './operatorReplies/OperatorIntroduction';
 
 interface MessagePaneProps {
   destination: Destination;

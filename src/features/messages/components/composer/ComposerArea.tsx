@@ -6,7 +6,7 @@ import type {Destination} from '@features/outbox';
 import {BottomActionBar} from '@shared/components/BottomActionBar';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 
-import {SuggestionBar} from '../operators/SuggestionBar';
+import {SuggestionBar} from '../operatorReplies/SuggestionBar';
 import {DriverUpdates} from './DriverUpdates';
 import {EditComposer} from './EditComposer';
 import {JoinBar} from './JoinBar';

@@ -5,8 +5,8 @@ import {SPACING} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 
 import {isStoredMessage, type MessageRowData} from '../../services/listRows';
-import {MessageActionCard} from '../operators/MessageActionCard';
-import {PendingAnswer} from '../operators/PendingAnswer';
+import {MessageActionCard} from '../operatorReplies/MessageActionCard';
+import {PendingAnswer} from '../operatorReplies/PendingAnswer';
 import {AuthorAvatar} from './AuthorAvatar';
 import {AuthorLine} from './AuthorLine';
 import {DayDivider, RepliesDivider, UnreadDivider} from './Dividers';
