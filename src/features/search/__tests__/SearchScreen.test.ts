@@ -196,6 +196,18 @@ describe('filters', () => {
     expect(screen.getByText('From Luis Ortega')).toBeOnTheScreen();
   });
 
+  test('an unfinished date gets a suggestion and no warning', async () => {
+    const {transport} = await renderSearch();
+    transport.setHandler('GET /search', () => createErrorResponse(422, 'search_on_invalid'));
+    await typeQuery('on:x');
+    await screen.findByText(/needs a date/);
+
+    await typeQuery('on:ye');
+
+    expect(screen.getByText('On yesterday')).toBeOnTheScreen();
+    expect(screen.queryByText(/needs a date/)).toBeNull();
+  });
+
   test('pressing a chip again removes its filter', async () => {
     const {transport} = await renderSearch();
     await pressControl('button', 'Threads');

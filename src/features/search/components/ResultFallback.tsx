@@ -9,13 +9,23 @@ import {ListSkeleton} from '@shared/components/ListSkeleton';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 
 import type {SearchForm} from '../hooks/useSearchForm';
+import {isDayFilterName, listDayFilters} from '../services/dates';
 import {isInvalidQueryError} from '../services/searchApi';
 import {describeResultCount, SEARCH_TYPES, TYPE_LABELS} from '../services/searchTypes';
-import type {SearchResults} from '../types';
+import type {QueryFilter, SearchResults} from '../types';
 
 interface ResultFallbackProps {
   form: SearchForm;
   results: SearchResults;
+}
+
+/** The server refuses `on:yester`, but it is only unfinished. */
+function isUnfinishedDate(filter?: QueryFilter): boolean {
+  return (
+    filter !== undefined &&
+    isDayFilterName(filter.name) &&
+    listDayFilters(filter.name, filter.value).length > 0
+  );
 }
 
 /** The loading, error and no-results states of the result list. */
@@ -26,7 +36,9 @@ export function ResultFallback({
   const {type: selectedType, filters} = form.criteria;
 
   if (isInvalidQueryError(error)) {
-    return <NoticeBanner icon={ListFilter} message={getErrorMessage(error)} isRounded />;
+    return isUnfinishedDate(form.openFilter) ? null : (
+      <NoticeBanner icon={ListFilter} message={getErrorMessage(error)} isRounded />
+    );
   }
   if (error) {
     return (

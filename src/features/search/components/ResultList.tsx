@@ -22,7 +22,7 @@ interface ResultListProps {
   results: SearchResults;
 }
 
-function ResultListHeader({form, results: {nameMatches, correctedQuery}}: ResultListProps) {
+function ResultListHeader({form, results: {items, nameMatches, correctedQuery}}: ResultListProps) {
   return (
     <>
       {form.openFilter && (
@@ -32,6 +32,7 @@ function ResultListHeader({form, results: {nameMatches, correctedQuery}}: Result
         <NameMatches
           matches={nameMatches}
           queryText={form.criteria.text}
+          hasMessages={Boolean(items?.length)}
           onOpen={form.submitSearch}
         />
       )}

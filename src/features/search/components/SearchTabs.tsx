@@ -2,7 +2,13 @@ import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
 
 import type {SearchCounts, SearchType} from '@core/api/generated';
 import {AppText} from '@shared/components/AppText';
-import {COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, OPACITY, SPACING} from '@shared/constants/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  OPACITY,
+  SPACING,
+  TYPOGRAPHY,
+} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 
 import {
@@ -29,6 +35,7 @@ export function SearchTabs({selectedType, counts, onSelect}: SearchTabsProps) {
   function renderTab(type: SearchType) {
     const {title, shortTitle} = TYPE_LABELS[type];
     const isSelected = type === selectedType;
+    const tone = isSelected ? 'info' : 'neutral';
     return (
       <Pressable
         key={type}
@@ -40,10 +47,15 @@ export function SearchTabs({selectedType, counts, onSelect}: SearchTabsProps) {
         <View style={[styles.label, isSelected && styles.selectedLabel]}>
           <AppText
             variant="captionStrong"
-            tone={isSelected ? 'info' : 'neutral'}
+            tone={tone}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {isNarrow ? shortTitle : title}
-            {counts && ` ${formatResultCount(counts, type)}`}
+            {counts && (
+              <AppText
+                variant="pill"
+                tone={tone}
+                style={styles.count}>{` ${formatResultCount(counts, type)}`}</AppText>
+            )}
           </AppText>
         </View>
       </Pressable>
@@ -65,7 +77,7 @@ export function SearchTabs({selectedType, counts, onSelect}: SearchTabsProps) {
 
 const useStyles = createStylesHook(({tones}) => ({
   tabs: {flexGrow: 1, paddingHorizontal: SPACING.xs},
-  tab: {flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACING.xs},
+  tab: {flexGrow: 1, alignItems: 'center', paddingHorizontal: 3},
   pressed: {opacity: OPACITY.pressed},
   label: {
     minHeight: MIN_TOUCH_TARGET,
@@ -73,5 +85,6 @@ const useStyles = createStylesHook(({tones}) => ({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  count: {lineHeight: TYPOGRAPHY.captionStrong.lineHeight},
   selectedLabel: {borderColor: tones.info.foreground},
 }));

@@ -17,6 +17,8 @@ import {ResultList} from './ResultList';
 import {SearchStart} from './SearchStart';
 import {SearchTabs} from './SearchTabs';
 
+const MAX_QUERY_LENGTH = 200;
+
 interface SearchViewProps {
   initialFilters?: PickedFilter[];
   autoFocus?: boolean;
@@ -40,6 +42,7 @@ export function SearchView({initialFilters = [], autoFocus, onBack}: SearchViewP
             label="Search"
             placeholder="Container, load, name or word"
             autoFocus={autoFocus}
+            maxLength={MAX_QUERY_LENGTH}
             value={criteria.text}
             onChangeText={form.changeText}
             onSubmitEditing={() => form.submitSearch()}
