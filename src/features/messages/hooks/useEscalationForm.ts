@@ -1,15 +1,31 @@
 import {useState} from 'react';
 
 import {getErrorMessage} from '@core/api/errorMessages';
+import type {Conversation} from '@core/api/generated';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
-import {selectConversation, selectConversationTitle} from '@features/conversations';
+import {
+  selectConversation,
+  selectConversationTitle,
+  selectLoadChannel,
+} from '@features/conversations';
 import {selectLoad} from '@features/loads';
 import {queueMessage} from '@features/outbox';
-import type {RootStackParamList} from '@navigation/types';
+import type {ConversationTarget, RootStackParamList} from '@navigation/types';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {selectMessage} from '../state/selectors';
 import {useMessageForm} from './useMessageForm';
+
+function getTarget(
+  params: RootStackParamList['Escalate'],
+  conversation: Conversation | undefined,
+): ConversationTarget {
+  if (!('loadId' in params)) {
+    return {conversationId: params.conversationId};
+  }
+  // An open channel lists only the outbox items that target its own id.
+  return conversation ? {conversationId: conversation.id} : {loadId: params.loadId};
+}
 
 /** Queues an escalation in the outbox, so that it can be raised offline. */
 export function useEscalationForm(params: RootStackParamList['Escalate']) {
@@ -17,7 +33,9 @@ export function useEscalationForm(params: RootStackParamList['Escalate']) {
   const {haptics} = useDeviceServices();
   const isLoad = 'loadId' in params;
   const conversation = useAppSelector(state =>
-    isLoad ? undefined : selectConversation(state, params.conversationId),
+    isLoad
+      ? selectLoadChannel(state, params.loadId)
+      : selectConversation(state, params.conversationId),
   );
   const sourceBody = useAppSelector(state =>
     isLoad ? undefined : selectMessage(state, params.conversationId, params.messageId)?.body,
@@ -31,7 +49,7 @@ export function useEscalationForm(params: RootStackParamList['Escalate']) {
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
 
   function submitForm() {
-    const target = isLoad ? {loadId: params.loadId} : {conversationId: params.conversationId};
+    const target = getTarget(params, conversation);
     const escalation = {assigneeId, sourceMessageId: isLoad ? null : params.messageId};
     const errorCode = dispatch(
       queueMessage({target, parentId: null}, {body: form.text, mentionIds: [], escalation}),
