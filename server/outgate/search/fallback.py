@@ -17,8 +17,7 @@ from outgate.search.models import SearchType
 from outgate.search.parser import ParsedQuery
 from outgate.search.patterns import build_clauses
 from outgate.search.plan import ExpandedClause, QueryPlan, build_plan, expand_clause, format_clause
-from outgate.search.ranking import Rank
-from outgate.search.retrieval import find_hits
+from outgate.search.retrieval import count_matches
 from outgate.search.schemas import SearchResultSchema
 from outgate.search.scope import Scope
 from outgate.search.spelling import list_correction_stems
@@ -88,5 +87,5 @@ def _has_readable_match(reader: Identity, clause: ExpandedClause) -> bool:
     # A typo often splits into two real words, so only single words count as evidence.
     if not (word_patterns := [pattern for pattern in clause if len(pattern) == 1]):
         return False
-    tsqueries = {Rank.WORD: format_clause(reader.org_id, word_patterns)}
-    return any(find_hits(Scope(reader), item, tsqueries, limit=1) for item in SearchType)
+    tsquery = format_clause(reader.org_id, word_patterns)
+    return any(count_matches(Scope(reader), item, tsquery, limit=1) for item in SearchType)

@@ -48,7 +48,7 @@ MATCHES_SQL = """
         WHERE org_id = :org_id AND occurred_at >= :start_time
             AND (occurred_at, source_id) < (ranks.end_time, ranks.end_id)
             {customer_condition}
-        ORDER BY occurred_at DESC, source_id DESC
+        {order}
     ) AS matches
     OFFSET 0
 """
@@ -74,8 +74,18 @@ def find_hits(
 ) -> list[Hit]:
     """Return the first `limit` readable hits after `cursor`, in result order."""
     ranks = _list_rank_rows(scope, tsqueries, cursor)
-    if not ranks:
-        return []
+    return _fetch_hits(scope, search_type, ranks, limit, is_sorted=True) if ranks else []
+
+
+def count_matches(scope: Scope, search_type: SearchType, tsquery: str, limit: int) -> int:
+    """Count readable matches up to `limit`. Without a sort, this can stop within a period."""
+    ranks = _list_rank_rows(scope, {Rank.WORD: tsquery}, START_CURSOR)
+    return len(_fetch_hits(scope, search_type, ranks, limit, is_sorted=False))
+
+
+def _fetch_hits(
+    scope: Scope, search_type: SearchType, ranks: list[object], limit: int, *, is_sorted: bool
+) -> list[Hit]:
     parameters = {
         "ranks": to_json(ranks).decode(),
         "period_placeholder": PERIOD_PLACEHOLDER,
@@ -85,7 +95,9 @@ def find_hits(
         "start_time": scope.start_time,
         "limit": limit,
     }
-    statement = _select_hits(search_type, has_customers=bool(scope.customer_ids))
+    statement = _select_hits(
+        search_type, has_customers=bool(scope.customer_ids), is_sorted=is_sorted
+    )
     return [Hit(*row) for row in db.session.connection().execute(statement, parameters).all()]
 
 
@@ -106,12 +118,15 @@ def _list_rank_rows(scope: Scope, tsqueries: dict[Rank, str], cursor: Hit) -> li
 
 
 @cache
-def _select_hits(search_type: SearchType, *, has_customers: bool) -> Select[int, datetime, str]:
+def _select_hits(
+    search_type: SearchType, *, has_customers: bool, is_sorted: bool
+) -> Select[int, datetime, str]:
     sql = MATCHES_SQL.format(
         search_type=search_type,
         newest_period=format_period_number_sql(search_type, "max(occurred_at)"),
         oldest_period=format_period_number_sql(search_type, "min(occurred_at)"),
         customer_condition=CUSTOMER_CONDITION_SQL if has_customers else "",
+        order="ORDER BY occurred_at DESC, source_id DESC" if is_sorted else "",
     )
     matches = (
         text(sql)

@@ -13,7 +13,7 @@ from outgate.search.plan import QueryPlan, build_plan
 from outgate.search.rank_queries import build_rank_queries
 from outgate.search.ranking import Hit, format_cursor, parse_cursor
 from outgate.search.results import build_results
-from outgate.search.retrieval import START_CURSOR, find_hits
+from outgate.search.retrieval import START_CURSOR, count_matches, find_hits
 from outgate.search.schemas import (
     SearchCountsQuery,
     SearchCountsSchema,
@@ -109,5 +109,4 @@ def _count_hits(scope: Scope, search_type: SearchType, plan: QueryPlan) -> int:
     if not (tsqueries := build_rank_queries(scope.reader, plan, search_type)):
         return 0
     # The last rank's tsquery includes every match.
-    rank = max(tsqueries)
-    return len(find_hits(scope, search_type, {rank: tsqueries[rank]}, MAX_RESULT_COUNT))
+    return count_matches(scope, search_type, tsqueries[max(tsqueries)], MAX_RESULT_COUNT)
