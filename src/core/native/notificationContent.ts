@@ -46,7 +46,8 @@ export function buildNotification(message: PushMessage): Notification {
 
   return {
     // Android drops an app's notifications past about 50, escalations included, so an ordinary
-    // message replaces the previous one of its conversation.
+    // message replaces the previous one of its conversation. An alert's id ends with its link,
+    // which `clearLinks` matches.
     id:
       buildIdPrefix(conversationId) +
       (kind === 'message' ? 'message' : `${displayId}:${deepLinkUrl}`),

@@ -114,6 +114,17 @@ test('clearing a conversation keeps the notifications of others', async () => {
   expect(notifee.cancelDisplayedNotifications).toHaveBeenLastCalledWith([NOTIFICATION.id]);
 });
 
+test('clearing a link cancels only the notifications that open it', async () => {
+  const displayed = ['outgate://loads/L1', 'outgate://loads/L12'].map(deepLinkUrl =>
+    buildNotification(buildPushMessage({kind: 'load_at_risk', conversationId: null, deepLinkUrl})),
+  );
+  notifee.getDisplayedNotifications.mockResolvedValue(displayed);
+
+  await createNotifications().clearLinks(['outgate://loads/L1']);
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenLastCalledWith([displayed[0].id]);
+});
+
 test('clearing everything resets the icon badge', async () => {
   await createNotifications().clearAll();
 

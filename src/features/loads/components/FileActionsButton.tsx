@@ -9,6 +9,7 @@ import {useState} from 'react';
 
 import {useFileKindMenu, type OpenedFile} from '@features/files';
 import {IconButton} from '@shared/components/IconButton';
+import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 import {useOptionMenu} from '@shared/hooks/useOptionMenu';
 import type {MenuOption} from '@shared/types/overlays';
 
@@ -21,16 +22,14 @@ interface FileActionsButtonProps {
 
 function useNavigationOptions({conversationId, parentId, messageId, loadId}: OpenedFile) {
   const navigation = useNavigation();
+  const openMessage = useOpenMessage();
   const options: MenuOption[] = [];
 
   if (conversationId && messageId) {
     options.push({
       label: 'Go to message',
       icon: MessageSquare,
-      onPress: () =>
-        parentId
-          ? navigation.navigate('Thread', {conversationId, parentId, messageId})
-          : navigation.navigate('Conversation', {conversationId, messageId}),
+      onPress: () => openMessage({conversationId, parentId, messageId}),
     });
   }
   if (loadId) {

@@ -9,6 +9,7 @@ import {NoticeBanner} from '@shared/components/NoticeBanner';
 import {SuggestionBar} from '../operatorReplies/SuggestionBar';
 import {DriverUpdates} from './DriverUpdates';
 import {EditComposer} from './EditComposer';
+import {InternalReplyNotice} from './InternalReplyNotice';
 import {JoinBar} from './JoinBar';
 import {MessageComposer} from './MessageComposer';
 
@@ -66,6 +67,9 @@ export function ComposerArea({
       )}
       {conversation && <JoinBar conversation={conversation} />}
       <DriverUpdates destination={destination} conversation={conversation} />
+      {conversation && destination.parentId && (
+        <InternalReplyNotice conversationId={conversation.id} parentId={destination.parentId} />
+      )}
       <MessageComposer destination={destination} conversation={conversation} />
     </>
   );
