@@ -73,6 +73,8 @@ class LoadFilter(StrEnum):
     ACTIVE = auto()
     STUCK = auto()
     AT_RISK = auto()
+    MINE = auto()
+    NO_DRIVER = auto()
     NEEDS_ME = auto()
     NEEDS_ATTENTION = auto()
     MOVING = auto()

@@ -29,6 +29,7 @@ from outgate.operators.triggers import is_operator_dm
 NO_TOOL_BODIES = {
     NoToolReason.ACKNOWLEDGEMENT: "Anytime.",
     NoToolReason.NEGATED: "OK, I won't start that. If it's waiting for approval, tap Reject.",
+    NoToolReason.REVERSAL: "I can't void or undo anything. Do that on your carrier's platform.",
     NoToolReason.CONDITIONAL: "I can't wait for a condition. Ask me again when it's met.",
     NoToolReason.POSTPONED: "I can't schedule things for later. Ask me again when it's time.",
     NoToolReason.NOT_A_COMMAND: "I haven't started anything. Tell me if you want me to do it.",
@@ -118,7 +119,9 @@ def _explain_no_tool(
     if not request.text:
         body = "I have the file. What should I do next?"
     elif reason == NoToolReason.OUT_OF_SCOPE:
-        body = f"Here's what I can do. {profile.introduction}"
+        body = f"I don't know how to do that. {profile.introduction}"
+    elif reason == NoToolReason.GREETING:
+        body = f"Hello. {profile.introduction}"
     else:
         return Reply(NO_TOOL_BODIES[reason], interpretation=subject)
     has_load = request.conversation_load_reference

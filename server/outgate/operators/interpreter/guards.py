@@ -82,6 +82,11 @@ NEGATED_READ = re.compile(
     rf"|no need|never|(?:un|cant ){WRITE_STEM}e?\b"
     r"|(?:stop|pause|hold off|cancel|skip|delete|remove|void|waive|undo)\b)"
 )
+REVERSAL = re.compile(rf"{FILLER}(?:void|undo|reverse|remove|delete|waive|withdraw)\b")
+GREETING = re.compile(
+    r"(?:(?:hi|hey|hello|there|(?:good )?(?:morning|afternoon|evening)|help"
+    r"|what (?:can|do) you do|who are you)\b\W*)+$"
+)
 ACKNOWLEDGEMENT = re.compile(
     r"(?:(?:thanks?|you|so much|a lot|ok|okay|k|yes|yep|great|perfect|cool|nice|awesome|got it"
     r"|sounds|good|job|work|appreciate it|cheers|copy|roger|that|thats all|noted)\b\W*)+$"

@@ -67,6 +67,10 @@ class NoToolReason(StrEnum):
     OUT_OF_SCOPE = auto()
     ACKNOWLEDGEMENT = auto()
     NEGATED = auto()
+    # A request to undo finished work, for which no tool exists.
+    REVERSAL = auto()
+    # A greeting or a request for help.
+    GREETING = auto()
     CONDITIONAL = auto()
     POSTPONED = auto()
     # A question or a statement about a write, such as "I already sent it".

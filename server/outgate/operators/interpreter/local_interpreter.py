@@ -3,7 +3,7 @@
 import re
 from functools import cache
 
-from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolDefinition
+from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolDefinition, ToolName
 from outgate.operators.interpreter import guards
 from outgate.operators.interpreter.calls import complete_call
 from outgate.operators.interpreter.classifier import ToolClassifier
@@ -26,9 +26,17 @@ from outgate.operators.interpreter.interface import (
 from outgate.operators.interpreter.parser import ParsedText, parse_text
 from outgate.operators.interpreter.ranking import Ranking, is_confident, rank_tools
 from outgate.operators.interpreter.sentences import find_sentence_tool, format_sentence
+from outgate.operators.models import OperatorDomain
 
 MIN_CHOICE_PROBABILITY = 0.08
 MAX_CHOICES = 3
+# The tool for a message that is only a load's reference.
+LOAD_LOOKUPS = {
+    OperatorDomain.COMMAND: ToolName.GET_LOAD_STATUS,
+    OperatorDomain.BILLING: ToolName.GET_INVOICE_STATUS,
+    OperatorDomain.PAYABLES: ToolName.CALCULATE_EQUIPMENT_CHARGES,
+    OperatorDomain.COLLECTIONS: ToolName.GET_PAYMENT_STATUS,
+}
 
 # One clause of several that rules out an action or a record: "don't pay it, dispute it".
 EXCLUSION_CLAUSE = re.compile(
@@ -52,6 +60,8 @@ class LocalInterpreter:
         if follows_proposal and guards.TYPED_APPROVAL.match(parsed.template):
             return NoTool(reason=NoToolReason.TYPED_APPROVAL)
         result = interpret_follow_up(parsed, request) or self._interpret_text(parsed, request)
+        if result == NoTool(reason=NoToolReason.NEGATED) and guards.REVERSAL.match(parsed.template):
+            return NoTool(reason=NoToolReason.REVERSAL)
         if isinstance(result, ToolCall | Question):
             call = result.call if isinstance(result, Question) else result
             tool = TOOLS[call.tool]
@@ -64,6 +74,10 @@ class LocalInterpreter:
     def _interpret_text(self, parsed: ParsedText, request: InterpreterRequest) -> Interpretation:
         if guards.ACKNOWLEDGEMENT.match(parsed.template):
             return NoTool(reason=NoToolReason.ACKNOWLEDGEMENT)
+        if guards.GREETING.match(parsed.template):
+            return NoTool(reason=NoToolReason.GREETING)
+        if parsed.template == "{load}":
+            return complete_call(ToolCall(tool=LOAD_LOOKUPS[request.operator]), parsed, request)
         if sentence_tool := find_sentence_tool(parsed.template):
             return complete_call(ToolCall(tool=sentence_tool), parsed, request)
         parsed = self._remove_exclusion(parsed, request)

@@ -18,7 +18,7 @@ COLLEAGUE_TOOL_WEIGHT = 0.3
 OTHER_RECORD_WEIGHT = 0.3
 
 DICTATION_OPENING = re.compile(
-    r"\b(?:tell|message|msg|text|dm|notify) \{person\}|\blet \{person\} know"
+    r"\b(?:tell|message|msg|text|dm|notify) (?:\{person\}|dispatch\b)|\blet \{person\} know"
 )
 
 Ranking = list[tuple[ToolName | None, float]]

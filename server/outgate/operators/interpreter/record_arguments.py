@@ -8,6 +8,7 @@ from typing import NamedTuple
 from outgate.operators.catalog import ToolDefinition
 from outgate.operators.interpreter.entities import EntityKind, KnownLoad, Mention
 from outgate.operators.interpreter.example_phrases import count_example_words
+from outgate.operators.interpreter.guards import is_question
 from outgate.operators.interpreter.interface import Arguments, InterpreterRequest
 from outgate.operators.interpreter.parser import ParsedText
 from outgate.operators.interpreter.spelling import correct_spelling
@@ -23,6 +24,9 @@ RECORD_ARGUMENTS = (
     "assignee",
 )
 MIN_IDENTIFIER_DIGITS = 3
+# "audit a bill" does not mean the previous request's bill.
+INDEFINITE_RECORD = re.compile(r"\b(?:an?|another) (?:invoice|bill|load)\W*$")
+LOAD_PRONOUN = re.compile(r"\b(?:its?|this|(?:that|the) (?:one|load|box|container))\b")
 NAME_POSITION = re.compile(
     r"\b(?:(?:does|is|has|for|to|from|with|remind|chase|nudge|send|email|ask|tell) "
     r"|the (?=\w+ (?:bill|invoice))|^(?=\w+ balance))(?=([a-z]{3,}))"
@@ -66,6 +70,8 @@ class RecordResolver:
         if not (named := self._resolve_named_load()).is_empty:
             return named
         reference = self._get_previous_value("load_reference")
+        if self._is_unrelated_message(self.request.entities.find_load(reference)):
+            reference = None
         load = self.request.entities.find_load(
             reference or self.request.conversation_load_reference
         )
@@ -82,6 +88,14 @@ class RecordResolver:
         ):
             return Resolution()
         return Resolution([load.reference])
+
+    def _is_unrelated_message(self, load: KnownLoad | None) -> bool:
+        """Whether a team message neither refers to `load` nor goes to someone who works on it."""
+        people = self.command.list_values(EntityKind.PERSON)
+        if not (load and people and self.tool.accepts_argument("recipient")):
+            return False
+        works_on_load = load.driver in people or load.dispatcher in people
+        return not works_on_load and not LOAD_PRONOUN.search(self.parsed.template)
 
     def _resolve_named_load(self) -> Resolution:
         if mentions := self.command.list_mentions(*LOAD_KINDS):
@@ -143,7 +157,8 @@ class RecordResolver:
     def _resolve_person(self) -> Resolution:
         if mentions := self.command.list_mentions(EntityKind.PERSON):
             return self._resolve_mentions(mentions)
-        roles = "dispatcher|driver" if self.tool.accepts_argument("recipient") else "dispatcher"
+        is_team_message = self.tool.accepts_argument("recipient")
+        roles = "dispatch|dispatcher|driver" if is_team_message else "dispatcher"
         role = re.search(rf"\b(?:{roles})\b", self.command.template)
         if role and (load := self._find_load()):
             person = load.driver if role[0] == "driver" else load.dispatcher
@@ -179,5 +194,9 @@ class RecordResolver:
         return self.request.entities.find_load(references[0]) if len(references) == 1 else None
 
     def _get_previous_value(self, name: str) -> str | None:
+        if INDEFINITE_RECORD.search(self.command.template) and not is_question(
+            self.command.template
+        ):
+            return None
         call = self.request.previous_call
         return str(call.arguments[name]) if call and name in call.arguments else None

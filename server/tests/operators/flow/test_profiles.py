@@ -1,5 +1,6 @@
 import pytest
 
+from outgate.loads.service import get_load
 from outgate.operators.profiles import DRIVER_COMMAND_PROFILE
 from tests.support.factories import build_auth_headers, create_dm, get_operator
 
@@ -36,3 +37,9 @@ def test_driver_load_example_is_not_refused(open_conversation, channel, driver, 
     [action] = driver_channel.request_reply(f"@Command {text}")["operatorActions"]
 
     assert action["result"] != "failed"
+
+
+def test_my_loads_lists_the_open_loads_of_the_asker(dm, org, user):
+    get_load(org.id, "L2").dispatcher_id = user.id
+
+    assert "1 load assigned to you: DR-1002." in dm.request_reply("Show my loads")["body"]

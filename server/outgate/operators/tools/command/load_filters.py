@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, or_
 
 from outgate.loads import predicates
 from outgate.loads.models import Load, LoadStatus
@@ -14,6 +14,8 @@ FILTER_PHRASES = {
     LoadFilter.ACTIVE: "in progress",
     LoadFilter.STUCK: "stuck",
     LoadFilter.AT_RISK: "at risk",
+    LoadFilter.MINE: "assigned to you",
+    LoadFilter.NO_DRIVER: "without a driver",
     LoadFilter.NEEDS_ME: "waiting for you",
     LoadFilter.NEEDS_ATTENTION: "needing attention",
     LoadFilter.MOVING: "moving",
@@ -27,11 +29,14 @@ FILTER_PHRASES = {
 
 def build_load_condition(context: ToolContext, load_filter: LoadFilter) -> ColumnElement[bool]:
     is_at_terminal = and_(predicates.is_open(), Load.out_gate_at.is_(None))
+    is_own = or_(Load.driver_id == context.asker.id, Load.dispatcher_id == context.asker.id)
     tomorrow = context.today + timedelta(days=1)
     conditions = {
         LoadFilter.ACTIVE: predicates.is_open(),
         LoadFilter.STUCK: predicates.is_stuck(),
         LoadFilter.AT_RISK: predicates.is_at_risk(),
+        LoadFilter.MINE: and_(predicates.is_open(), is_own),
+        LoadFilter.NO_DRIVER: and_(predicates.is_open(), Load.driver_id.is_(None)),
         LoadFilter.NEEDS_ME: predicates.needs_user(context.asker),
         LoadFilter.NEEDS_ATTENTION: predicates.needs_attention(context.asker),
         LoadFilter.MOVING: Load.status == LoadStatus.MOVING,

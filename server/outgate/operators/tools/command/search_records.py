@@ -1,3 +1,5 @@
+from textwrap import shorten
+
 from sqlalchemy import select
 
 from outgate.conversations.models import Conversation
@@ -18,6 +20,7 @@ from outgate.search.schemas import MAX_QUERY_LENGTH, SearchQuery, SearchResultSc
 
 DEFAULT_TYPES = [SearchType.LOADS, SearchType.FILES, SearchType.MESSAGES]
 RESULT_LIMIT = 50
+MAX_SNIPPET_LENGTH = 70
 
 
 def search_records(context: ToolContext, arguments: SearchArguments) -> ToolResult:
@@ -76,10 +79,10 @@ def _find_shareable_results(
 
 
 def _build_row(result: SearchResultSchema) -> ActionRowSchema:
-    source = result.source
+    source, snippet = result.source, result.snippet
     return ActionRowSchema(
         cells=[result.title.text, source.conversation_name if source else "Loads"],
-        detail=result.snippet.text if result.snippet else None,
+        detail=shorten(snippet.text, MAX_SNIPPET_LENGTH, placeholder="…") if snippet else None,
         load_id=None if source else result.load_id,
         message=MessageLocationSchema.model_validate(source) if source else None,
     )
