@@ -77,6 +77,12 @@ export class ProcessSupervisor {
     );
   }
 
+  /** Returns the ids of a service's process and of its workers. */
+  listProcessIds(name: string): number[] {
+    const [child] = this.getService(name);
+    return [Number(child.pid), ...listChildIds(child)];
+  }
+
   signalService(name: string, signal: NodeJS.Signals): void {
     const [child] = this.getService(name);
     child.kill(signal);

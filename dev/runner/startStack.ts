@@ -17,6 +17,7 @@ export interface Stack {
   urls: StackUrls;
   /** The server's settings, for running further Python commands against this stack. */
   environment: Record<string, string>;
+  listProcessIds(serviceName: string): number[];
   /** Rejects when a process exits or the stop signal aborts. */
   rejectOnFailure(): Promise<never>;
   stop(): Promise<void>;
@@ -60,6 +61,7 @@ export async function startStack(options: StackOptions, stopSignal?: AbortSignal
   const stack: Stack = {
     urls: getStackUrls(options),
     environment: buildEnvironment(options),
+    listProcessIds: serviceName => supervisor.listProcessIds(serviceName),
     rejectOnFailure: () => supervisor.rejectOnAbort(),
     stop: () => supervisor.stopProcesses(),
   };
