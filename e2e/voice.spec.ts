@@ -48,11 +48,11 @@ test('acceptance check 12: voice without permission explains why and starts no s
   expect(otherDevice.listEvents('voice:state')).toEqual([]);
 });
 
-test('a spoken write runs after a tap on Approve', async ({org, openApp, connectUser}) => {
+test('a write spoken from Home runs after a tap on Approve', async ({org, openApp, connectUser}) => {
   setSpeech('tell Luis to call me');
   const driver = await connectUser(org.driver);
   const page = await openApp(org.dispatcher);
-  await startVoiceFromCommandDm(page);
+  await clickButton(page, 'Start voice');
 
   await page.getByRole('button', {name: 'Approve'}).last().click();
 

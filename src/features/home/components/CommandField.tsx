@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 
 import {getErrorMessage} from '@core/api/errorMessages';
 import {getOrCreateDirectMessage, selectAvailableOperators} from '@features/conversations';
@@ -7,13 +7,10 @@ import {OperatorRequestField, PromptChipList, useSendRequest} from '@features/op
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 import {useToast} from '@shared/hooks/useToast';
 
-interface CommandFieldProps {
-  /** Replaces the send button while the field is empty. */
-  idleAction?: ReactNode;
-}
+import {StartVoiceButton} from './StartVoiceButton';
 
 /** Sends a request in the user's DM with the command assistant, and opens that DM. */
-export function CommandField({idleAction}: CommandFieldProps) {
+export function CommandField() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -50,7 +47,7 @@ export function CommandField({idleAction}: CommandFieldProps) {
       <OperatorRequestField
         label="Ask the command assistant"
         value={text}
-        idleAction={idleAction}
+        idleAction={<StartVoiceButton commandOperatorId={operator.id} />}
         isSubmitDisabled={isSubmitting}
         onChangeText={setText}
         onSubmit={() => submitRequest(text)}
