@@ -62,7 +62,7 @@ def expand_clause(clause: Clause, expansions: dict[Slot, Expansion]) -> Expanded
     return list(dict.fromkeys(patterns))
 
 
-def format_clause(org_id: str, clause: ExpandedClause) -> str:
+def format_clause(org_id: str, clause: Collection[ExpandedPattern]) -> str:
     return join_with_or(
         " <-> ".join(_format_expansion(org_id, expansion) for expansion in pattern)
         for pattern in clause
