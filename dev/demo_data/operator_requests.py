@@ -56,7 +56,9 @@ def _send_request(request: DemoRequest) -> None:
     user, conversation = get_user(request.author), _get_conversation(request)
     message = send_user_message(
         user,
-        MessageSendRequest(client_id=str(uuid4()), conversation_id=conversation.id, body=request.body),
+        MessageSendRequest(
+            client_id=str(uuid4()), conversation_id=conversation.id, body=request.body
+        ),
     )
     reply = answer_oldest_request(conversation.id, message.pending_operator_ids[0])
     if reply and request.decision:

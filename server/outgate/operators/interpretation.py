@@ -3,7 +3,7 @@
 from datetime import timedelta
 from functools import lru_cache
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, func, or_, select
 from werkzeug.utils import import_string
 
 from outgate.extensions import db
@@ -32,6 +32,14 @@ from outgate.operators.triggers import is_operator_dm
 INTERPRETER_FACTORY = "outgate.operators.interpreter.local_interpreter:get_interpreter"
 # How long a DM's last answer is the context of the next message.
 DM_CONTEXT_PERIOD = timedelta(hours=1)
+LOAD_COLUMNS = (
+    Load.id,
+    Load.reference,
+    Load.container,
+    Load.customer_id,
+    Load.driver_id,
+    Load.dispatcher_id,
+)
 
 # Reuses an instance, with its lookup tables, while the records are unchanged.
 _create_known_entities = lru_cache(maxsize=16)(KnownEntities)
@@ -98,24 +106,17 @@ def _find_named_reference(parent: Message | None, entities: KnownEntities) -> st
 def _load_entities(context: ToolContext, includes_accounting: bool) -> KnownEntities:
     user_names = {user.id: name for name, user in context.users_by_name.items()}
     customer_names = {customer.id: name for name, customer in context.customers_by_name.items()}
-    columns = (Load.container, Load.customer_id, Load.driver_id, Load.dispatcher_id)
-    statement = select(Load.id, Load.reference, *columns).where(Load.org_id == context.org_id)
-    rows = db.session.execute(statement.order_by(Load.reference, Load.updated_at)).all()
-    references = {row[0]: row[1] for row in rows}
-    loads = {
-        reference: KnownLoad(
-            reference,
-            container,
-            customer_names.get(customer_id),
-            user_names.get(driver_id or ""),
-            user_names.get(dispatcher_id or ""),
-        )
-        for _, reference, container, customer_id, driver_id, dispatcher_id in rows
-    }
+    row_hash = func.hashtextextended(func.concat_ws("\n", *LOAD_COLUMNS), 0)
+    loads, references = _read_loads(
+        context.org_id,
+        db.session.scalar(select(func.sum(row_hash)).where(Load.org_id == context.org_id)),
+        frozenset(user_names.items()),
+        frozenset(customer_names.items()),
+    )
     bills = context.accounting.current_bills if includes_accounting else []
     invoices = context.accounting.current_invoices if includes_accounting else []
     return _create_known_entities(
-        loads=tuple(loads.values()),
+        loads=loads,
         bills=tuple(
             KnownBill(bill.number, bill.vendor_name, references.get(bill.load_id or ""))
             for bill in bills
@@ -129,3 +130,27 @@ def _load_entities(context: ToolContext, includes_accounting: bool) -> KnownEnti
         vendors=tuple(sorted({bill.vendor_name for bill in bills})),
         people=tuple(sorted(context.users_by_name)),
     )
+
+
+@lru_cache(maxsize=16)
+def _read_loads(
+    org_id: str,
+    _checksum: int | None,
+    user_items: frozenset[tuple[str, str]],
+    customer_items: frozenset[tuple[str, str]],
+) -> tuple[tuple[KnownLoad, ...], dict[str, str]]:
+    """Return the loads, and their references by id. `_checksum` only invalidates the cache."""
+    user_names, customer_names = dict(user_items), dict(customer_items)
+    statement = select(*LOAD_COLUMNS).where(Load.org_id == org_id)
+    rows = db.session.execute(statement.order_by(Load.reference, Load.updated_at)).all()
+    loads_by_reference = {
+        row.reference: KnownLoad(
+            row.reference,
+            row.container,
+            customer_names.get(row.customer_id),
+            user_names.get(row.driver_id),
+            user_names.get(row.dispatcher_id),
+        )
+        for row in rows
+    }
+    return tuple(loads_by_reference.values()), {row.id: row.reference for row in rows}

@@ -92,6 +92,14 @@ def test_linked_load_replaces_the_earlier_subject(dm):
     assert dm.request_action("where is this load?", loadId="L1")["loadId"] == "L1"
 
 
+def test_changed_container_is_recognized_by_the_next_request(mock_platform, org, dm):
+    dm.request_reply("status of 1001")
+
+    mock_platform.put_load(org.id, "L2", container="TGHU6627490")
+
+    assert dm.request_action("where is TGHU6627490?")["loadId"] == "L2"
+
+
 def test_requests_are_answered_in_order_when_jobs_run_in_reverse(dm):
     dm.send_request("status of 1001")
     dm.send_request("what about 1002?")
