@@ -15,7 +15,7 @@ test('approval on Home, in its thread and on its load', async ({openApp}) => {
   await captureScene(page, 'operator-approval');
 
   await page.getByRole('link', {name: 'DR-1012'}).click();
-  await getCard(page, 'Add \\$').scrollIntoViewIfNeeded();
+  await getCard(page, 'Add \\$').evaluate(row => row.scrollIntoView());
   await captureScene(page, 'operator-load-actions');
 
   await clickButton(page, 'Ask operator');

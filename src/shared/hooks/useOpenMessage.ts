@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 
 interface MessageLocation {
   conversationId: string;
@@ -11,10 +11,13 @@ export function useOpenMessage() {
   const navigation = useNavigation();
 
   return function openMessage({conversationId, parentId, messageId}: MessageLocation): void {
-    if (parentId) {
-      navigation.navigate('Thread', {conversationId, parentId, messageId});
-    } else {
-      navigation.navigate('Conversation', {conversationId, messageId});
+    // `navigate` would reuse the current screen when that is another conversation or thread.
+    const action = parentId
+      ? StackActions.push('Thread', {conversationId, parentId, messageId})
+      : StackActions.push('Conversation', {conversationId, messageId});
+    // The second press of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) {
+      navigation.dispatch(action);
     }
   };
 }

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 
 import {getErrorMessage} from '@core/api/errorMessages';
@@ -11,11 +11,12 @@ import {describePublicAudience} from '@features/files';
 import {OperatorRequestField, PromptChipList} from '@features/operators';
 import {validateBody} from '@features/outbox';
 import {BottomSheet} from '@shared/components/BottomSheet';
-import {Chip} from '@shared/components/Chip';
 import {FieldError} from '@shared/components/FieldError';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
 import {SectionLabel} from '@shared/components/SectionLabel';
 import {SPACING} from '@shared/constants/theme';
+
+import {OperatorPicker} from './OperatorPicker';
 
 interface AskOperatorSheetProps {
   load: Load;
@@ -38,16 +39,7 @@ export function AskOperatorSheet({load, operators, onSubmit, onClose}: AskOperat
       {closeSheet => (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {operators.length > 1 && (
-            <View role="radiogroup" aria-label="Operator" style={styles.operators}>
-              {operators.map(option => (
-                <Chip
-                  key={option.id}
-                  label={option.name}
-                  isSelected={option.id === operator.id}
-                  onPress={() => setOperator(option)}
-                />
-              ))}
-            </View>
+            <OperatorPicker operators={operators} selectedId={operator.id} onSelect={setOperator} />
           )}
           <OperatorRequestField
             label={`Ask ${operator.name}`}
@@ -77,5 +69,4 @@ export function AskOperatorSheet({load, operators, onSubmit, onClose}: AskOperat
 
 const styles = StyleSheet.create({
   content: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
-  operators: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
 });

@@ -160,6 +160,18 @@ describe('suggestions', () => {
     expect(screen.queryByLabelText('Suggestions')).toBeNull();
   });
 
+  test.each([
+    ['Anytime.', 1],
+    ['Which load?', 0],
+  ])('the reply "%s" without suggestions has %i example chips', async (body, expectedCount) => {
+    const dm = createOperatorDm();
+    dm.addMessage({...REPLY, body});
+
+    await renderConversation(dm);
+
+    expect(screen.queryAllByText('Send an invoice')).toHaveLength(expectedCount);
+  });
+
   test('chips are hidden while the user types', async () => {
     const dm = createOperatorDm();
     dm.addMessage({...REPLY, suggestions: SUGGESTIONS});

@@ -8,10 +8,15 @@ import {
 
 interface ActionStatusPillProps {
   action: ActionStatusFields;
+  /** Limits the label to one word. */
+  isCompact?: boolean;
 }
 
-export function ActionStatusPill({action}: ActionStatusPillProps) {
-  const {label, tone} = STATUS_APPEARANCES[getActionStatus(action)];
+export function ActionStatusPill({action, isCompact}: ActionStatusPillProps) {
+  const status = getActionStatus(action);
+  const {label, tone} = STATUS_APPEARANCES[status];
 
-  return <StatusPill label={label} tone={tone} />;
+  return (
+    <StatusPill label={isCompact && status === 'needs_approval' ? 'Waiting' : label} tone={tone} />
+  );
 }

@@ -15,14 +15,16 @@ interface SuggestionBarProps {
 
 /** The choices or next requests of an operator's latest reply. It is hidden while the user types. */
 export function SuggestionBar({destination, conversation, latestMessage}: SuggestionBarProps) {
-  const {authorId, suggestions, operatorActions} = latestMessage;
+  const {authorId, body, suggestions, operatorActions} = latestMessage;
   const sendRequest = useSendRequest();
   const isTyping = useAppSelector(state => selectDraft(state, destination).text !== '');
   const isOperatorReply = useAppSelector(selectAvailableOperators).some(({id}) => id === authorId);
   const peerOperator = useAppSelector(state => selectPeerOperator(state, conversation));
-  const prompts = suggestions.length > 0 ? suggestions : peerOperator?.exampleRequests;
-  // A reply without an action is a question, so all of its choices must be in view.
-  const isQuestion = suggestions.length > 0 && operatorActions.length === 0;
+  // Under a question, general examples would look like its possible answers.
+  const examples = body.endsWith('?') ? undefined : peerOperator?.exampleRequests;
+  const prompts = suggestions.length > 0 ? suggestions : examples;
+  // The suggestions of a reply without an action are choices, which must all be in view.
+  const hasChoices = suggestions.length > 0 && operatorActions.length === 0;
 
   if (!isOperatorReply || !prompts || isTyping) {
     return null;
@@ -34,7 +36,7 @@ export function SuggestionBar({destination, conversation, latestMessage}: Sugges
       style={styles.bar}
       contentContainerStyle={styles.content}>
       <PromptChipList
-        layout={isQuestion ? 'wrap' : 'scroll'}
+        layout={hasChoices ? 'wrap' : 'scroll'}
         prompts={prompts}
         onSelect={text => sendRequest(destination, text)}
       />

@@ -36,6 +36,7 @@ function MessageRowContent({
 }: MessageRowProps) {
   const styles = useStyles();
   const isStored = isStoredMessage(entry);
+  const hasActionCard = isStored && entry.operatorActions.length > 0;
   const showsAuthor = isStored && !isOwn && (startsGroup || isHighlighted);
 
   return (
@@ -48,7 +49,7 @@ function MessageRowContent({
           style={[
             styles.row,
             startsGroup && styles.groupStart,
-            isHighlighted && styles.highlighted,
+            isHighlighted && (hasActionCard ? styles.highlightedEdge : styles.highlighted),
           ]}>
           <View style={styles.avatar}>
             {showsAuthor && <AuthorAvatar message={entry} size={AVATAR_SIZE} />}
@@ -89,6 +90,12 @@ const useStyles = createStylesHook(({tones}) => ({
   row: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 2},
   groupStart: {marginTop: SPACING.sm},
   highlighted: {paddingVertical: SPACING.sm, backgroundColor: tones.warning.background},
+  // The highlight's fill equals the color of an approval card's header.
+  highlightedEdge: {
+    paddingLeft: SPACING.md,
+    borderLeftWidth: SPACING.xs,
+    borderColor: tones.operator.foreground,
+  },
   avatar: {width: AVATAR_SIZE},
   content: {flex: 1, gap: SPACING.xs},
   ownContent: {alignItems: 'flex-end', paddingLeft: SPACING.lg},
