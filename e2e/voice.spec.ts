@@ -1,11 +1,12 @@
 import {disconnectNetwork, reconnectNetwork} from './support/appActions';
+import {clickButton} from './support/conversationActions';
 import {expect, test} from './support/fixtures';
 import {
-  clickButton,
   getFakeMicrophoneOptions,
   getTranscript,
+  openCommandDm,
   setSpeech,
-  startVoiceFromCommandDm,
+  startVoice,
 } from './support/voiceActions';
 
 // A busy machine can drop audio, so each sentence repeats until the test has seen its result.
@@ -19,9 +20,11 @@ test.beforeEach(async ({org}) => {
 test('acceptance check 11: voice shows the spoken text and saves it after Mute and End', async ({
   org,
   openApp,
+  connectUser,
 }) => {
   const page = await openApp(org.dispatcher);
-  await startVoiceFromCommandDm(page);
+  await openCommandDm(page, await connectUser(org.dispatcher));
+  await startVoice(page);
   await expect(getTranscript(page)).toContainText(/What's stuck\?.*DR-1004/s);
 
   await clickButton(page, 'Mute');
@@ -42,17 +45,17 @@ test('acceptance check 12: voice without permission explains why and starts no s
   const page = await openApp(org.dispatcher);
   await page.evaluate(() => sessionStorage.setItem('permission:microphone', 'denied'));
 
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
 
   await expect(page.getByText(/needs permission to use the microphone/)).toBeVisible();
   expect(otherDevice.listEvents('voice:state')).toEqual([]);
 });
 
-test('a write spoken from Home runs after a tap on Approve', async ({org, openApp, connectUser}) => {
+test('a spoken write runs after a tap on Approve', async ({org, openApp, connectUser}) => {
   setSpeech('tell Luis to call me');
   const driver = await connectUser(org.driver);
   const page = await openApp(org.dispatcher);
-  await clickButton(page, 'Start voice');
+  await startVoice(page);
 
   await page.getByRole('button', {name: 'Approve'}).last().click();
 
@@ -62,7 +65,7 @@ test('a write spoken from Home runs after a tap on Approve', async ({org, openAp
 test('a session resumes after a short drop', async ({org, openApp, connectUser}) => {
   const otherDevice = await connectUser(org.dispatcher);
   const page = await openApp(org.dispatcher);
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await expect(page.getByText(/^Live/)).toBeVisible();
 
   await disconnectNetwork(page);
@@ -80,7 +83,7 @@ test('a session whose app never returns fails and saves its transcript', async (
 }) => {
   const otherDevice = await connectUser(org.dispatcher);
   const page = await openApp(org.dispatcher);
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await expect(getTranscript(page)).toContainText("What's stuck?");
 
   await disconnectNetwork(page);

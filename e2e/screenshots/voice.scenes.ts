@@ -1,13 +1,13 @@
 import type {Page} from '@playwright/test';
 
 import {disconnectNetwork} from '../support/appActions';
+import {clickButton} from '../support/conversationActions';
 import {captureScene, expect, test} from '../support/sceneFixtures';
 import {
-  clickButton,
   getFakeMicrophoneOptions,
   getTranscript,
   setSpeech,
-  startVoiceFromCommandDm,
+  startVoice,
 } from '../support/voiceActions';
 
 test.use(getFakeMicrophoneOptions({isLooping: false}));
@@ -36,7 +36,7 @@ test('voice connecting', async ({org, openApp}) => {
   setSpeech("what's stuck");
   const page = await openApp(org.dispatcher);
   await holdEventsFrom(page, /"state":"live"/);
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await captureScene(page, 'voice-connecting');
 });
 
@@ -44,7 +44,7 @@ test('voice live', async ({org, openApp}) => {
   setSpeech("what's stuck", 'where is load ten twenty three', 'la '.repeat(400));
   const page = await openApp(org.dispatcher);
   await holdEventsFrom(page, /DR-1023\?/);
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await expect(getTranscript(page)).toContainText('DR-1023…');
   await expect(page.getByRole('meter')).toHaveAttribute('aria-valuenow', '0');
   await expect(page.getByRole('meter')).not.toHaveAttribute('aria-valuenow', '0');
@@ -54,7 +54,7 @@ test('voice live', async ({org, openApp}) => {
 test('voice muted with an approval, then failed', async ({org, openApp}) => {
   setSpeech('tell Luis to call me');
   const page = await openApp(org.dispatcher);
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await expect(page.getByRole('button', {name: 'Approve'})).toBeVisible();
   await clickButton(page, 'Mute');
   await captureScene(page, 'voice-muted');
@@ -70,9 +70,9 @@ test('voice muted with an approval, then failed', async ({org, openApp}) => {
 test('voice ended', async ({org, openApp}) => {
   setSpeech("what's stuck");
   const page = await openApp(org.dispatcher);
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await expect(getTranscript(page)).toContainText('DR-1001');
-  await startVoiceFromCommandDm(await openApp(org.dispatcher));
+  await startVoice(await openApp(org.dispatcher));
   await expect(page.getByText(/another device/)).toBeVisible();
   await captureScene(page, 'voice-ended');
 });
@@ -80,6 +80,6 @@ test('voice ended', async ({org, openApp}) => {
 test('voice without permission', async ({org, openApp}) => {
   const page = await openApp(org.dispatcher);
   await page.evaluate(() => sessionStorage.setItem('permission:microphone', 'blocked'));
-  await startVoiceFromCommandDm(page);
+  await startVoice(page);
   await captureScene(page, 'voice-permission');
 });

@@ -4,8 +4,12 @@ import {dirname, join} from 'node:path';
 
 import type {Locator, Page} from '@playwright/test';
 
+import type {OperatorPage} from '@core/api/generated';
+
 import {PROJECT_DIRECTORY} from '../../dev/runner/paths';
 import {CHROMIUM_LAUNCH_OPTIONS} from './chromium';
+import {clickButton} from './conversationActions';
+import type {UserClient} from './UserClient';
 
 const SPEECH_PATH = join(PROJECT_DIRECTORY, 'test-results', `speech-${process.pid}.wav`);
 const WAVE_HEADER_BYTES = 44;
@@ -41,14 +45,16 @@ export function setSpeech(...sentences: string[]): void {
   writeFileSync(SPEECH_PATH, wave);
 }
 
-export function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-export async function startVoiceFromCommandDm(page: Page): Promise<void> {
+export async function openCommandDm(page: Page, client: UserClient): Promise<void> {
+  const {items} = await client.fetchJson<OperatorPage>('GET', '/operators');
+  await client.createDm(items.filter(({domain}) => domain === 'command').map(({id}) => id));
   await page.getByRole('tab', {name: 'Conversations'}).click();
   await clickButton(page, 'Message the Command operator');
-  await clickButton(page, 'Start voice');
+}
+
+/** From Home or from the command assistant's DM. */
+export function startVoice(page: Page): Promise<void> {
+  return clickButton(page, 'Start voice');
 }
 
 export function getTranscript(page: Page): Locator {
