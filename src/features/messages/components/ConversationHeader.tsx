@@ -9,8 +9,7 @@ import type {Conversation} from '@core/api/generated';
 import {
   selectConversationSubtitle,
   selectConversationTitle,
-  selectEnabledOperators,
-  selectPeerId,
+  selectPeerOperator,
 } from '@features/conversations';
 import {IconButton} from '@shared/components/IconButton';
 import {StackHeader} from '@shared/components/StackHeader';
@@ -24,10 +23,7 @@ export function ConversationHeader({conversation}: ConversationHeaderProps) {
   const navigation = useNavigation();
   const title = useAppSelector(state => selectConversationTitle(state, conversation));
   const subtitle = useAppSelector(state => selectConversationSubtitle(state, conversation));
-  const peerId = useAppSelector(state => selectPeerId(state, conversation));
-  const isCommandDm = useAppSelector(selectEnabledOperators).some(
-    ({id, domain}) => id === peerId && domain === 'command',
-  );
+  const operator = useAppSelector(state => selectPeerOperator(state, conversation));
   const params = {conversationId: conversation.id};
 
   return (
@@ -47,17 +43,18 @@ export function ConversationHeader({conversation}: ConversationHeaderProps) {
             label="Notification settings"
             onPress={() => navigation.navigate('NotificationSettings', params)}
           />
-          <IconButton
-            icon={Users}
-            label="Members"
-            onPress={() => navigation.navigate('Members', params)}
-          />
-          {isCommandDm && (
+          {operator?.domain === 'command' ? (
             <IconButton
               icon={Mic}
               label="Start voice"
               variant="tinted"
               onPress={() => navigation.navigate('Voice', params)}
+            />
+          ) : (
+            <IconButton
+              icon={Users}
+              label="Members"
+              onPress={() => navigation.navigate('Members', params)}
             />
           )}
         </>
