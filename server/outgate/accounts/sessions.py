@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, delete, exists, literal, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, exists, literal, select
 
 from outgate.accounts.models import AuthSession, User
 from outgate.database import get_utc_now
@@ -16,6 +16,17 @@ TOKEN_LIFETIME = timedelta(days=30)
 SESSION_ID_CLAIM = "sid"
 
 TokenClaims = dict[str, Any]
+
+_IS_SESSION_VALID = and_(
+    User.active,
+    ~AuthSession.revoked,
+    AuthSession.expires_at > bindparam("now", callable_=get_utc_now),
+)
+_SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"), _IS_SESSION_VALID)
+)
 
 
 def start_session(user: User) -> str:
@@ -43,9 +54,7 @@ def get_session_id(claims: TokenClaims) -> UUID:
 
 def find_session_user(session_id: UUID) -> User | None:
     """Return the session's user, or None if the session has ended."""
-    return db.session.scalar(
-        select(User).join(AuthSession).where(AuthSession.id == session_id, _is_session_valid())
-    )
+    return db.session.scalar(_SELECT_SESSION_USER, {"session_id": session_id})
 
 
 def load_token_user(_header: object, claims: TokenClaims) -> User | None:
@@ -54,17 +63,13 @@ def load_token_user(_header: object, claims: TokenClaims) -> User | None:
 
 def find_ended_session_ids(session_ids: Collection[UUID]) -> set[UUID]:
     is_listed = AuthSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
-    statement = select(AuthSession.id).join(User).where(is_listed, _is_session_valid())
+    statement = select(AuthSession.id).join(User).where(is_listed, _IS_SESSION_VALID)
     return set(session_ids) - set(db.session.scalars(statement))
 
 
 def delete_ended_sessions() -> None:
-    is_valid = exists().where(User.id == AuthSession.user_id, _is_session_valid())
+    is_valid = exists().where(User.id == AuthSession.user_id, _IS_SESSION_VALID)
     db.session.execute(delete(AuthSession).where(~is_valid))
-
-
-def _is_session_valid() -> ColumnElement[bool]:
-    return and_(User.active, ~AuthSession.revoked, AuthSession.expires_at > get_utc_now())
 
 
 def _create_token(session: AuthSession) -> str:

@@ -23,16 +23,14 @@ def deliver_alerts(kind: AlertKind, notice: Notice, recipients: Sequence[Candida
 def publish_pushes(kind: PushKind, notice: Notice, recipients: Sequence[Candidate]) -> set[str]:
     """Push to the recipients whose settings allow it, and return their ids."""
     user_ids = {recipient.id for recipient in recipients if is_push_allowed(kind, recipient)}
-    for user_id in user_ids:
-        push_message = PushMessageSchema(
-            title=notice.title,
-            body=notice.body,
-            deep_link_url=notice.deep_link_url,
-            kind=kind,
-            conversation_id=notice.message.conversation_id if notice.message else None,
-            user_id=user_id,
-        )
-        publish_event("push:message", push_message, [get_user_room(user_id)])
+    push_message = PushMessageSchema(
+        title=notice.title,
+        body=notice.body,
+        deep_link_url=notice.deep_link_url,
+        kind=kind,
+        conversation_id=notice.message.conversation_id if notice.message else None,
+    )
+    publish_event("push:message", push_message, map(get_user_room, user_ids))
     return user_ids
 
 

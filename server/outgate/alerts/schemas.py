@@ -64,7 +64,6 @@ class PushMessageSchema(OutputSchema):
     deep_link_url: str
     kind: PushKind
     conversation_id: UUID | None
-    user_id: str = Field(description="The recipient")
 
 
 class NotificationSwitchesSchema(OutputSchema):

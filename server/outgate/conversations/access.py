@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Text, and_, bindparam, exists, or_, select
 from sqlalchemy.orm import aliased
 
 from outgate.accounts.models import User
@@ -22,11 +22,23 @@ class Identity:
 
 Reader = User | Identity
 
+
+class ReaderParameters:
+    """The reader of a statement that is built once. `bind_reader` supplies the values."""
+
+    id = bindparam("reader_id", type_=Text)
+    org_id = bindparam("reader_org_id", type_=Text)
+
+
+def bind_reader(reader: Reader, **parameters: object) -> dict[str, object]:
+    return {"reader_id": reader.id, "reader_org_id": reader.org_id, **parameters}
+
+
 # The alias keeps the subquery independent of a join on Membership in the enclosing query.
 _ReaderMembership = aliased(Membership, name="reader_membership")
 
 
-def is_readable_by(reader: Reader | type[User]) -> ColumnElement[bool]:
+def is_readable_by(reader: Reader | type[User | ReaderParameters]) -> ColumnElement[bool]:
     """Build a predicate on `Conversation`. Pass the `User` class to test each user of a query."""
     is_member = (
         exists()
@@ -40,16 +52,22 @@ def is_readable_by(reader: Reader | type[User]) -> ColumnElement[bool]:
     return and_(Conversation.org_id == reader.org_id, or_(is_public, is_member))
 
 
+_SELECT_READABLE_CONVERSATION = select(Conversation).where(
+    Conversation.id == bindparam("conversation_id"), is_readable_by(ReaderParameters)
+)
+_LOCK_READABLE_CONVERSATION = _SELECT_READABLE_CONVERSATION.with_for_update(
+    key_share=True
+).execution_options(populate_existing=True)
+
+
 def get_readable_conversation(
     reader: Reader, conversation_id: UUID, *, lock: bool = False
 ) -> Conversation:
     """Return the conversation or raise NotFoundError. A change to `revision` requires `lock`."""
-    statement = select(Conversation).where(
-        Conversation.id == conversation_id, is_readable_by(reader)
+    conversation = db.session.scalar(
+        _LOCK_READABLE_CONVERSATION if lock else _SELECT_READABLE_CONVERSATION,
+        bind_reader(reader, conversation_id=conversation_id),
     )
-    if lock:
-        statement = statement.with_for_update(key_share=True)
-    conversation = db.session.scalar(statement, execution_options={"populate_existing": lock})
     if conversation is None:
         raise NotFoundError(f"conversation_id={conversation_id} was not found")
     return conversation

@@ -3,17 +3,21 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from outgate.conversations.models import Conversation, Membership
 from outgate.conversations.schemas import ConversationChangeSchema
 from outgate.extensions import db
 from outgate.realtime.publish import get_org_room, get_user_room, publish_event
 
+_SELECT_MEMBER_USER_IDS = select(Membership.user_id).where(
+    Membership.conversation_id == bindparam("conversation_id")
+)
+
 
 def list_member_user_ids(conversation_id: UUID) -> list[str]:
-    statement = select(Membership.user_id).where(Membership.conversation_id == conversation_id)
-    return list(db.session.scalars(statement))
+    parameters = {"conversation_id": conversation_id}
+    return list(db.session.scalars(_SELECT_MEMBER_USER_IDS, parameters).all())
 
 
 def list_reader_rooms(conversation: Conversation) -> list[str]:

@@ -8,7 +8,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from pydantic import validate_call
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from outgate.database import get_utc_now
 from outgate.extensions import celery, db
@@ -23,6 +23,8 @@ TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
 
 RETRY_BASE_DELAY = timedelta(seconds=2)
 MAX_RETRY_DELAY = timedelta(minutes=15)
+
+_LOCK_JOB = select(Job).where(Job.id == bindparam("job_id")).with_for_update(skip_locked=True)
 
 
 @contextmanager
@@ -97,4 +99,4 @@ def _run_job(job_id: UUID, function: Callable[..., None]) -> None:
 
 def _lock_job(job_id: UUID) -> Job | None:
     """Return None if the job has finished or another worker is running it."""
-    return db.session.scalar(select(Job).where(Job.id == job_id).with_for_update(skip_locked=True))
+    return db.session.scalar(_LOCK_JOB, {"job_id": job_id})

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from outgate.alerts.escalation_requests import attach_escalation
 from outgate.alerts.models import CustomerEmail
@@ -22,6 +22,10 @@ from outgate.messages.service import record_message_change, require_content
 from outgate.operators.triggers import schedule_document_checks, schedule_operator_replies
 from outgate.realtime.publish import publish_event
 from outgate.search.index import index_message
+
+_SELECT_STORED_MESSAGE_ID = select(Message.id).where(
+    Message.author_id == bindparam("author_id"), Message.client_id == bindparam("client_id")
+)
 
 
 def send_user_message(
@@ -99,9 +103,9 @@ def post_message(conversation: Conversation, message: Message) -> Message:
 
 
 def _find_stored_message(user: Reader, request: MessageSendRequest) -> Message | None:
-    message = db.session.scalar(
-        select(Message).where(Message.author_id == user.id, Message.client_id == request.client_id)
-    )
+    parameters = {"author_id": user.id, "client_id": request.client_id}
+    message_id = db.session.scalar(_SELECT_STORED_MESSAGE_ID, parameters)
+    message = db.session.get_one(Message, message_id) if message_id else None
     if message and message.conversation_id != request.conversation_id:
         raise InvalidRequestError(
             ErrorCode.INVALID_REQUEST,

@@ -1,14 +1,17 @@
-"""Bounds the memory that one WebSocket connection can hold."""
+"""Bounds the memory that one WebSocket connection can hold, and shares encoded frames."""
 
 import logging
 import socket
 from collections.abc import Callable
+from functools import lru_cache
 from wsgiref.types import StartResponse, WSGIEnvironment
 
 import gevent
 import simple_websocket
 from engineio import Server
 from engineio.async_drivers.gevent import WebSocketWSGI
+from wsproto.connection import Connection, ConnectionType
+from wsproto.events import Message
 
 logger = logging.getLogger(__name__)
 
@@ -16,6 +19,12 @@ MAX_FRAME_BYTES = 256 * 1024
 MAX_UNHANDLED_FRAMES = 16
 READ_PAUSE_SECONDS = 0.01
 SEND_TIMEOUT_SECONDS = 10
+
+
+@lru_cache(maxsize=128)
+def _encode_frame(frame: str | bytes) -> bytes:
+    """A server's frames are neither masked nor compressed, so all recipients get the same bytes."""
+    return Connection(ConnectionType.SERVER).send(Message(frame))
 
 
 class FrameBuffer(list[str | bytes]):
@@ -48,9 +57,11 @@ class BoundedWebSocket(WebSocketWSGI):  # type: ignore[misc]  # python-engineio 
 
     def send(self, frame: str | bytes) -> None:
         """Disconnect a client that has stopped reading, which discards its queued events."""
+        if not self.ws.connected:
+            raise ConnectionError("The WebSocket is closed")
         try:
             with gevent.Timeout(SEND_TIMEOUT_SECONDS, TimeoutError):
-                super().send(frame)
+                self.ws.sock.sendall(_encode_frame(frame))
         except TimeoutError:
             logger.warning("Closed a socket that accepted no frame for %s s", SEND_TIMEOUT_SECONDS)
             self.ws.sock.shutdown(socket.SHUT_RDWR)

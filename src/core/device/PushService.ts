@@ -1,7 +1,8 @@
 import type {ServerEvents} from '../realtime/events';
 import type {Unsubscribe} from './createEmitter';
 
-export type PushMessage = ServerEvents['push:message'];
+/** `userId` is the recipient. The socket event omits it, because all recipients share one event. */
+export type PushMessage = ServerEvents['push:message'] & {userId: string};
 
 /** Subscribes to the `push:message` socket event. */
 export type PushSource = (listener: (message: PushMessage) => void) => Unsubscribe;

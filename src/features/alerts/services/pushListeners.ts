@@ -15,7 +15,12 @@ function shouldDisplay(state: RootState, message: PushMessage): boolean {
 
 function connectPushService(getState: () => RootState, {services, realtime}: StoreDependencies) {
   const pushService = services.createPushService(listener =>
-    realtime.subscribe('push:message', listener),
+    realtime.subscribe('push:message', payload => {
+      const user = selectCurrentUser(getState());
+      if (user) {
+        listener({...payload, userId: user.id});
+      }
+    }),
   );
   pushService.onMessage(message => {
     if (shouldDisplay(getState(), message)) {
