@@ -1,7 +1,10 @@
 import {waitFor} from '@testing-library/react-native';
 
+import {createEmitter} from '@core/device/createEmitter';
+import {createSocketPushService} from '@core/device/createSocketPushService';
 import {foregroundChanged} from '@core/realtime/connectionSlice';
 import {buildPushMessage} from '@dev/fakes/buildPushMessage';
+import {createFakeServices} from '@dev/fakes/createFakeServices';
 import {createErrorResponse} from '@dev/testing/createFakeTransport';
 import {createTestStore} from '@dev/testing/createTestStore';
 import {signedOut} from '@features/auth';
@@ -60,11 +63,16 @@ test('displays an escalation that an open thread hides', async () => {
 });
 
 test('displays nothing that is addressed to another user', async () => {
-  const {notifications, emitPush} = await startSession();
+  const pushes = createEmitter();
+  const services = {
+    ...createFakeServices(),
+    createPushService: () => createSocketPushService(pushes.subscribe),
+  };
+  await createTestStore({services, transport: createAlertServer([])});
 
-  emitPush({userId: 'luis'});
+  pushes.emit(buildPushMessage({userId: 'luis'}));
 
-  expect(notifications.displayedMessages).toEqual([]);
+  expect(services.notifications.displayedMessages).toEqual([]);
 });
 
 test('displays nothing when a push arrives after an offline sign-out', async () => {
