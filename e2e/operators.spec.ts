@@ -1,4 +1,4 @@
-import {clickButton, openConversationsTab} from './support/conversationActions';
+import {clickButton} from './support/conversationActions';
 import {buildPdf, chooseFiles, createLoadChannel, getCard, openLoad} from './support/fileActions';
 import {expect, test} from './support/fixtures';
 import {getMessageRow, sendText} from './support/messagingActions';
