@@ -39,14 +39,15 @@ export function createHttpClient(
     if (result.error.status === 401 && token && token === getToken()) {
       onUnauthorized();
     }
+    // React Native's fetch drops the abort reason, so RTK Query reports no TIMEOUT_ERROR there.
+    if (result.meta?.request.signal.aborted && !queryApi.signal.aborted) {
+      return {error: {code: 'timeout', message: `No response within ${REQUEST_TIMEOUT_MS} ms`}};
+    }
     return {error: convertFetchError(result.error)};
   };
 }
 
 function convertFetchError(error: FetchBaseQueryError): ApiError {
-  if (error.status === 'TIMEOUT_ERROR') {
-    return {code: 'timeout', message: error.error};
-  }
   if (error.status === 'FETCH_ERROR') {
     return {code: 'unreachable', message: error.error};
   }

@@ -1,8 +1,9 @@
 import {buildPage, buildSession} from '@dev/testing/builders';
-import {createErrorResponse} from '@dev/testing/createFakeTransport';
+import {createErrorResponse, createFakeTransport} from '@dev/testing/createFakeTransport';
 import {createTestStore} from '@dev/testing/createTestStore';
 import {selectIsSignedIn, sessionStarted, signedOut} from '@features/auth';
 
+import {REQUEST_TIMEOUT_MS} from '../createHttpClient';
 import {api} from '../generated';
 
 const requestHealth = store => store.dispatch(api.endpoints.getHealth.initiate());
@@ -26,6 +27,19 @@ test.each([
   const {error} = await requestHealth(store);
 
   expect(error.code).toBe(expectedCode);
+});
+
+test('reports a timeout when fetch rejects without the abort reason', async () => {
+  const fetchFn = ({signal}) =>
+    new Promise((_resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    });
+  const {store} = await createTestStore({transport: {...createFakeTransport(), fetchFn}});
+  const request = requestHealth(store);
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect((await request).error.code).toBe('timeout');
 });
 
 test('signs out on a 401', async () => {
