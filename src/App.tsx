@@ -4,6 +4,7 @@ import type {DeviceServices} from '@core/device/DeviceServices';
 import {AppNavigation} from '@navigation/AppNavigation';
 import {StorageFailureScreen} from '@navigation/StorageFailureScreen';
 import {createStore, type Transport} from '@store/createStore';
+import {flushOnAppStateChange} from '@store/flushOnAppStateChange';
 import {subscribeToDeviceEvents} from '@store/subscribeToDeviceEvents';
 import {useStorageRecovery} from '@store/useStorageRecovery';
 
@@ -17,13 +18,14 @@ interface AppProps {
 
 export function App({services, transport}: AppProps) {
   const {hasFailedRead, wrapStorage, recover} = useStorageRecovery();
-  const [{store}] = useState(() => {
+  const [{store, persistor}] = useState(() => {
     const storage = wrapStorage(services.storage);
     const secureStorage = wrapStorage(services.secureStorage);
     return createStore({...services, storage, secureStorage}, transport);
   });
 
   useEffect(() => subscribeToDeviceEvents(store, services.network), [store, services]);
+  useEffect(() => flushOnAppStateChange(persistor), [persistor]);
 
   return (
     <AppProviders services={services} store={store}>

@@ -30,5 +30,7 @@ export function subscribeToDeviceEvents(store: AppStore, network: NetworkService
     unsubscribeFromNetwork();
     appStateSubscription.remove();
     clearInterval(syncTimer);
+    // Closes the socket. Android can recreate the activity, and so the store, in the same process.
+    store.dispatch(networkChanged(false));
   };
 }

@@ -1,7 +1,29 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
 
+import type {Unsubscribe} from '../device/createEmitter';
 import type {NetworkService} from '../device/NetworkService';
+
+/** `isConnected` is null while the state is unknown. */
+function isOnline({isConnected}: NetInfoState): boolean {
+  return isConnected !== false;
+}
+
+function subscribeToChanges(listener: (isOnline: boolean) => void): Unsubscribe {
+  let previousState: NetInfoState | undefined;
+
+  // NetInfo also emits on each refresh and on each change of signal strength.
+  return NetInfo.addEventListener(state => {
+    if (!previousState || isOnline(state) !== isOnline(previousState)) {
+      listener(isOnline(state));
+    } else if (previousState.isConnected && state.type !== previousState.type) {
+      // A handover between Wi-Fi and cellular leaves the socket and uploads half-open.
+      listener(false);
+      listener(true);
+    }
+    previousState = state;
+  });
+}
 
 export function createNetwork(): NetworkService {
   // The reachability test would poll a third-party host.
@@ -14,8 +36,5 @@ export function createNetwork(): NetworkService {
     }
   });
 
-  return {
-    // `isConnected` is null while the state is unknown.
-    subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
-  };
+  return {subscribe: subscribeToChanges};
 }

@@ -1,9 +1,10 @@
-import {AppState} from 'react-native';
+import {AppState, Platform} from 'react-native';
 
-import {selectIsConnected} from '@core/realtime/connectionSlice';
+import {selectIsConnected, selectIsOffline} from '@core/realtime/connectionSlice';
 import {createTestStore} from '@dev/testing/createTestStore';
 import {signedOut} from '@features/auth';
 
+import {BACKGROUND_DISCONNECT_DELAY_MS} from '../connectionListeners';
 import {PERIODIC_SYNC_INTERVAL_MS, subscribeToDeviceEvents} from '../subscribeToDeviceEvents';
 
 async function createSubscribedStore(options?) {
@@ -77,4 +78,43 @@ test.each([
   triggerSync();
 
   expect(await countSyncs(transport)).toBe(syncCount + 1);
+});
+
+test('disconnects when the app unmounts', async () => {
+  const {store, services} = await createTestStore();
+  const unsubscribe = subscribeToDeviceEvents(store, services.network);
+
+  unsubscribe();
+
+  expect(selectIsConnected(store.getState())).toBe(false);
+});
+
+describe('in the background', () => {
+  afterEach(() => {
+    Platform.OS = 'ios';
+  });
+
+  test.each([
+    ['ios', false],
+    ['android', true],
+  ])('%s has isConnected=%s and no offline banner', async (platform, expectedIsConnected) => {
+    const {store} = await createSubscribedStore();
+    Platform.OS = platform;
+
+    setAppState('background');
+    await jest.advanceTimersByTimeAsync(BACKGROUND_DISCONNECT_DELAY_MS);
+
+    expect(selectIsConnected(store.getState())).toBe(expectedIsConnected);
+    expect(selectIsOffline(store.getState())).toBe(false);
+  });
+
+  test('a quick return keeps the socket open', async () => {
+    const {store} = await createSubscribedStore();
+    setAppState('background');
+
+    setAppState('active');
+    await jest.advanceTimersByTimeAsync(BACKGROUND_DISCONNECT_DELAY_MS);
+
+    expect(selectIsConnected(store.getState())).toBe(true);
+  });
 });
