@@ -6,6 +6,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import moment from 'moment';
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -19,6 +20,8 @@ import {
   type PickedFile,
   type PickResult,
 } from '../device/FilePickerService';
+
+export const PICKER_DISMISSAL_DELAY_MS = 500;
 
 const FAILURE_REASON_BY_ERROR_CODE = {
   camera_unavailable: 'camera_unavailable',
@@ -79,9 +82,12 @@ export const filePicker: FilePickerService = {
   },
 
   async pickPhotos(maxCount) {
-    return convertImageResponse(
-      await launchImageLibrary({mediaType: 'photo', selectionLimit: maxCount}),
-    );
+    const response = await launchImageLibrary({mediaType: 'photo', selectionLimit: maxCount});
+    if (Platform.OS === 'ios') {
+      // The library responds while the picker is still closing, when no Modal can be presented.
+      await new Promise<void>(resolve => setTimeout(resolve, PICKER_DISMISSAL_DELAY_MS));
+    }
+    return convertImageResponse(response);
   },
 
   async pickDocuments() {

@@ -11,19 +11,17 @@ import {LIGHT_THEME} from '@shared/constants/theme';
 
 import type {PushMessage} from '../device/PushService';
 
+/** Below `HIGH`, Android shows a status bar icon and no banner. */
+const CHANNEL_DEFAULTS = {importance: AndroidImportance.HIGH, sound: 'default'};
+
 export function getAndroidChannel(kind: PushMessage['kind']): AndroidChannel {
   switch (kind) {
     case 'escalation':
-      return {
-        id: 'escalations',
-        name: 'Escalations',
-        sound: 'default',
-        importance: AndroidImportance.HIGH,
-      };
+      return {...CHANNEL_DEFAULTS, id: 'escalations', name: 'Escalations'};
     case 'message':
-      return {id: 'messages', name: 'Messages', sound: 'default'};
+      return {...CHANNEL_DEFAULTS, id: 'messages', name: 'Messages'};
     default:
-      return {id: 'alerts', name: 'Mentions and alerts', sound: 'default'};
+      return {...CHANNEL_DEFAULTS, id: 'alerts', name: 'Mentions and alerts'};
   }
 }
 

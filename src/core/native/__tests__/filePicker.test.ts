@@ -1,7 +1,7 @@
 import {pick} from '@react-native-documents/picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 
-import {filePicker} from '../filePicker';
+import {filePicker, PICKER_DISMISSAL_DELAY_MS} from '../filePicker';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -18,7 +18,13 @@ const UUID = '7C9E6679-7425-40DE-944B-E07FC1F90AE7';
 const ASSET = {uri: 'file:///tmp/1.jpg', fileName: `${UUID}.jpg`, type: 'image/jpg', fileSize: 9};
 const DOCUMENT = {uri: 'content://downloads/7', name: 'BOL.pdf', type: 'application/pdf', size: 9};
 
-jest.useFakeTimers({now: new Date(2027, 0, 8, 9, 41, 5)});
+async function pickPhotos(maxCount) {
+  const result = filePicker.pickPhotos(maxCount);
+  await jest.advanceTimersByTimeAsync(PICKER_DISMISSAL_DELAY_MS);
+  return result;
+}
+
+beforeEach(() => jest.useFakeTimers({advanceTimers: false, now: new Date(2027, 0, 8, 9, 41, 5)}));
 
 test('closing the camera is a cancellation', async () => {
   launchCamera.mockResolvedValue({didCancel: true});
@@ -43,13 +49,23 @@ test.each([
 ])('the photo %s is named %s', async (fileName, expectedName) => {
   launchImageLibrary.mockResolvedValue({assets: [{...ASSET, fileName}]});
 
-  expect(await filePicker.pickPhotos(1)).toMatchObject({files: [{name: expectedName}]});
+  expect(await pickPhotos(1)).toMatchObject({files: [{name: expectedName}]});
+});
+
+test('iOS returns no photo while its picker is closing', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [ASSET]});
+  const onResult = jest.fn();
+
+  filePicker.pickPhotos(1).then(onResult);
+  await jest.advanceTimersByTimeAsync(PICKER_DISMISSAL_DELAY_MS - 1);
+
+  expect(onResult).not.toHaveBeenCalled();
 });
 
 test('photos picked together get distinct names', async () => {
   launchImageLibrary.mockResolvedValue({assets: [ASSET, ASSET]});
 
-  const {files} = await filePicker.pickPhotos(2);
+  const {files} = await pickPhotos(2);
 
   expect(files[0].name).not.toBe(files[1].name);
 });

@@ -29,8 +29,8 @@ beforeEach(() => {
   notifee.getInitialNotification.mockResolvedValue(null);
 });
 
-test('an escalation is displayed on a high-importance channel', async () => {
-  await createNotifications().displayNotification(buildPushMessage({kind: 'escalation'}));
+test.each(['escalation', 'mention', 'message'])('%s has a high-importance channel', async kind => {
+  await createNotifications().displayNotification(buildPushMessage({kind}));
 
   const [{android}] = notifee.displayNotification.mock.lastCall;
   expect(notifee.createChannel).toHaveBeenLastCalledWith(
