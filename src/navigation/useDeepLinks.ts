@@ -6,6 +6,7 @@ import {shallowEqual} from 'react-redux';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
 import {selectIsSignedIn} from '@features/auth';
 import {useAppSelector} from '@shared/hooks/useAppStore';
+import {useOverlayActions} from '@shared/hooks/useOverlayActions';
 
 import {parseDeepLink, type DeepLinkRoute} from './parseDeepLink';
 import type {RootStackParamList} from './types';
@@ -13,6 +14,7 @@ import type {RootStackParamList} from './types';
 /** Opens the latest link or pressed notification above the current screen, once signed in. */
 export function useDeepLinks(navigation: NavigationContainerRef<RootStackParamList>): void {
   const {notifications} = useDeviceServices();
+  const {dismissOverlays} = useOverlayActions();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const [pendingRoute, setPendingRoute] = useState<DeepLinkRoute | null>(null);
 
@@ -40,8 +42,9 @@ export function useDeepLinks(navigation: NavigationContainerRef<RootStackParamLi
     const {name, params} = pendingRoute;
     const currentRoute = navigation.getCurrentRoute();
     if (currentRoute?.name !== name || !shallowEqual(currentRoute.params, params)) {
+      dismissOverlays();
       navigation.dispatch(StackActions.push(name, params));
     }
     setPendingRoute(null);
-  }, [isSignedIn, navigation, pendingRoute]);
+  }, [dismissOverlays, isSignedIn, navigation, pendingRoute]);
 }

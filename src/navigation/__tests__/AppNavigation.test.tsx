@@ -76,3 +76,13 @@ test('closes an open dialog when the session ends', async () => {
 
   expect(screen.queryByText('Sign out of Outgate?')).toBeNull();
 });
+
+test('closes an open dialog when a notification is pressed', async () => {
+  const {services} = await renderNavigation();
+  await pressButton('Settings');
+  await pressButton('Sign out');
+
+  await act(async () => services.notifications.emitPress(CONVERSATION_URL));
+
+  expect(screen.queryByText('Sign out of Outgate?')).toBeNull();
+});

@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
 import {SPACING} from '../constants/theme';
 import {useContentPadding} from '../hooks/useContentPadding';
@@ -16,13 +17,14 @@ export function ScrollScreen({onRefresh, children, ...screenProps}: ScrollScreen
 
   return (
     <Screen {...screenProps}>
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={SPACING.xxl}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, contentPadding]}>
         {children}
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

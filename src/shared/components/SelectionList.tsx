@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native-actions-sheet';
 
 import {SPACING} from '../constants/theme';
 import type {SelectionOption} from '../types/overlays';
@@ -79,6 +80,8 @@ export function SelectionList({
         data={matchingOptions}
         keyExtractor={option => option.id}
         renderItem={({item}) => renderOption(item)}
+        // On Android, the sheet's pan gesture cancels the touches of any other scroll view.
+        renderScrollComponent={ScrollView}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={renderEmptyState()}

@@ -1,19 +1,15 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {SPACING} from '../constants/theme';
+import {useBottomInset} from './useBottomInset';
 
 /**
  * Returns the padding of a screen's scrolling content. It includes the bottom safe area unless
  * the tab bar or a footer already covers it.
  */
 export function useContentPadding({hasFooter = false} = {}) {
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
 
   return {
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg + (hasFooter || hasTabBar ? 0 : insets.bottom),
+    paddingBottom: SPACING.lg + (hasFooter ? 0 : bottomInset),
   };
 }

@@ -5,9 +5,9 @@ import {OfflineBanner, useCurrentUser} from '@features/auth';
 import type {RootScreenProps} from '@navigation/types';
 import {Button} from '@shared/components/Button';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
+import {KeyboardAvoidingScreen} from '@shared/components/KeyboardAvoidingScreen';
 import {ListFallback} from '@shared/components/ListFallback';
 import {NextPageFooter} from '@shared/components/NextPageFooter';
-import {Screen} from '@shared/components/Screen';
 import {SectionedCardList} from '@shared/components/SectionedCardList';
 
 import {PublicChannelRow} from '../components/PublicChannelRow';
@@ -31,7 +31,7 @@ export function BrowseChannelsScreen({navigation}: RootScreenProps<'BrowseChanne
   const user = useCurrentUser();
 
   return (
-    <Screen
+    <KeyboardAvoidingScreen
       header={
         <SearchHeader
           title="Browse channels"
@@ -67,6 +67,6 @@ export function BrowseChannelsScreen({navigation}: RootScreenProps<'BrowseChanne
         onEndReached={list.loadNextPage}
         onRefresh={list.refetch}
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -1,8 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import {KeyboardStickyView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {BottomActionBar} from '@shared/components/BottomActionBar';
 import {Button} from '@shared/components/Button';
@@ -10,9 +8,9 @@ import {CheckboxRow} from '@shared/components/CheckboxRow';
 import {Chip} from '@shared/components/Chip';
 import {ChipRow} from '@shared/components/ChipRow';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
+import {KeyboardAvoidingScreen} from '@shared/components/KeyboardAvoidingScreen';
 import {ListFallback} from '@shared/components/ListFallback';
 import {NoticeBanner} from '@shared/components/NoticeBanner';
-import {Screen} from '@shared/components/Screen';
 import {SectionedCardList} from '@shared/components/SectionedCardList';
 
 import {MemberAvatar} from '../components/MemberAvatar';
@@ -24,13 +22,12 @@ import {describeMember} from '../services/memberLabels';
 const LIMIT_MESSAGE = `A message can include ${MAX_RECIPIENT_COUNT} others. For more, use a channel.`;
 
 export function NewDirectMessageScreen() {
-  const insets = useSafeAreaInsets();
   const {recipients, toggleRecipient, isSelected, isAtLimit, ...list} = useRecipientSelection();
   const {openDirectMessage, isOpening} = useOpenDirectMessage();
   const recipientIds = recipients.map(({id}) => id);
 
   return (
-    <Screen
+    <KeyboardAvoidingScreen
       header={
         <SearchHeader
           title="New message"
@@ -68,29 +65,27 @@ export function NewDirectMessageScreen() {
         }
         onRefresh={list.refetch}
       />
-      <KeyboardStickyView offset={{opened: insets.bottom}}>
-        <BottomActionBar>
-          {recipients.length > 0 && (
-            <ChipRow label="Recipients" isFullBleed>
-              {recipients.map(member => (
-                <Chip
-                  key={member.id}
-                  label={member.name}
-                  isSelected
-                  trailingIcon={X}
-                  onPress={() => toggleRecipient(member)}
-                />
-              ))}
-            </ChipRow>
-          )}
-          <Button
-            label="Start conversation"
-            isDisabled={recipients.length === 0}
-            isBusy={isOpening}
-            onPress={() => openDirectMessage(recipientIds, {shouldReplace: true})}
-          />
-        </BottomActionBar>
-      </KeyboardStickyView>
-    </Screen>
+      <BottomActionBar>
+        {recipients.length > 0 && (
+          <ChipRow label="Recipients" isFullBleed>
+            {recipients.map(member => (
+              <Chip
+                key={member.id}
+                label={member.name}
+                isSelected
+                trailingIcon={X}
+                onPress={() => toggleRecipient(member)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <Button
+          label="Start conversation"
+          isDisabled={recipients.length === 0}
+          isBusy={isOpening}
+          onPress={() => openDirectMessage(recipientIds, {shouldReplace: true})}
+        />
+      </BottomActionBar>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
+import {KeyboardController} from 'react-native-keyboard-controller';
 
 import {selectDestinationItems, type Destination} from '@features/outbox';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -27,6 +28,7 @@ export function useListScroll(
   const [isNearEnd, setIsNearEnd] = useState<boolean>();
   const opensNearEnd =
     !anchorId || list.messages.slice(-END_MESSAGE_COUNT).some(({id}) => id === anchorId);
+  const isAtLatest = !list.hasNewer && (isNearEnd ?? opensNearEnd);
 
   // The list is remounted when either of these changes.
   useEffect(() => setIsNearEnd(undefined), [anchorId, list.isLoaded]);
@@ -45,6 +47,13 @@ export function useListScroll(
     }
   }
 
+  // The opening keyboard shrinks the list faster than FlashList's animated scroll can follow.
+  function handleLayout() {
+    if (isAtLatest && KeyboardController.isVisible()) {
+      jumpToLatest();
+    }
+  }
+
   const unsentCount = useAppSelector(state => selectDestinationItems(state, destination).length);
   const previousUnsentCountRef = useRef(unsentCount);
   const onMessageQueued = useEffectEvent(jumpToLatest);
@@ -57,7 +66,8 @@ export function useListScroll(
 
   return {
     listRef,
-    isAtLatest: !list.hasNewer && (isNearEnd ?? opensNearEnd),
+    isAtLatest,
+    handleLayout,
     handleScroll,
     jumpToLatest,
   };

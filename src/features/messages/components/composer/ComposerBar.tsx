@@ -7,6 +7,7 @@ import {TextInput, View} from 'react-native';
 import type {ApiErrorCode} from '@core/api/ApiError';
 import type {Conversation} from '@core/api/generated';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
+import type {Member} from '@features/conversations';
 import type {Draft} from '@features/outbox';
 import {BottomActionBar} from '@shared/components/BottomActionBar';
 import {IconButton} from '@shared/components/IconButton';
@@ -68,6 +69,15 @@ export function ComposerBar({
   function handleChange(nextDraft: Draft) {
     setErrorCode(null);
     onChange(nextDraft);
+  }
+
+  function handleMentionPress() {
+    insertMentionSign();
+    inputRef.current?.focus();
+  }
+
+  function handleMentionPick(member: Member) {
+    pickMention(member);
     inputRef.current?.focus();
   }
 
@@ -79,7 +89,7 @@ export function ComposerBar({
 
   return (
     <>
-      {suggestions.length > 0 && <MentionPicker members={suggestions} onPick={pickMention} />}
+      {suggestions.length > 0 && <MentionPicker members={suggestions} onPick={handleMentionPick} />}
       <BottomActionBar>
         {children}
         <ComposerNotices conversation={conversation} draft={draft} errorCode={errorCode} />
@@ -101,7 +111,7 @@ export function ComposerBar({
               icon={AtSign}
               label="Mention someone"
               variant="subtle"
-              onPress={insertMentionSign}
+              onPress={handleMentionPress}
             />
             {fieldAction}
           </View>

@@ -52,7 +52,7 @@ export function MessageList({rows, list, scroll, anchorId, introduction}: Messag
   const pageStatus = <PageStatus error={list.error} onRetry={list.retryRequest} />;
 
   return (
-    <View style={styles.frame}>
+    <View testID="message-list-frame" style={styles.frame} onLayout={scroll.handleLayout}>
       <FlashList
         ref={scroll.listRef}
         testID="message-list"
