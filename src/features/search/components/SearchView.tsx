@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {OfflineBanner} from '@features/auth';
 import {HeaderBar} from '@shared/components/HeaderBar';
 import {IconButton} from '@shared/components/IconButton';
-import {Screen} from '@shared/components/Screen';
+import {KeyboardAvoidingScreen} from '@shared/components/KeyboardAvoidingScreen';
 import {SearchField} from '@shared/components/SearchField';
 import {SPACING} from '@shared/constants/theme';
 
@@ -54,7 +54,7 @@ export function SearchView({initialFilters = [], autoFocus, onBack}: SearchViewP
   );
 
   return (
-    <Screen header={header}>
+    <KeyboardAvoidingScreen header={header}>
       <OfflineBanner message="Searching only what’s saved on this phone." />
       <FilterChips criteria={criteria} onAdd={form.addFilter} onRemove={form.removeFilter} />
       {isSearchable(criteria) ? (
@@ -62,7 +62,7 @@ export function SearchView({initialFilters = [], autoFocus, onBack}: SearchViewP
       ) : (
         <SearchStart form={form} />
       )}
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }
 
