@@ -8,7 +8,6 @@ export {
   AUTH_PERSISTENCE,
   authReducer,
   selectAuthStatus,
-  selectCurrentOrg,
   selectCurrentUser,
   selectIsSignedIn,
   selectToken,

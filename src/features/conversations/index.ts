@@ -12,19 +12,13 @@ export {NewChannelScreen} from './screens/NewChannelScreen';
 export {NewDirectMessageScreen} from './screens/NewDirectMessageScreen';
 export {NotificationSettingsScreen} from './screens/NotificationSettingsScreen';
 export {registerConversationListeners} from './services/conversationListeners';
-export {refreshConversation, syncConversations} from './services/conversationSync';
+export {syncConversations} from './services/conversationSync';
 export {describeMember, getFirstName} from './services/memberLabels';
 export {markConversationRead} from './services/readPositions';
 export {CONVERSATIONS_PERSISTENCE} from './state/conversationsPersistence';
-export {
-  conversationRemoved,
-  conversationsReceived,
-  conversationsReducer,
-  isMessageEvent,
-} from './state/conversationsSlice';
+export {conversationsReducer} from './state/conversationsSlice';
 export {
   DIRECTORY_PERSISTENCE,
-  directoryReceived,
   directoryReducer,
   selectActiveUsers,
   selectAvailableOperators,
@@ -34,7 +28,6 @@ export {
   selectMembersById,
   type Member,
   type OperatorMember,
-  type UserMember,
 } from './state/directorySlice';
 export {
   selectConversationSubtitle,

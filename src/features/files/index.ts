@@ -2,7 +2,7 @@ export {AttachmentList} from './components/AttachmentList';
 export {FileCard, UnsentFileCard} from './components/FileCard';
 export {FileContentView} from './components/FileContentView';
 export {FileKindPill} from './components/FileKindPill';
-export {FileTypeTile, StoredFileTile} from './components/FileTile';
+export {StoredFileTile} from './components/FileTile';
 export {UnsentFileRow} from './components/UnsentFileRow';
 export {useFileKindMenu} from './hooks/useFileKindMenu';
 export {usePickFiles} from './hooks/usePickFiles';
@@ -17,7 +17,6 @@ export {registerFileListeners} from './services/fileListeners';
 export {MAX_FILES_PER_MESSAGE} from './services/fileRules';
 export type {PreparedFile} from './services/prepareFiles';
 export {
-  conversationFilesRemoved,
   OPENED_FILES_PERSISTENCE,
   openedFilesReducer,
   selectOpenedFile,

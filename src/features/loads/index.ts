@@ -3,7 +3,7 @@ export {LoadLink} from './components/LoadLink';
 export {LoadPickerSheet} from './components/LoadPickerSheet';
 export {LoadsSyncBanner} from './components/LoadsSyncBanner';
 export {LoadStatusBar} from './components/LoadStatusBar';
-export {LOAD_STATUS_PILLS, LoadStatusPills} from './components/LoadStatusPills';
+export {LoadStatusPills} from './components/LoadStatusPills';
 export {LoadSuggestion} from './components/LoadSuggestion';
 export {PostedActionList} from './components/PostedActionList';
 export {PostedFileRow} from './components/PostedFileRow';
@@ -16,7 +16,6 @@ export {LoadDetailScreen} from './screens/LoadDetailScreen';
 export {LoadsScreen} from './screens/LoadsScreen';
 export {isOpen} from './services/deadlines';
 export {findLoadIdentifiers, type TextRange} from './services/identifiers';
-export {describeLoad} from './services/loadLabels';
 export {registerLoadListeners} from './services/loadListeners';
 export {syncLoads} from './services/loadSync';
 export {loadDetailsReducer, selectLoadDetail} from './state/loadDetailsSlice';
@@ -29,5 +28,4 @@ export {
   selectOwnLoads,
   selectSortedLoads,
   selectTargetLoadId,
-  selectUnsentPaperwork,
 } from './state/selectors';

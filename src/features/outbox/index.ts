@@ -7,7 +7,7 @@ export {
   MAX_BODY_LENGTH,
   validateBody,
 } from './services/sendRules';
-export {getDestinationKey, loadChannelResolved} from './state/destinations';
+export {loadChannelResolved} from './state/destinations';
 export {
   draftChanged,
   DRAFTS_PERSISTENCE,
@@ -29,12 +29,4 @@ export {
   storedMessagesFetched,
   uploadCancelled,
 } from './state/outboxSlice';
-export {getPersistedSize, MAX_PERSISTED_BYTES, sumPersistedSizes} from './state/persistedSize';
-export type {
-  Attachment,
-  Destination,
-  Draft,
-  MessageContent,
-  OutboxItem,
-  PickedMention,
-} from './types';
+export type {Attachment, Destination, Draft, OutboxItem} from './types';

@@ -71,7 +71,6 @@ const authSlice = createSlice({
   },
   selectors: {
     selectAuthStatus: state => state.status,
-    selectCurrentOrg: state => state.org,
     selectCurrentUser: state => state.user,
     selectIsSignedIn: state => state.status === 'signedIn',
     selectLastProfile: state => state.lastProfile,
@@ -88,7 +87,6 @@ export const {sessionRenewed, sessionStarted, signedOut, tokenRevoked, unrevoked
 
 export const {
   selectAuthStatus,
-  selectCurrentOrg,
   selectCurrentUser,
   selectIsSignedIn,
   selectLastProfile,

@@ -1,8 +1,7 @@
 import {api} from '@core/api/generated';
-import {getServerEventAction, syncRequested} from '@core/realtime/actions';
+import {getServerEventAction, isMessageEvent, syncRequested} from '@core/realtime/actions';
 import type {AppThunk, StartListening} from '@store/types';
 
-import {isMessageEvent} from '../state/conversationsSlice';
 import {selectConfirmedConversations, selectPendingReads, selectUserId} from '../state/selectors';
 import {getRunningRequest, refreshConversation, syncConversations} from './conversationSync';
 import {registerDirectoryListeners} from './directorySync';

@@ -3,12 +3,12 @@ import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {getErrorCode} from '@core/api/errorMessages';
 import {fetchAllPages} from '@core/api/fetchAllPages';
 import {api, type Conversation, type ConversationVersion} from '@core/api/generated';
+import {conversationRemoved} from '@core/realtime/actions';
 import {selectIsSignedIn} from '@features/auth';
 import type {AppThunk} from '@store/types';
 
 import {
   conversationErrorChanged,
-  conversationRemoved,
   conversationsReceived,
   listErrorChanged,
   listLoaded,

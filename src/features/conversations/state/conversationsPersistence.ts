@@ -1,7 +1,7 @@
 import {createTransform} from 'redux-persist';
 
 import type {Conversation} from '@core/api/generated';
-import {getPersistedSize, MAX_PERSISTED_BYTES} from '@features/outbox';
+import {getPersistedSize, MAX_PERSISTED_BYTES, takeWithinSize} from '@shared/utils/persistedSize';
 import type {PersistOptions} from '@store/persistSlice';
 
 import type {ConversationsState} from './conversationsSlice';
@@ -25,20 +25,12 @@ function encodeTable(byId: ConversationsById): ConversationTable {
   const memberIds = [...new Set(conversations.flatMap(conversation => conversation.memberIds))];
   const indexesById = Object.fromEntries(memberIds.map((memberId, index) => [memberId, index]));
 
-  const rows: TableRow[] = [];
-  let sizeBytes = getPersistedSize(memberIds);
-  for (const conversation of conversations) {
-    const row: TableRow = [
-      fieldNames.map(fieldName => conversation[fieldName]),
-      conversation.memberIds.map(memberId => indexesById[memberId]),
-    ];
-    sizeBytes += getPersistedSize(row);
-    if (sizeBytes > MAX_PERSISTED_BYTES) {
-      break;
-    }
-    rows.push(row);
-  }
-  return {fieldNames, memberIds, rows};
+  const rows = conversations.map((conversation): TableRow => [
+    fieldNames.map(fieldName => conversation[fieldName]),
+    conversation.memberIds.map(memberId => indexesById[memberId]),
+  ]);
+  const maxRowBytes = MAX_PERSISTED_BYTES - getPersistedSize(memberIds);
+  return {fieldNames, memberIds, rows: takeWithinSize(rows, maxRowBytes)};
 }
 
 function decodeTable({fieldNames, memberIds, rows}: ConversationTable): ConversationsById {

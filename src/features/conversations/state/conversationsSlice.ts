@@ -2,7 +2,7 @@ import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {ApiError} from '@core/api/ApiError';
 import {api, type Conversation, type Message} from '@core/api/generated';
-import {getServerEventAction} from '@core/realtime/actions';
+import {conversationRemoved, getServerEventAction, isMessageEvent} from '@core/realtime/actions';
 import {sessionStarted, signedOut} from '@features/auth';
 
 import {applyMessage, applyReadPosition} from './liveUpdates';
@@ -27,11 +27,6 @@ const initialState: ConversationsState = {
   listError: null,
   errorsById: {},
 };
-
-export const isMessageEvent = isAnyOf(
-  getServerEventAction('message:new'),
-  getServerEventAction('message:update'),
-);
 
 const isConversationSaved = isAnyOf(
   api.endpoints.createConversation.matchFulfilled,
@@ -70,16 +65,6 @@ const conversationsSlice = createSlice({
     conversationsReceived(state, action: PayloadAction<Conversation[]>) {
       action.payload.forEach(conversation => storeConversation(state, conversation));
     },
-    /** The user lost access. Every slice drops its copies of the conversation's content. */
-    conversationRemoved(state, action: PayloadAction<{conversationId: string}>) {
-      const {conversationId} = action.payload;
-      delete state.byId[conversationId];
-      delete state.pendingReads[conversationId];
-      state.errorsById[conversationId] = {
-        code: 'not_found',
-        message: `conversationId=${conversationId} is not readable`,
-      };
-    },
     conversationErrorChanged(
       state,
       {payload}: PayloadAction<{conversationId: string; error?: ApiError}>,
@@ -101,6 +86,14 @@ const conversationsSlice = createSlice({
       .addCase(signedOut, () => initialState)
       .addCase(sessionStarted, (state, action) => {
         state.userId = action.payload.user.id;
+      })
+      .addCase(conversationRemoved, (state, {payload: {conversationId}}) => {
+        delete state.byId[conversationId];
+        delete state.pendingReads[conversationId];
+        state.errorsById[conversationId] = {
+          code: 'not_found',
+          message: `conversationId=${conversationId} is not readable`,
+        };
       })
       .addCase(getServerEventAction('read:update'), (state, {payload}) => {
         const conversation = state.byId[payload.conversationId];
@@ -134,7 +127,6 @@ export const conversationsReducer = conversationsSlice.reducer;
 export const {
   conversationErrorChanged,
   conversationRead,
-  conversationRemoved,
   conversationsReceived,
   listErrorChanged,
   listLoaded,

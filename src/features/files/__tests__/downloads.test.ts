@@ -1,8 +1,7 @@
-import {syncRequested} from '@core/realtime/actions';
+import {conversationRemoved, syncRequested} from '@core/realtime/actions';
 import {buildFile, buildMessage} from '@dev/testing/builders';
 import {createErrorResponse} from '@dev/testing/createFakeTransport';
 import {createTestStore, waitForState} from '@dev/testing/createTestStore';
-import {conversationRemoved} from '@features/conversations';
 
 import {selectOpenedFile} from '..';
 import {openFile} from '../services/downloads';

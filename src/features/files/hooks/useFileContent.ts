@@ -5,7 +5,7 @@ import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {openFile, type FileContent} from '../services/downloads';
 
-export const CONVERSION_POLL_INTERVAL_MS = 2_000;
+const CONVERSION_POLL_INTERVAL_MS = 2_000;
 
 const INITIAL_CONTENT: FileContent = {status: 'loading', percent: 0};
 

@@ -1,11 +1,11 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 
 import {api, type FileDetail, type Message} from '@core/api/generated';
-import {getServerEventAction, syncRequested} from '@core/realtime/actions';
+import {conversationRemoved, getServerEventAction, syncRequested} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
 import type {PersistOptions} from '@store/persistSlice';
 
-export const MAX_OPENED_FILES = 300;
+const MAX_OPENED_FILES = 300;
 
 /** The signed URLs are left out, so that they are never persisted. */
 export type OpenedFile = Omit<FileDetail, 'url' | 'viewUrl'>;
@@ -70,13 +70,13 @@ const openedFilesSlice = createSlice({
     fileRemoved(state, {payload: fileId}: PayloadAction<string>) {
       removeFiles(state, file => file.id === fileId);
     },
-    conversationFilesRemoved(state, {payload: conversationId}: PayloadAction<string>) {
-      removeFiles(state, file => file.conversationId === conversationId);
-    },
   },
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(conversationRemoved, (state, {payload}) =>
+        removeFiles(state, file => file.conversationId === payload.conversationId),
+      )
       .addCase(syncRequested, (state, {payload}) => {
         if (payload.reason === 'connect') {
           state.verifiedIds = [];
@@ -96,7 +96,7 @@ const openedFilesSlice = createSlice({
 
 export const openedFilesReducer = openedFilesSlice.reducer;
 
-export const {conversationFilesRemoved, fileReceived, fileRemoved} = openedFilesSlice.actions;
+export const {fileReceived, fileRemoved} = openedFilesSlice.actions;
 
 export const {selectOpenedFile, selectOpenedFiles, selectUnverifiedFiles} =
   openedFilesSlice.selectors;

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
+import {conversationRemoved} from '@core/realtime/actions';
 import {buildMessage} from '@dev/testing/builders';
 import {createFakeTransport} from '@dev/testing/createFakeTransport';
 import {createTestStore, waitForState} from '@dev/testing/createTestStore';
 import {renderScreen} from '@dev/testing/renderWithProviders';
-import {conversationRemoved} from '@features/conversations';
 
 import {getHeadline} from '../services/headlines';
 import {selectEscalations} from '../state/homeSlice';

@@ -1,19 +1,12 @@
-import {isAnyOf} from '@reduxjs/toolkit';
-
 import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {api} from '@core/api/generated';
-import {getServerEventAction, syncRequested} from '@core/realtime/actions';
+import {getServerEventAction, isMessageEvent, syncRequested} from '@core/realtime/actions';
 import {selectIsSignedIn} from '@features/auth';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
 import {selectEscalations} from '../state/homeSlice';
 
 const alertReceived = getServerEventAction('alert:new');
-
-const isMessageChange = isAnyOf(
-  getServerEventAction('message:new'),
-  getServerEventAction('message:update'),
-);
 
 export function syncEscalations(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -26,7 +19,7 @@ export function syncEscalations(): AppThunk<Promise<void>> {
 }
 
 function changesEscalations(action: unknown, state: RootState): boolean {
-  if (isMessageChange(action)) {
+  if (isMessageEvent(action)) {
     const {id, escalation} = action.payload;
     // A deleted message has no `escalation`.
     return Boolean(escalation ?? selectEscalations(state)?.some(item => item.messageId === id));

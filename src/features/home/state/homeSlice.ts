@@ -2,8 +2,8 @@ import {createSlice} from '@reduxjs/toolkit';
 
 import type {ApiError} from '@core/api/ApiError';
 import {api, type HomeEscalation} from '@core/api/generated';
+import {conversationRemoved} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
-import {conversationRemoved} from '@features/conversations';
 import type {PersistOptions} from '@store/persistSlice';
 
 interface HomeState {

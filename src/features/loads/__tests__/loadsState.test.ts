@@ -1,7 +1,8 @@
+import {conversationRemoved} from '@core/realtime/actions';
 import {buildFile, buildLoad, buildMessage, buildPage} from '@dev/testing/builders';
 import {createTestStore, waitForState} from '@dev/testing/createTestStore';
 import {signedOut} from '@features/auth';
-import {conversationRemoved, selectConversation} from '@features/conversations';
+import {selectConversation} from '@features/conversations';
 
 import {
   selectAreLoadsFetched,

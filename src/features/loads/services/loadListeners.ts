@@ -1,7 +1,6 @@
 import {api, type Message} from '@core/api/generated';
-import {getServerEventAction, syncRequested} from '@core/realtime/actions';
-import {conversationRemoved, isMessageEvent, selectConversation} from '@features/conversations';
-import {conversationFilesRemoved} from '@features/files';
+import {getServerEventAction, isMessageEvent, syncRequested} from '@core/realtime/actions';
+import {selectConversation} from '@features/conversations';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
 import {
@@ -16,7 +15,7 @@ import {isOpen} from './deadlines';
 import {refreshLoadDetail, syncLoads} from './loadSync';
 
 /** Live events keep the list current, so the periodic sync refetches it only this often. */
-export const LIST_REFETCH_INTERVAL_MS = 120_000;
+const LIST_REFETCH_INTERVAL_MS = 120_000;
 const MAX_PREFETCHED_DETAILS = 10;
 
 function selectIsRefetchDue(state: RootState): boolean {
@@ -80,13 +79,5 @@ export function registerLoadListeners(startListening: StartListening): void {
     predicate: api.endpoints.listMessageChanges.matchFulfilled,
     effect: ({payload}, {dispatch}) =>
       payload.items.forEach(message => dispatch(applyMessage(message))),
-  });
-
-  // The files feature cannot import the conversations feature, so the removal is relayed here.
-  startListening({
-    actionCreator: conversationRemoved,
-    effect: ({payload}, {dispatch}) => {
-      dispatch(conversationFilesRemoved(payload.conversationId));
-    },
   });
 }

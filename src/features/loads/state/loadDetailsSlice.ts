@@ -2,10 +2,10 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {ApiErrorCode} from '@core/api/ApiError';
 import type {Load, LoadDetail, Message} from '@core/api/generated';
+import {conversationRemoved} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
-import {conversationRemoved} from '@features/conversations';
 
-export const MAX_CACHED_DETAILS = 100;
+const MAX_CACHED_DETAILS = 100;
 
 export interface CachedLoadDetail extends Omit<LoadDetail, keyof Load> {
   load: Load;

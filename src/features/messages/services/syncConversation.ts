@@ -1,7 +1,7 @@
 import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {getErrorCode} from '@core/api/errorMessages';
 import {api} from '@core/api/generated';
-import {conversationRemoved} from '@features/conversations';
+import {conversationRemoved} from '@core/realtime/actions';
 import type {AppThunk} from '@store/types';
 
 import {cacheReplaced, changesReceived} from '../state/messagesSlice';

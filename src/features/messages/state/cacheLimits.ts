@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 
 import type {Message} from '@core/api/generated';
-import {getPersistedSize, MAX_PERSISTED_BYTES} from '@features/outbox';
+import {getPersistedSize, MAX_PERSISTED_BYTES, takeWithinSize} from '@shared/utils/persistedSize';
 
 import type {CachesById, ConversationCache, SequenceRange} from '../types';
 import {compareSequences, listMessagesInRange, MAIN_RANGE_KEY} from './ranges';
@@ -12,23 +12,10 @@ const MAX_CACHED_CONVERSATIONS = 50;
 const MAX_KEPT_MESSAGES = 50;
 const MAX_KEPT_BYTES = 100_000;
 
-/** Returns the longest prefix of `values` whose sizes add up to at most `maxBytes`. */
-function takeWithinSize<Value>(
-  values: Value[],
-  maxBytes: number,
-  getSize: (value: Value) => number,
-): Value[] {
-  let totalBytes = 0;
-  return values.filter(value => {
-    totalBytes += getSize(value);
-    return totalBytes <= maxBytes;
-  });
-}
-
 /** Returns the newest of `messages` within the limits, oldest first. */
 function takeNewest(messages: Message[]): Message[] {
   const newestFirst = [...messages].sort(compareSequences).slice(-MAX_KEPT_MESSAGES).reverse();
-  return takeWithinSize(newestFirst, MAX_KEPT_BYTES, getPersistedSize).reverse();
+  return takeWithinSize(newestFirst, MAX_KEPT_BYTES).reverse();
 }
 
 /** Narrows each list's range to its kept messages. Ranges around an anchor are dropped. */

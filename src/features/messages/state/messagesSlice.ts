@@ -3,9 +3,8 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {createTransform} from 'redux-persist';
 
 import {api, type Message} from '@core/api/generated';
-import {getServerEventAction, syncRequested} from '@core/realtime/actions';
+import {conversationRemoved, getServerEventAction, syncRequested} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
-import {conversationRemoved} from '@features/conversations';
 import type {PersistOptions} from '@store/persistSlice';
 
 import type {CachesById, ListLocation, SequenceRange} from '../types';

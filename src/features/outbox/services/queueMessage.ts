@@ -1,8 +1,8 @@
 import type {ApiErrorCode} from '@core/api/ApiError';
+import {takeWithinSize} from '@shared/utils/persistedSize';
 import type {AppThunk} from '@store/types';
 
 import {itemQueued, selectOutboxItems} from '../state/outboxSlice';
-import {MAX_PERSISTED_BYTES, sumPersistedSizes} from '../state/persistedSize';
 import type {Destination, MessageContent, OutboxItem} from '../types';
 import {validateBody} from './sendRules';
 
@@ -28,7 +28,7 @@ export function queueMessage(
       failedAttemptCount: 0,
       errorCode: null,
     };
-    if (sumPersistedSizes([...selectOutboxItems(getState()), item]) > MAX_PERSISTED_BYTES) {
+    if (!takeWithinSize([...selectOutboxItems(getState()), item]).includes(item)) {
       return 'outbox_full';
     }
     dispatch(itemQueued(item));

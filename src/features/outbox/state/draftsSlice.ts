@@ -2,11 +2,11 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {createTransform} from 'redux-persist';
 
 import {sessionStarted, signedOut} from '@features/auth';
+import {getPersistedSize, MAX_PERSISTED_BYTES} from '@shared/utils/persistedSize';
 import type {PersistOptions} from '@store/persistSlice';
 
 import type {Destination, Draft} from '../types';
 import {getDestinationKey, getTargetKey, loadChannelResolved} from './destinations';
-import {getPersistedSize, MAX_PERSISTED_BYTES} from './persistedSize';
 
 type DraftsByKey = Record<string, Draft>;
 

@@ -15,6 +15,18 @@ export function getPersistedSize(value: object): number {
   return sizeBytes;
 }
 
-export function sumPersistedSizes(values: object[]): number {
-  return values.reduce((total: number, value) => total + getPersistedSize(value), 0);
+/** Returns the longest prefix of `values` whose sizes add up to at most `maxBytes`. */
+export function takeWithinSize<Value extends object>(
+  values: Value[],
+  maxBytes = MAX_PERSISTED_BYTES,
+  getSize: (value: Value) => number = getPersistedSize,
+): Value[] {
+  let totalBytes = 0;
+  for (const [index, value] of values.entries()) {
+    totalBytes += getSize(value);
+    if (totalBytes > maxBytes) {
+      return values.slice(0, index);
+    }
+  }
+  return values;
 }
