@@ -1,29 +1,28 @@
-const UNTRANSPILED_PACKAGES = [
-  '(jest-)?react-native[^/]*',
-  '@notifee',
-  '@react-native[^/]*',
-  '@react-navigation',
-  '@reduxjs',
-  '@shopify',
-  'immer',
-  'lucide-react-native',
-  'react-redux',
-  'standard-navigation',
-];
+const {readdirSync, readFileSync} = require('node:fs');
+const path = require('node:path');
+
+const baseConfig = require('./jest.base.config');
+
+const SOURCE_DIRECTORY = path.join(__dirname, 'src');
+const RENDERER_IMPORT_PATTERN = /@testing-library\/react-native|\/render[A-Z]/;
+
+/** A screen test imports Testing Library or a `render…` helper. */
+function listScreenTests() {
+  return readdirSync(SOURCE_DIRECTORY, {recursive: true})
+    .filter(relativePath => /\.test\.tsx?$/.test(relativePath))
+    .map(relativePath => path.join(SOURCE_DIRECTORY, relativePath))
+    .filter(testPath => RENDERER_IMPORT_PATTERN.test(readFileSync(testPath, 'utf8')));
+}
 
 module.exports = {
-  preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.ts?(x)'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
-  transform: {'\\.mjs$': 'babel-jest'},
-  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-  // The clock follows real time, but a test can advance it, and no timer outlives its test.
-  fakeTimers: {
-    enableGlobally: true,
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
-  },
   testTimeout: 60_000,
+  projects: [
+    {...baseConfig, displayName: 'ios'},
+    {
+      ...baseConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      testMatch: listScreenTests(),
+    },
+  ],
 };
