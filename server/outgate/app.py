@@ -1,6 +1,7 @@
 """The application factory."""
 
 from apiflask import APIFlask
+from flask import Response
 from socketio import Manager
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -58,6 +59,12 @@ BLUEPRINTS = [
 ]
 
 
+def forbid_caching_by_default(response: Response) -> Response:
+    """A phone's HTTP cache would keep messages and bearer tokens on disk after sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 def create_api() -> APIFlask:
     """Create the application with its routes only, which is enough to generate OpenAPI."""
     app = APIFlask(
@@ -86,6 +93,7 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     app.before_request(start_request_timer)
     app.before_request(authenticate_request)
     app.after_request(log_response)
+    app.after_request(forbid_caching_by_default)
     app.cli.add_command(job_commands.command_group)
 
     extension_setup.configure_database(app, settings)

@@ -29,6 +29,12 @@ def test_health_answers_without_a_token(client):
     assert client.get("/health").status_code == 200
 
 
+def test_api_response_forbids_caching(client, user):
+    response = client.get("/conversations", headers=build_auth_headers(user))
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 def test_unknown_path_uses_the_error_format(client):
     assert client.get("/unknown").json["error"]["code"] == "not_found"
 
