@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {buildPushMessage} from '@dev/fakes/buildPushMessage';
 import {buildOperatorAction} from '@dev/testing/operatorBuilders';
 import {pressButton} from '@dev/testing/pressControl';
 
@@ -65,6 +66,14 @@ test('speaks a reply with its references spelled out', async () => {
   await emitEntry({text: 'DR-1004 · Newark → Edison. ETA 2:00 PM.'});
 
   expect(services.speech.spokenTexts).toEqual(['D R 1 0 0 4, Newark to Edison. E T A 2:00 PM.']);
+});
+
+test('displays no notification for a reply', async () => {
+  const {emitEvent, services} = await renderLiveVoice();
+
+  await emitEvent('push:message', buildPushMessage({userId: 'maria', conversationId: 'dispatch'}));
+
+  expect(services.notifications.displayedMessages).toEqual([]);
 });
 
 test('sends no audio while the assistant speaks', async () => {

@@ -4,6 +4,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
 import type {PermissionStatus} from '@core/device/PermissionService';
 import {selectIsForeground} from '@core/realtime/connectionSlice';
+import {useMessageAlertSource} from '@features/alerts';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {endSession, startSession} from '../services/sessionCommands';
@@ -41,6 +42,7 @@ export function useVoiceSession(conversationId: string) {
   const navigation = useNavigation();
   const status = useAppSelector(selectStatus);
   const {permission, requestPermission} = useMicrophonePermission();
+  useMessageAlertSource(conversationId, null);
 
   useEffect(() => {
     if (permission !== 'granted') {
