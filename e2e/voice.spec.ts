@@ -1,6 +1,6 @@
 import {disconnectNetwork, reconnectNetwork} from './support/appActions';
 import {clickButton} from './support/conversationActions';
-import {expect, test} from './support/fixtures';
+import {expect as baseExpect, test} from './support/fixtures';
 import {
   getFakeMicrophoneOptions,
   getTranscript,
@@ -8,6 +8,10 @@ import {
   setSpeech,
   startVoice,
 } from './support/voiceActions';
+
+// An answer waits for the recognizer to start and for speech that plays in real time.
+const expect = baseExpect.configure({timeout: 70_000});
+test.slow();
 
 // A busy machine can drop audio, so each sentence repeats until the test has seen its result.
 test.use(getFakeMicrophoneOptions({isLooping: true}));
