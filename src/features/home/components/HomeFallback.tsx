@@ -15,7 +15,8 @@ export function HomeFallback({error, onRetry}: HomeFallbackProps) {
   const isOffline = useAppSelector(selectIsOffline);
 
   return (
-    <ScrollScreen>
+    // The empty header removes the status bar padding, which the tab's header already has.
+    <ScrollScreen header={<></>}>
       {error || isOffline ? (
         <ErrorNotice message={getErrorMessage(error ?? {code: 'unreachable'})} onRetry={onRetry} />
       ) : (
