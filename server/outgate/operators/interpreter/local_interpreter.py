@@ -7,6 +7,7 @@ from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolDefinition, ToolNa
 from outgate.operators.interpreter import guards
 from outgate.operators.interpreter.calls import complete_call
 from outgate.operators.interpreter.classifier import ToolClassifier
+from outgate.operators.interpreter.entities import EntityKind
 from outgate.operators.interpreter.follow_ups import interpret_follow_up
 from outgate.operators.interpreter.free_text import split_free_text
 from outgate.operators.interpreter.imperatives import has_imperative
@@ -76,7 +77,7 @@ class LocalInterpreter:
             return NoTool(reason=NoToolReason.ACKNOWLEDGEMENT)
         if guards.GREETING.match(parsed.template):
             return NoTool(reason=NoToolReason.GREETING)
-        if parsed.template == "{load}":
+        if parsed.template == "{load}" and not parsed.list_mentions(EntityKind.INVOICE):
             return complete_call(ToolCall(tool=LOAD_LOOKUPS[request.operator]), parsed, request)
         if sentence_tool := find_sentence_tool(parsed.template):
             return complete_call(ToolCall(tool=sentence_tool), parsed, request)

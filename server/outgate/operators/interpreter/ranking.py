@@ -4,6 +4,7 @@ import re
 
 from outgate.operators.catalog import TOOLS, WRITE_TOOLS, ToolName
 from outgate.operators.interpreter.classifier import ToolClassifier
+from outgate.operators.interpreter.entities import EntityKind
 from outgate.operators.interpreter.guards import is_question, list_command_clauses
 from outgate.operators.interpreter.parser import ParsedText
 from outgate.operators.models import OperatorDomain
@@ -20,6 +21,10 @@ OTHER_RECORD_WEIGHT = 0.3
 DICTATION_OPENING = re.compile(
     r"\b(?:tell|message|msg|text|dm|notify) (?:\{person\}|dispatch\b)|\blet \{person\} know"
 )
+# Unlike "where is" or "ETA", these ask about an invoice as well as about a load.
+GENERAL_STATUS = re.compile(
+    r"\b(?:(?<!load )status|hold(?:ing)?(?: \S+)? ?up|blocking|update on)\b"
+)
 
 Ranking = list[tuple[ToolName | None, float]]
 
@@ -34,6 +39,11 @@ def rank_tools(classifier: ToolClassifier, parsed: ParsedText, operator: Operato
     elif (command := ", ".join(list_command_clauses(parsed.template))) != parsed.template:
         for name, probability in classifier.predict_probabilities(command).items():
             weights[name] += probability
+    if _implies_invoice(parsed, operator):
+        is_collections = operator == OperatorDomain.COLLECTIONS
+        status_tool = ToolName.GET_PAYMENT_STATUS if is_collections else ToolName.GET_INVOICE_STATUS
+        weights[status_tool] += weights[ToolName.GET_LOAD_STATUS]
+        weights[ToolName.GET_LOAD_STATUS] = 0
     excludes_writes = is_question(parsed.template)
     for tool in TOOLS.values():
         if tool.is_write and excludes_writes:
@@ -54,3 +64,10 @@ def is_confident(ranking: Ranking) -> bool:
     # A wrong read changes nothing, so a clear lead is enough.
     has_lead = probability >= max(MIN_READ_PROBABILITY, MIN_READ_LEAD * ranking[1][1])
     return has_lead and name is not None and name not in WRITE_TOOLS
+
+
+def _implies_invoice(parsed: ParsedText, operator: OperatorDomain) -> bool:
+    """Whether a question about a status means the invoice's instead of the load's."""
+    if parsed.list_mentions(EntityKind.INVOICE) and not parsed.list_values(EntityKind.LOAD):
+        return True
+    return operator == OperatorDomain.BILLING and bool(GENERAL_STATUS.search(parsed.template))

@@ -3,12 +3,13 @@
 import re
 from datetime import date
 
-from outgate.operators.catalog import BillFilter, LoadFilter, ToolDefinition
+from outgate.operators.catalog import BillFilter, ChargeType, LoadFilter, ToolDefinition
 from outgate.operators.interpreter.entities import EntityKind
 from outgate.operators.interpreter.interface import Arguments
 from outgate.operators.interpreter.keywords import KEYWORD_PATTERNS, find_keyword
 from outgate.operators.interpreter.parser import ParsedText
 from outgate.operators.interpreter.values import parse_cents
+from outgate.operators.rules.pricing import calculate_amount_cents
 
 # In a charge, a number without a unit is a quantity up to this value and dollars above it.
 MAX_UNITLESS_QUANTITY = 12
@@ -17,6 +18,8 @@ PLAIN_NUMBER = re.compile(r"[\d,.]{1,12}")
 WHOLE_WAIT = re.compile(
     r"\b(?:sat|sitting|waited|on ?site|(?:was|been) (?:there|waiting|stuck|held))\b"
 )
+# "3 days storage at $50" gives the price of one unit.
+UNIT_PRICE = re.compile(r"(?:\bat|\bx|@) ?\{(?:amount|number)\}(?! (?:total|flat|in all))")
 
 
 def extract_values(tool: ToolDefinition, command: ParsedText, today: date) -> Arguments:
@@ -28,7 +31,7 @@ def extract_values(tool: ToolDefinition, command: ParsedText, today: date) -> Ar
     if tool.accepts_argument("container") and len(containers) == 1:
         arguments["container"] = containers[0]
     if tool.accepts_argument("amount_cents"):
-        arguments |= _extract_charge_values(command)
+        arguments |= _extract_charge_values(command, arguments)
     if tool.accepts_argument("overdue_days") and (
         days := _list_numbers(command, EntityKind.DAYS, EntityKind.NUMBER)
     ):
@@ -44,21 +47,40 @@ def has_unresolved_amount(command: ParsedText, arguments: Arguments) -> bool:
     return bool(mentions) and "amount_cents" not in arguments
 
 
-def _extract_charge_values(command: ParsedText) -> Arguments:
-    numbers = _list_numbers(command, EntityKind.NUMBER)
-    quantities = _list_numbers(command, EntityKind.HOURS, EntityKind.DAYS)
-    quantities += [number for number in numbers if number <= MAX_UNITLESS_QUANTITY]
-    totals = _list_numbers(command, EntityKind.AMOUNT)
-    if not totals and quantities:
-        totals = [rate * quantities[0] for rate in _list_numbers(command, EntityKind.RATE)]
-    if not totals:
-        totals = [parse_cents(str(number)) for number in numbers if number > MAX_UNITLESS_QUANTITY]
+def _extract_charge_values(command: ParsedText, keywords: Arguments) -> Arguments:
+    # A customer's detention rate is hourly and no other rate is, so another unit is no quantity.
+    if "charge_type" not in keywords:
+        quantities = _list_quantities(command, EntityKind.HOURS, EntityKind.DAYS)
+    elif keywords["charge_type"] == ChargeType.DETENTION:
+        quantities = _list_quantities(command, EntityKind.HOURS)
+    else:
+        quantities = _list_quantities(command, EntityKind.DAYS)
     arguments: Arguments = {"quantity": quantities[0]} if quantities else {}
     if quantities and WHOLE_WAIT.search(command.template):
         arguments["is_whole_wait"] = True
-    if len(totals) == 1 and totals[0] >= 1:
-        arguments["amount_cents"] = round(totals[0])
+    totals = _list_totals(command)
+    if len(totals) == 1 and totals[0] > 0:
+        arguments["amount_cents"] = totals[0]
     return arguments
+
+
+def _list_quantities(command: ParsedText, *units: EntityKind) -> list[float]:
+    numbers = _list_numbers(command, EntityKind.NUMBER)
+    counts = [number for number in numbers if number <= MAX_UNITLESS_QUANTITY]
+    return _list_numbers(command, *units) + counts
+
+
+def _list_totals(command: ParsedText) -> list[int]:
+    """Return the total, in cents, that each price in `command` gives."""
+    amounts = [int(cents) for cents in _list_numbers(command, EntityKind.AMOUNT)]
+    rates = [int(cents) for cents in _list_numbers(command, EntityKind.RATE)]
+    if not amounts and not rates:
+        numbers = _list_numbers(command, EntityKind.NUMBER)
+        amounts = [parse_cents(str(number)) for number in numbers if number > MAX_UNITLESS_QUANTITY]
+    quantities = _list_quantities(command, EntityKind.HOURS, EntityKind.DAYS)
+    if not quantities or (amounts and not UNIT_PRICE.search(command.template)):
+        return amounts
+    return [calculate_amount_cents(rate, quantities[0]) for rate in amounts or rates]
 
 
 def _extract_deadline(

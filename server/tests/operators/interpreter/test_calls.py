@@ -87,6 +87,49 @@ def test_unclear_amount_is_asked_for(interpret_thread, amount):
     assert result.argument == "amount_cents"
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_cents"),
+    [
+        ("add 3 days storage at $50", 15000),
+        ("add 2 hrs detention @ 85", 17000),
+        ("add 3 days storage at $150 total", 15000),
+        ("add 3 days storage for $150", 15000),
+        ("add a chassis split at $95", 9500),
+        ("add 1.5 hrs detention at $85.15/hr", 12773),
+        ("1034 lumper 220, put it on the invoice", 22000),
+    ],
+)
+def test_charge_amount_is_the_total(interpret_thread, text, expected_cents):
+    assert interpret_thread(text, load="DR-1001").arguments["amount_cents"] == expected_cents
+
+
+@pytest.mark.parametrize("text", ["add 48 hours storage", "add 2 days detention"])
+def test_duration_in_another_unit_than_the_rate_is_no_quantity(interpret_thread, text):
+    assert "quantity" not in interpret_thread(text, load="DR-1001").arguments
+
+
+@pytest.mark.parametrize(
+    ("operator", "text", "expected_tool"),
+    [
+        ("command", "status of INV-20005", "get_invoice_status"),
+        ("command", "INV-20005", "get_invoice_status"),
+        ("collections", "status of INV-20005", "get_payment_status"),
+        ("billing", "whats holding up 1013", "get_invoice_status"),
+        ("billing", "status on 1013", "get_invoice_status"),
+        ("command", "whats holding up 1013", "get_load_status"),
+    ],
+)
+def test_status_question_follows_its_record_and_operator(
+    interpret_thread, operator, text, expected_tool
+):
+    assert interpret_thread(text, operator=operator).tool == expected_tool
+
+
+@pytest.mark.parametrize("text", ["where is the driver on 1013", "eta on 1013"])
+def test_billing_refers_a_question_about_a_loads_movement(interpret_thread, text):
+    assert interpret_thread(text, operator="billing").operator == "command"
+
+
 def test_tool_of_another_operator_is_referred(interpret_thread):
     result = interpret_thread("approve tc5521", operator="billing")
 
