@@ -9,6 +9,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
 from flask import Response, current_app
+from sqlalchemy import func, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from outgate.database_errors import handle_database_error
@@ -22,6 +23,11 @@ CALLBACKS_KEY = "after_commit_callbacks"
 def run_after_commit(callback: Callable[[], object], *, prepend: bool = False) -> None:
     callbacks = db.session.info.setdefault(CALLBACKS_KEY, [])
     callbacks.insert(0 if prepend else len(callbacks), callback)
+
+
+def acquire_advisory_lock(lock_name: str) -> None:
+    """Wait for the lock, and hold it until the transaction ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
 
 
 def commit_transaction() -> None:

@@ -10,6 +10,7 @@ from outgate.conversations.access import Reader
 from outgate.database import get_utc_now
 from outgate.errors import ConflictError, ErrorCode
 from outgate.extensions import db
+from outgate.files import storage
 from outgate.files.models import FileRecord
 from outgate.jobs.service import schedule_job
 
@@ -49,3 +50,12 @@ def delete_expired_uploads() -> None:
     is_expired = FileRecord.created_at < get_utc_now() - UNATTACHED_FILE_LIFETIME
     statement = select(FileRecord).where(FileRecord.message_id.is_(None), is_expired)
     delete_files(db.session.scalars(statement.with_for_update(skip_locked=True)).all())
+
+
+def delete_uncommitted_uploads() -> None:
+    """Delete the data that a crash or a rollback left without a record."""
+    for storage_key in storage.list_pending_keys(get_utc_now() - UNATTACHED_FILE_LIFETIME):
+        if db.session.scalar(select(FileRecord.id).filter_by(storage_key=storage_key)):
+            storage.clear_pending_marker(storage_key)
+        else:
+            storage.delete_variants(storage_key)

@@ -27,7 +27,7 @@ FILE_ID_PLACEHOLDER = "{fileId}"
 def create_file_url(file_id: UUID | str, variant: Variant) -> str:
     """Sign a URL for the current request's session."""
     token = _create_serializer(file_id, variant).dumps(get_session_id(get_jwt()).hex)
-    base_url = get_settings().public_url.rstrip("/")
+    base_url = get_settings().public_url
     return f"{base_url}/files/{file_id}/content?variant={variant}&token={token}"
 
 

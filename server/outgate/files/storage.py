@@ -6,6 +6,7 @@ import os
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from datetime import datetime
 from pathlib import Path
 from typing import IO
 from uuid import uuid4
@@ -18,10 +19,12 @@ from outgate.files.models import Variant
 
 logger = logging.getLogger(__name__)
 
+# Holds an empty marker for each directory whose FileRecord may not have been committed.
+MARKER_DIRECTORY_NAME = "pending"
+
 
 def create_storage_key() -> str:
-    name = uuid4().hex
-    return f"{name[:2]}/{name}"
+    return _build_storage_key(uuid4().hex)
 
 
 def get_variant_path(storage_key: str, variant: Variant) -> Path:
@@ -34,6 +37,7 @@ def write_original(storage_key: str, stream: IO[bytes]) -> None:
     stream.seek(0)
     with report_full_disk():
         try:
+            _create_pending_marker(storage_key)
             path.parent.mkdir(parents=True)
             with path.open("wb") as destination:
                 shutil.copyfileobj(stream, destination)
@@ -48,6 +52,19 @@ def write_original(storage_key: str, stream: IO[bytes]) -> None:
 def delete_variants(storage_key: str) -> None:
     with suppress(FileNotFoundError):
         shutil.rmtree(_get_directory(storage_key))
+    clear_pending_marker(storage_key)
+
+
+def clear_pending_marker(storage_key: str) -> None:
+    _get_marker_path(storage_key).unlink(missing_ok=True)
+
+
+def list_pending_keys(created_before: datetime) -> list[str]:
+    return [
+        _build_storage_key(marker.name)
+        for marker in _get_directory(MARKER_DIRECTORY_NAME).glob("[0-9a-f]*")
+        if marker.stat().st_mtime < created_before.timestamp()
+    ]
 
 
 @contextmanager
@@ -62,5 +79,19 @@ def report_full_disk() -> Iterator[None]:
         raise UnavailableError(ErrorCode.STORAGE_FULL, message) from error
 
 
-def _get_directory(storage_key: str) -> Path:
-    return get_settings().file_directory.absolute() / storage_key
+def _build_storage_key(name: str) -> str:
+    return f"{name[:2]}/{name}"
+
+
+def _create_pending_marker(storage_key: str) -> None:
+    path = _get_marker_path(storage_key)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    path.touch()
+
+
+def _get_marker_path(storage_key: str) -> Path:
+    return _get_directory(MARKER_DIRECTORY_NAME) / Path(storage_key).name
+
+
+def _get_directory(relative_path: str) -> Path:
+    return get_settings().file_directory.absolute() / relative_path

@@ -23,3 +23,4 @@ def delete_variants(storage_key: str) -> None:
 @register_periodic_task("files.delete_expired_uploads", timedelta(hours=1))
 def delete_expired_uploads() -> None:
     attachments.delete_expired_uploads()
+    attachments.delete_uncommitted_uploads()

@@ -2,10 +2,11 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import partial
 from typing import IO
 
 from flask import request
-from sqlalchemy import func, select
+from sqlalchemy import select
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from outgate.conversations.access import Reader
@@ -16,7 +17,7 @@ from outgate.files.names import guess_file_kind, normalize_file_name
 from outgate.files.validation import MAX_FILE_BYTES, FileTooLargeError, validate_content
 from outgate.jobs.service import schedule_job
 from outgate.operators.models import Operator
-from outgate.transaction import commit_transaction
+from outgate.transaction import acquire_advisory_lock, commit_transaction, run_after_commit
 
 MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -63,14 +64,14 @@ def store_file(
     db.session.add(file)
     db.session.flush()
     storage.write_original(file.storage_key, stream)
+    run_after_commit(partial(storage.clear_pending_marker, file.storage_key))
     schedule_job("files.create_previews", file_id=str(file.id))
     return file
 
 
 def _lock_client_id(uploader_id: str, client_id: str) -> FileRecord | None:
     """Wait until a concurrent upload of `client_id` has committed, then return its record."""
-    lock_key = func.hashtext(f"files:{uploader_id}:{client_id}")
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(f"files:{uploader_id}:{client_id}")
     return db.session.scalar(
         select(FileRecord).filter_by(uploaded_by=uploader_id, client_id=client_id)
     )

@@ -6,8 +6,9 @@ import time_machine
 
 from outgate.conversations.service import get_or_create_load_channel
 from outgate.database import get_utc_now
-from outgate.extensions import celery
+from outgate.extensions import celery, db
 from outgate.files.uploads import store_file
+from outgate.transaction import roll_back_transaction
 from tests.support.documents import build_pdf
 from tests.support.factories import create_message, get_operator, save_record
 from tests.support.jobs import run_pending_jobs
@@ -81,6 +82,32 @@ def test_unattached_upload_is_kept_for_a_day(upload_file, list_stored_paths, hou
     run_cleanup_after(hour_count)
 
     assert bool(list_stored_paths()) == is_kept
+
+
+@pytest.mark.parametrize(("hour_count", "is_kept"), [(23, True), (25, False)])
+def test_data_of_an_uncommitted_upload_is_kept_for_a_day(
+    user, list_stored_paths, hour_count, is_kept
+):
+    store_file(user, BytesIO(build_pdf()), client_id="1", name="POD.pdf")
+    roll_back_transaction()
+
+    run_cleanup_after(hour_count)
+
+    assert bool(list_stored_paths()) == is_kept
+
+
+def test_cleanup_keeps_a_file_whose_process_stopped_after_the_commit(
+    user, channel, list_stored_paths
+):
+    file = store_file(user, BytesIO(build_pdf()), client_id="1", name="POD.pdf")
+    db.session.commit()
+    # Drops the after-commit callbacks.
+    roll_back_transaction()
+    create_message(channel, user, files=[file])
+
+    run_cleanup_after(25)
+
+    assert {path.name for path in list_stored_paths()} == {"original", "thumbnail"}
 
 
 def test_cleanup_keeps_attached_files(client, send_file, get_file, channel):
