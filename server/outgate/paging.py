@@ -3,7 +3,7 @@
 from collections.abc import Callable, Sequence
 from typing import Generic, Self, TypeVar
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from outgate.schemas import Identifier, InputSchema, OutputSchema
 
@@ -12,6 +12,11 @@ Item = TypeVar("Item")
 
 class PageSizeQuery(InputSchema):
     limit: int = Field(default=100, ge=1, le=500)
+
+    @field_validator("cursor", "status", mode="before", check_fields=False)
+    @classmethod
+    def ignore_empty_parameter(cls, value: object) -> object:
+        return None if value == "" else value
 
     @property
     def row_limit(self) -> int:

@@ -1,10 +1,11 @@
-"""Queries on an org's users."""
+"""Queries and checks on an org's users."""
 
 from collections.abc import Collection, Sequence
 
 from sqlalchemy import select
 
-from outgate.accounts.models import User
+from outgate.accounts.models import Role, User
+from outgate.errors import ErrorCode, ForbiddenError
 from outgate.extensions import db
 from outgate.paging import PageQuery
 
@@ -22,3 +23,8 @@ def filter_active_user_ids(org_id: str, candidate_ids: Collection[str]) -> set[s
         User.org_id == org_id, User.active, User.id.in_(candidate_ids)
     )
     return set(db.session.scalars(statement))
+
+
+def require_office_role(user: User) -> None:
+    if user.role == Role.DRIVER:
+        raise ForbiddenError(ErrorCode.OFFICE_ROLE_REQUIRED, f"user_id={user.id} has role=driver")

@@ -63,7 +63,7 @@ def start_flow(query: SsoStartQuery) -> Response:
         )
     # The app's parameters travel in `state`, so concurrent flows in one browser stay separate.
     state = _create_state_serializer().dumps(query.model_dump() | {"id": secrets.token_urlsafe()})
-    callback_url = settings.public_url.rstrip("/") + CALLBACK_PATH
+    callback_url = settings.public_url + CALLBACK_PATH
     try:
         # On a shared phone, the browser may still hold the previous user's provider session.
         response: Response = _get_provider().authorize_redirect(

@@ -6,12 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import or_, select, update
 
-from outgate.accounts.models import Role, User
+from outgate.accounts.models import User
+from outgate.accounts.service import require_office_role
 from outgate.alerts.models import CustomerEmail, EmailRequest, EmailState
 from outgate.alerts.schemas import EmailAnswerRequest
 from outgate.conversations.access import Reader
 from outgate.database import get_utc_now
-from outgate.errors import ErrorCode, ForbiddenError, NotFoundError
+from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.jobs.service import schedule_job
 from outgate.mail import Email, MailError, send_email
@@ -52,7 +53,7 @@ def answer_customer(user: User, reply_id: UUID, request: EmailAnswerRequest) -> 
     """Post an answer in a customer reply's thread and email it, once for each `client_id`."""
     reply = get_readable_message(user, reply_id)
     received_email = _get_email(reply)
-    _require_office_role(user)
+    require_office_role(user)
     subject = received_email.subject or "Your message"
     email = CustomerEmail(
         state=EmailState.SENDING,
@@ -75,7 +76,7 @@ def answer_customer(user: User, reply_id: UUID, request: EmailAnswerRequest) -> 
 def retry_answer(user: User, message_id: UUID) -> Message:
     """Send an answer again, unless it is being sent or was sent."""
     answer = get_own_message(user, message_id)
-    _require_office_role(user)
+    require_office_role(user)
     conversation = lock_message(answer)
     email = _get_email(answer)
     if email.state in (EmailState.FAILED, EmailState.UNCONFIRMED):
@@ -131,8 +132,3 @@ def _get_email(message: Message) -> CustomerEmail:
     if message.email is None:
         raise NotFoundError(f"message_id={message.id} is not a customer email")
     return message.email
-
-
-def _require_office_role(user: User) -> None:
-    if user.role == Role.DRIVER:
-        raise ForbiddenError(ErrorCode.OFFICE_ROLE_REQUIRED, "role=driver cannot email a customer")

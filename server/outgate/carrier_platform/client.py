@@ -72,7 +72,7 @@ class PlatformClient:
 
     def __init__(self, session: requests.Session, base_url: str, policy: RequestPolicy) -> None:
         self._session = session
-        self._base_url = base_url.rstrip("/")
+        self._base_url = base_url
         self._timeout = (policy.connect_timeout_seconds, policy.read_timeout_seconds)
 
     def verify_credentials(self, email: str, password: str) -> AccountRecord | None:

@@ -5,20 +5,21 @@ import json
 from itertools import count
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, select
 
-from outgate.accounts.models import Role, User
-from outgate.accounts.service import filter_active_user_ids
+from outgate.accounts.models import User
+from outgate.accounts.service import filter_active_user_ids, require_office_role
 from outgate.conversations import members
 from outgate.conversations.access import Reader
 from outgate.conversations.audience import publish_conversation_change, record_conversation_change
 from outgate.conversations.members import Participants
 from outgate.conversations.models import Conversation, ConversationKind, LinkType, Visibility
 from outgate.conversations.schemas import ChannelUpdateRequest, ConversationCreateRequest
-from outgate.errors import ConflictError, ErrorCode, ForbiddenError, InvalidRequestError
+from outgate.errors import ConflictError, ErrorCode, InvalidRequestError
 from outgate.extensions import db
 from outgate.loads.models import Customer, Load
 from outgate.text import fold_text
+from outgate.transaction import acquire_advisory_lock
 
 MIN_DM_PARTICIPANTS = 2
 MAX_DM_PARTICIPANTS = 9
@@ -114,7 +115,7 @@ def validate_link(org_id: str, link_type: LinkType, link_id: str | None) -> None
         case LinkType.TEAM | LinkType.LANE:
             is_valid = link_id is not None
         case LinkType.CUSTOMER:
-            is_valid = db.session.get(Customer, (org_id, link_id)) is not None
+            is_valid = _is_known_customer(org_id, link_id)
         case LinkType.LOAD:
             is_valid = db.session.get(Load, (org_id, link_id)) is not None
     if not is_valid:
@@ -123,9 +124,15 @@ def validate_link(org_id: str, link_type: LinkType, link_id: str | None) -> None
         )
 
 
+def _is_known_customer(org_id: str, customer_id: str | None) -> bool:
+    """A load can name a customer whose record the platform has not sent."""
+    has_record = exists().where(Customer.org_id == org_id, Customer.id == customer_id)
+    has_load = exists().where(Load.org_id == org_id, Load.customer_id == customer_id)
+    return bool(db.session.scalar(select(has_record | has_load)))
+
+
 def _create_channel(user: User, request: ConversationCreateRequest) -> Conversation:
-    if user.role == Role.DRIVER:
-        raise ForbiddenError(ErrorCode.OFFICE_ROLE_REQUIRED, "role=driver cannot create a channel")
+    require_office_role(user)
     if request.name is None:
         raise InvalidRequestError(ErrorCode.INVALID_REQUEST, "name is required for kind=channel")
     validate_link(user.org_id, request.link_type, request.link_id)
@@ -197,4 +204,4 @@ def _find_conversation(org_id: str, *conditions: ColumnElement[bool]) -> Convers
 
 def _lock_conversation_keys(org_id: str) -> None:
     """Serialize an org's uniqueness checks on names, DMs and load channels until commit."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"conversations:{org_id}"))))
+    acquire_advisory_lock(f"conversations:{org_id}")

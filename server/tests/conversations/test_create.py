@@ -65,6 +65,14 @@ def test_link_to_another_orgs_load_is_refused(post_conversation, user):
     assert response["error"]["code"] == "unknown_link"
 
 
+def test_channel_links_to_a_customer_that_only_a_load_names(post_conversation, org, user):
+    create_load(org, customer_id="C9")
+
+    response = post_conversation(user, kind="channel", name="x", linkType="customer", linkId="C9")
+
+    assert response["linkId"] == "C9"
+
+
 def test_load_has_one_public_channel(post_conversation, org, user):
     load = create_load(org)
     get_or_create_load_channel(load)

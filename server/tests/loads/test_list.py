@@ -140,3 +140,9 @@ def test_name_filters_lanes(org, list_values):
     create_load(org, lane="Bayonne-Edison")
 
     assert list_values("/lanes", "name", name="newark p") == ["Newark-Port"]
+
+
+def test_empty_status_and_cursor_are_ignored(org, list_values):
+    create_load(org, id="L1")
+
+    assert list_values("/loads", "id", status="", cursor="") == ["L1"]
