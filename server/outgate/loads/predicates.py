@@ -1,4 +1,7 @@
-"""SQL predicates on `Load`. The caller restricts the query to the reader's org."""
+"""SQL predicates on `Load`. The caller restricts the query to the reader's org.
+
+`source_filters` are predicates on `Conversation` that limit which waiting messages count.
+"""
 
 from datetime import timedelta
 
@@ -27,7 +30,7 @@ def is_at_risk() -> ColumnElement[bool]:
     return Load.at_risk.is_(True)
 
 
-def needs_user(reader: Reader) -> ColumnElement[bool]:
+def needs_user(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnElement[bool]:
     """Match "Needs me": `needsUserIds` has the reader, or the load is stuck in their channel."""
     joined_load_ids = (
         select(Conversation.link_id)
@@ -41,23 +44,23 @@ def needs_user(reader: Reader) -> ColumnElement[bool]:
     )
     return or_(
         Load.needs_user_ids.contains([reader.id]),
-        is_waiting_for(reader),
+        is_waiting_for(reader, *source_filters),
         and_(is_stuck(), Load.id.in_(joined_load_ids)),
     )
 
 
-def needs_attention(reader: Reader) -> ColumnElement[bool]:
-    return or_(is_stuck(), is_at_risk(), needs_user(reader))
+def needs_attention(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnElement[bool]:
+    return or_(is_stuck(), is_at_risk(), needs_user(reader, *source_filters))
 
 
-def is_current(reader: Reader) -> ColumnElement[bool]:
+def is_current(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnElement[bool]:
     """Match the loads that the app caches, which include every load that Home counts."""
     is_recent = Load.status_changed_at >= get_utc_now() - RECENTLY_CLOSED_PERIOD
-    return or_(is_open(), is_recent, needs_attention(reader))
+    return or_(is_open(), is_recent, needs_attention(reader, *source_filters))
 
 
-def is_waiting_for(reader: Reader) -> ColumnElement[bool]:
-    return Load.id.in_(select_waiting_load_ids(reader))
+def is_waiting_for(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnElement[bool]:
+    return Load.id.in_(select_waiting_load_ids(reader).where(*source_filters))
 
 
 def has_identifier(identifier: str) -> ColumnElement[bool]:

@@ -9,6 +9,7 @@ from outgate.database import get_utc_now
 from outgate.errors import ConflictError, ErrorCode, ForbiddenError, InvalidRequestError
 from outgate.extensions import db
 from outgate.files.attachments import delete_files
+from outgate.jobs.service import schedule_job
 from outgate.loads.attention import clear_attention_requests
 from outgate.messages.access import get_readable_message, lock_message
 from outgate.messages.mentions import resolve_mention_ids
@@ -57,6 +58,7 @@ def delete_message(user: Reader, message_id: UUID) -> Message:
     clear_attention_requests(message)
     unindex_message(conversation.org_id, message)
     delete_files(message.files)
+    schedule_job("operators.remove_quotes", message_id=str(message.id))
     message.deleted = True
     message.body = ""
     message.mention_ids = []

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import select, text
 
 from outgate.accounts.models import User
 from outgate.carrier_platform.accounting import AccountingClient
@@ -17,6 +17,7 @@ from outgate.operators.models import Operator
 from outgate.operators.replies import post_reply
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.triggers import is_operator_dm
+from outgate.transaction import acquire_advisory_lock
 
 
 def answer_oldest_request(conversation_id: UUID, operator_id: str) -> Message | None:
@@ -31,6 +32,7 @@ def answer_oldest_request(conversation_id: UUID, operator_id: str) -> Message | 
             operator=db.session.get_one(Operator, operator_id),
             conversation=conversation,
             accounting=AccountingClient(platform, conversation.org_id),
+            linked_load_id=request.load_id,
         )
         reply = None if request.deleted else compose_reply(context, request)
 
@@ -50,8 +52,7 @@ def answer_oldest_request(conversation_id: UUID, operator_id: str) -> Message | 
 
 
 def _lock_oldest_request(conversation_id: UUID, operator_id: str) -> Message | None:
-    lock_key = func.hashtext(f"operators:{conversation_id}:{operator_id}")
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(f"operators:{conversation_id}:{operator_id}")
     return db.session.scalar(
         select(Message)
         .where(

@@ -43,6 +43,7 @@ def run_action(action_id: UUID) -> None:
             operator=db.session.get_one(Operator, action.operator_id),
             conversation=conversation,
             accounting=AccountingClient(platform, conversation.org_id),
+            linked_load_id=message.load_id,
             action_id=action.id,
         )
         if action.decision == Decision.APPROVED:

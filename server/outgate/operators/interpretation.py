@@ -1,5 +1,6 @@
 """Gives the interpreter a request with its thread's context and the org's records."""
 
+from collections import Counter
 from datetime import timedelta
 from functools import lru_cache
 
@@ -143,10 +144,12 @@ def _read_loads(
     user_names, customer_names = dict(user_items), dict(customer_items)
     statement = select(*LOAD_COLUMNS).where(Load.org_id == org_id)
     rows = db.session.execute(statement.order_by(Load.reference, Load.updated_at)).all()
+    load_counts = Counter(row.reference for row in rows)
     loads_by_reference = {
         row.reference: KnownLoad(
             row.reference,
-            row.container,
+            # A call identifies a load by reference, so a shared one could select another container.
+            row.container if load_counts[row.reference] == 1 else "",
             customer_names.get(row.customer_id),
             user_names.get(row.driver_id),
             user_names.get(row.dispatcher_id),

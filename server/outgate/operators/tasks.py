@@ -4,7 +4,7 @@ from celery.signals import celeryd_after_setup
 
 from outgate.extensions import celery
 from outgate.jobs.decorators import register_job
-from outgate.operators import answering, document_requests, execution
+from outgate.operators import answering, document_requests, execution, quotes
 from outgate.operators.interpretation import load_interpreter
 
 
@@ -28,3 +28,8 @@ def run_action(action_id: UUID) -> None:
 @register_job("operators.close_document_requests")
 def close_document_requests(file_id: UUID) -> None:
     document_requests.close_document_requests(file_id)
+
+
+@register_job("operators.remove_quotes")
+def remove_quotes(message_id: UUID) -> None:
+    quotes.remove_quotes(message_id)

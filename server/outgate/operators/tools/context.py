@@ -16,7 +16,7 @@ from outgate.carrier_platform.accounting import AccountingClient
 from outgate.conversations.models import Conversation
 from outgate.database import get_utc_now
 from outgate.extensions import db
-from outgate.loads.models import Customer, Load
+from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.operators.models import Operator
 from outgate.operators.tools.result import ToolError
 
@@ -29,6 +29,8 @@ class ToolContext:
     operator: Operator
     conversation: Conversation
     accounting: AccountingClient
+    # The load that the request or its conversation links to.
+    linked_load_id: str | None
     action_id: UUID = field(default_factory=uuid4)
     now: datetime = field(default_factory=get_utc_now)
 
@@ -78,12 +80,18 @@ class ToolContext:
         return customer.name if customer else f"Customer {customer_id}"
 
     def find_load(self, reference: str) -> Load | None:
-        """Of several loads with one reference, return the latest."""
-        statement = select(Load).filter_by(org_id=self.org_id, reference=reference)
-        return db.session.scalar(statement.order_by(Load.updated_at.desc()).limit(1))
+        loads = self._list_referenced_loads(reference)
+        return loads[0] if len(loads) == 1 else None
 
     def get_load(self, reference: str) -> Load:
-        return _require_record(self.find_load(reference), reference)
+        loads = self._list_referenced_loads(reference)
+        if len(loads) > 1:
+            raise ToolError(
+                f"{len(loads)} loads have the reference {reference}.",
+                hint="Link the load to your message, or ask in its channel.",
+                can_retry=False,
+            )
+        return _require_record(next(iter(loads), None), reference)
 
     def find_load_by_id(self, load_id: str | None) -> Load | None:
         return db.session.get(Load, (self.org_id, load_id)) if load_id else None
@@ -93,6 +101,16 @@ class ToolContext:
             Load.org_id == self.org_id, Load.id.in_(load_ids)
         )
         return {load.id: load.reference for load in db.session.execute(statement)}
+
+    def _list_referenced_loads(self, reference: str) -> list[Load]:
+        """Of several loads with one reference, prefer the linked one, then those not cancelled."""
+        statement = select(Load).filter_by(org_id=self.org_id, reference=reference)
+        loads = list(db.session.scalars(statement))
+        return (
+            [load for load in loads if load.id == self.linked_load_id]
+            or [load for load in loads if load.status != LoadStatus.CANCELLED]
+            or loads
+        )
 
 
 def _index_by_unique_name(rows: list[tuple[str, str, Item]]) -> dict[str, Item]:

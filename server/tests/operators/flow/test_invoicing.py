@@ -157,3 +157,13 @@ def test_org_without_seeded_accounting_can_invoice(mock_platform, open_conversat
     action = channel.approve_action(channel.request_action("@billing send invoice"))
 
     assert (action["result"], mail_sink.messages[0]["To"]) == ("done", "ap@c9.example")
+
+
+def test_unusable_pdf_fails_the_action_and_says_that_the_invoice_is_issued(
+    channel, action, monkeypatch
+):
+    monkeypatch.setattr("dev.mock_platform.accounting.render_invoice", lambda *_arguments: b"")
+
+    reason = channel.approve_action(action)["failureReason"]
+
+    assert reason.startswith("Invoice INV-3004 for DR-1001 is issued.")

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import create_channel, create_dm, create_message
+from tests.support.jobs import run_pending_jobs
 
 
 @pytest.mark.parametrize(
@@ -95,3 +96,32 @@ def test_search_omits_what_another_member_cannot_read(search_in, user, driver):
 
 def test_search_quotes_what_every_member_can_read(search_in, user, teammate):
     assert search_in(create_dm(user, teammate)) == {"public", "private"}
+
+
+def test_deleted_message_leaves_the_search_card_that_quoted_it(dm, user):
+    message = create_message(create_channel(user), user, "gate code is 4471")
+    action = dm.request_action("search gate code")
+
+    dm.send_http_request("DELETE", f"/messages/{message.id}")
+    run_pending_jobs()
+
+    [stored_action] = dm.get_json(f"/messages/{action['messageId']}")["operatorActions"]
+    [row] = stored_action["card"]["table"]["rows"]
+    assert (row["cells"][0], row["detail"]) == ("Message deleted", None)
+
+
+@pytest.fixture
+def private_approval(dm):
+    """DR-1003 waits for the dispatcher only because of a message in their DM."""
+    return dm.request_action("add $95 chassis split to 1003")
+
+
+@pytest.mark.usefixtures("private_approval")
+@pytest.mark.parametrize("text", ["what needs me", "which loads need attention"])
+def test_shared_load_list_omits_a_load_that_waits_in_private(channel, text):
+    assert "DR-1003" not in channel.request_reply(f"@command {text}")["body"]
+
+
+@pytest.mark.usefixtures("private_approval")
+def test_load_list_in_the_operator_dm_has_a_load_that_waits_in_private(dm):
+    assert "DR-1003" in dm.request_reply("what needs me")["body"]

@@ -10,6 +10,7 @@ from outgate.jobs.models import Job
 from outgate.operators.catalog import ToolName
 from outgate.operators.profiles import PROFILES
 from outgate.operators.tools.registry import TOOL_FUNCTIONS
+from tests.support.alerts import deliver_customer_reply
 from tests.support.factories import create_channel, create_dm, get_operator
 from tests.support.jobs import run_job
 
@@ -179,3 +180,21 @@ def test_api_process_does_not_import_the_classifier():
     code = "import sys, outgate.app; sys.exit('sklearn' in sys.modules)"
 
     assert subprocess.run([sys.executable, "-c", code], cwd=SERVER_DIRECTORY).returncode == 0
+
+
+def test_escalation_after_an_operators_answer_is_not_a_follow_up(channel):
+    answer = channel.request_reply("@command load status")
+
+    escalation = channel.send_request("Escalate this", parentId=answer["parentId"], escalation={})
+
+    assert escalation["pendingOperatorIds"] == []
+
+
+def test_email_to_a_customer_starts_no_operator(channel, org):
+    email = deliver_customer_reply(org, loadId="L1")
+    channel.request_reply("@billing invoice status", parentId=str(email.id))
+    body = {"clientId": "answer", "body": "Please send the invoice back with your PO."}
+
+    response = channel.send_http_request("POST", f"/messages/{email.id}/email/answers", json=body)
+
+    assert response.json["pendingOperatorIds"] == []

@@ -1,7 +1,8 @@
 from functools import partial
 from io import BytesIO
 
-from outgate.carrier_platform.accounting_records import EmailKind, InvoiceRequest
+from outgate.carrier_platform.accounting_records import EmailKind, Invoice, InvoiceRequest
+from outgate.errors import ApiError
 from outgate.files.models import FileKind, FileRecord, Variant
 from outgate.files.storage import get_variant_path
 from outgate.files.uploads import store_file
@@ -90,26 +91,41 @@ def _issue_and_email_invoice(
     )
     accounting = context.accounting
     invoice = state.issued_invoice or accounting.issue_invoice(request, context.idempotency_key)
-    name, content = f"{invoice.number}.pdf", accounting.download_invoice_pdf(invoice.id)
+    completed_work = f"Invoice {invoice.number} for {load.reference} is issued."
+    try:
+        pdf = _download_invoice(context, invoice)
+    except ApiError as error:
+        raise ToolError(
+            f"{completed_work} I couldn't get its PDF, so I didn't email it."
+        ) from error
     send_email_for_asker(
         context,
         recipient,
         f"Invoice {invoice.number} for load {load.reference}",
         text,
-        [Attachment(name, validate_content(BytesIO(content)).mime, content), *pod_attachments],
-        completed_work=f"Invoice {invoice.number} for {load.reference} is issued.",
+        [pdf, *pod_attachments],
+        completed_work=completed_work,
     )
     record_invoice_email(context, [invoice], EmailKind.INVOICE)
 
     client_id = f"invoice:{invoice.id}:{context.conversation.id}"
     file = store_file(
-        context.operator, BytesIO(content), client_id=client_id, name=name, kind=FileKind.INVOICE
+        context.operator,
+        BytesIO(pdf.content),
+        client_id=client_id,
+        name=pdf.name,
+        kind=FileKind.INVOICE,
     )
     return Confirmation(
         f"Sent invoice {invoice.number} for {load.reference} to "
         f"{context.get_customer_name(load.customer_id)}, {format_money(invoice.amount_cents)}",
         files=[] if file.message_id else [file],
     )
+
+
+def _download_invoice(context: ToolContext, invoice: Invoice) -> Attachment:
+    content = context.accounting.download_invoice_pdf(invoice.id)
+    return Attachment(f"{invoice.number}.pdf", validate_content(BytesIO(content)).mime, content)
 
 
 def _read_attachment(file: FileRecord) -> Attachment:
