@@ -9,3 +9,5 @@ preload_app = False
 graceful_timeout = 5
 # Outlasts a load balancer's idle timeout, so that it never reuses a connection as it closes.
 keepalive = 75
+# The socket would be created in the home directory, which a service account may not have.
+control_socket_disable = True

@@ -32,9 +32,9 @@ const CONNECTION_CUT: Fault = {
 /** Redis and PostgreSQL fail last, so that no later restart hides a process that stays broken. */
 export const FAULTS: Fault[] = [
   {name: 'Kill an API process', inject: killService('api 1')},
-  CONNECTION_CUT,
   {name: 'Kill the scheduler', inject: killService('scheduler')},
   {name: 'Kill the worker', inject: killService('worker')},
+  CONNECTION_CUT,
   REDIS_FREEZE,
   {name: 'Kill Redis', inject: killService('redis')},
   // SIGQUIT skips the shutdown checkpoint, so the restart is a crash recovery.

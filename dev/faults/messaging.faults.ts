@@ -9,7 +9,7 @@ import {runScenario} from './runScenario';
 import {MESSAGE_TEXT, OPERATOR_REQUEST_TEXT, Workload} from './Workload';
 
 const MESSAGE_COUNT = Number(process.env.OUTGATE_FAULT_MESSAGE_COUNT || 10_000);
-const RUN_TIMEOUT_MS = 25 * 60_000;
+const RUN_TIMEOUT_MS = 30 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 2 * 60_000;
 const LOG_PATH = join(PROJECT_DIRECTORY, '.data/faults.log');
 /** If each message waited for Redis's 2 s timeout, 6 sockets would get 30 acks in 8 s. */

@@ -35,7 +35,6 @@ export function buildApiCommand(
     `--bind=${getBindAddress(options)}:${options.ports.api}`,
     `--workers=${options.apiProcessCount}`,
     '--log-level=warning',
-    '--no-control-socket',
   ];
   return buildPythonCommand('api', moduleArguments, environment);
 }

@@ -30,7 +30,7 @@ def run_api_process(settings, redis_url, log_path):
     with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("w") as log_file:
         descriptor = listener.fileno()
         process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", f"--bind=fd://{descriptor}", "--no-control-socket"],
+            [sys.executable, "-m", "gunicorn", f"--bind=fd://{descriptor}"],
             cwd=SERVER_DIRECTORY,
             env=environment,
             pass_fds=[descriptor],
