@@ -44,11 +44,15 @@ def build_component_schemas(document: Document) -> Document:
     return {schema["title"]: schema for schema in schemas.values()}
 
 
-def annotate_operations(app: APIFlask) -> None:
-    for view in app.view_functions.values():
-        if view.__module__.startswith("outgate."):
-            security = [] if is_anonymous_view(view) else ["BearerToken"]
-            app.doc(operation_id=to_camel(view.__name__), security=list(security))(view)
+def annotate_operation(app: APIFlask, operation: Document) -> None:
+    """Edits the document, because `app.doc` would discard the route's own `doc` arguments."""
+    # APIFlask's operation id is METHOD_BLUEPRINT_FUNCTION.
+    views = {name.replace(".", "_"): view for name, view in app.view_functions.items()}
+    view = views[operation["operationId"].partition("_")[2]]
+    operation["operationId"] = to_camel(view.__name__)
+    operation["responses"] |= {"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE}
+    if not is_anonymous_view(view):
+        operation["security"] = [{"BearerToken": []}]
 
 
 def render_document() -> str:
@@ -57,15 +61,15 @@ def render_document() -> str:
         OPENAPI_VERSION="3.1.0",
         AUTO_404_RESPONSE=False,
         AUTO_AUTH_ERROR_RESPONSE=False,
+        AUTO_OPERATION_ID=True,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
         SECURITY_SCHEMES={"BearerToken": {"type": "http", "scheme": "bearer"}},
     )
-    annotate_operations(app)
     document: Document = json.loads(json.dumps(app.spec))
     document["components"]["schemas"] = build_component_schemas(document)
     for path_item in document["paths"].values():
         for operation in path_item.values():
-            operation["responses"] |= {"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE}
+            annotate_operation(app, operation)
 
     return re.sub(
         rf"(?<={REFERENCE_PREFIX})[\w.]+",

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import Any
 
 from apiflask import APIBlueprint, EmptySchema
 from flask import request
@@ -18,6 +19,8 @@ from outgate.accounts.schemas import (
 from outgate.extensions import limiter
 from outgate.paging import PageQuery
 from outgate.schemas import NO_CONTENT
+
+REDIRECT_RESPONSES: dict[int | str, dict[str, Any]] = {302: {"description": "Redirect"}}
 
 blueprint = APIBlueprint("accounts", __name__)
 
@@ -51,7 +54,7 @@ def create_session(body: LoginRequest) -> SessionSchema:
 
 @blueprint.get("/auth/sso/start")
 @blueprint.input(SsoStartQuery, location="query", arg_name="query")
-@blueprint.doc(hide=True)
+@blueprint.doc(responses=REDIRECT_RESPONSES)
 @allow_anonymous
 def start_sso(query: SsoStartQuery) -> Response:
     """Redirect the system browser to the OpenID provider."""
@@ -59,7 +62,7 @@ def start_sso(query: SsoStartQuery) -> Response:
 
 
 @blueprint.get(sso.CALLBACK_PATH)
-@blueprint.doc(hide=True)
+@blueprint.doc(responses=REDIRECT_RESPONSES)
 @allow_anonymous
 def complete_sso() -> Response:
     """Redirect the system browser to the app, with a single-use `code` or an `error`."""

@@ -1,7 +1,11 @@
-"""A failure of the platform or the mail server delays work and loses none."""
+"""A failure of the platform, the mail server or the file disk delays work and loses none."""
 
+import errno
+import shutil
 import time
 from dataclasses import replace
+from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import select
@@ -14,7 +18,8 @@ from outgate.jobs.models import Job
 from outgate.jobs.service import schedule_job
 from outgate.mail import MailError
 from tests.support.alerts import deliver_escalation, fetch_json
-from tests.support.factories import create_channel, create_user
+from tests.support.documents import build_pdf
+from tests.support.factories import build_auth_headers, create_channel, create_user
 from tests.support.jobs import run_job, run_pending_jobs
 from tests.support.mock_platform import build_load_record, build_user_record
 
@@ -66,3 +71,14 @@ def test_escalation_email_arrives_once_after_a_temporary_refusal(mail_sink, org,
     run_pending_jobs()
 
     assert [email["To"] for email in mail_sink.messages] == [user.email]
+
+
+def test_repeated_upload_succeeds_once_the_disk_has_space(client, user):
+    def upload_file():
+        data = {"file": (BytesIO(build_pdf()), "POD.pdf"), "clientId": "1"}
+        return client.post("/files", data=data, headers=build_auth_headers(user))
+
+    with patch.object(shutil, "copyfileobj", side_effect=OSError(errno.ENOSPC, "No space left")):
+        refused = upload_file()
+
+    assert (refused.status_code, upload_file().status_code) == (503, 200)
