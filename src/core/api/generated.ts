@@ -396,13 +396,13 @@ export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
 export type RenewSessionApiResponse = /** status 200 Successful response */ Session;
 export type RenewSessionApiArg = void;
-export type CompleteSsoApiResponse = /** status 200 Successful response */ unknown;
+export type CompleteSsoApiResponse = unknown;
 export type CompleteSsoApiArg = void;
 export type ExchangeSsoCodeApiResponse = /** status 200 Successful response */ Session;
 export type ExchangeSsoCodeApiArg = {
   ssoExchangeRequest: SsoExchangeRequest;
 };
-export type StartSsoApiResponse = /** status 200 Successful response */ unknown;
+export type StartSsoApiResponse = unknown;
 export type StartSsoApiArg = {
   codeChallenge: string;
   redirectUri?: string;
@@ -484,7 +484,7 @@ export type GetFileApiResponse = /** status 200 Successful response */ FileDetai
 export type GetFileApiArg = {
   fileId: string;
 };
-export type DownloadFileApiResponse = /** status 200 Successful response */ unknown;
+export type DownloadFileApiResponse = /** status 200 File data */ Blob;
 export type DownloadFileApiArg = {
   fileId: string;
   variant: Variant;
