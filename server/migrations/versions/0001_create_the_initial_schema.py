@@ -218,11 +218,32 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "lane_name", sa.Text(), sa.Computed("left(lane, 200)", persisted=True), nullable=False
+        ),
         sa.ForeignKeyConstraint(["org_id"], ["orgs.id"], name=op.f("fk_loads_org_id")),
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_loads")),
     )
     op.create_index(
+        op.f("ix_loads_needs_user_ids"),
+        "loads",
+        ["needs_user_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_loads_org_id_at_risk"), "loads", ["org_id", "at_risk"], unique=False)
+    op.create_index(
+        op.f("ix_loads_org_id_lane_name"), "loads", ["org_id", "lane_name"], unique=False
+    )
+    op.create_index(
         op.f("ix_loads_org_id_reference_id"), "loads", ["org_id", "reference", "id"], unique=False
+    )
+    op.create_index(op.f("ix_loads_org_id_status"), "loads", ["org_id", "status"], unique=False)
+    op.create_index(
+        op.f("ix_loads_org_id_status_changed_at"),
+        "loads",
+        ["org_id", "status_changed_at"],
+        unique=False,
     )
     op.create_table(
         "operators",
@@ -429,6 +450,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("has_files", sa.Boolean(), server_default="false", nullable=False),
         sa.Column(
             "pending_operator_ids", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
         ),
@@ -468,6 +490,13 @@ def upgrade() -> None:
         ["conversation_id"],
         unique=False,
         postgresql_where=sa.text("pending_operator_ids <> '{}'"),
+    )
+    op.create_index(
+        "ix_messages_with_files",
+        "messages",
+        ["conversation_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("has_files"),
     )
     op.create_table(
         "notify_prefs",
@@ -950,6 +979,9 @@ def downgrade() -> None:
     op.drop_table("voice_sessions")
     op.drop_table("notify_prefs")
     op.drop_index(
+        "ix_messages_with_files", table_name="messages", postgresql_where=sa.text("has_files")
+    )
+    op.drop_index(
         "ix_messages_pending_requests",
         table_name="messages",
         postgresql_where=sa.text("pending_operator_ids <> '{}'"),
@@ -989,7 +1021,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("operators")
+    op.drop_index(op.f("ix_loads_org_id_status_changed_at"), table_name="loads")
+    op.drop_index(op.f("ix_loads_org_id_status"), table_name="loads")
     op.drop_index(op.f("ix_loads_org_id_reference_id"), table_name="loads")
+    op.drop_index(op.f("ix_loads_org_id_lane_name"), table_name="loads")
+    op.drop_index(op.f("ix_loads_org_id_at_risk"), table_name="loads")
+    op.drop_index(op.f("ix_loads_needs_user_ids"), table_name="loads", postgresql_using="gin")
     op.drop_table("loads")
     op.drop_table("handled_deadlines")
     op.drop_table("customers")

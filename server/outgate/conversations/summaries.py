@@ -1,11 +1,12 @@
 """Reads conversations with one user's unread counts and previews, in one statement."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, func, select, tuple_
+from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, any_, func, select, tuple_
 
-from outgate.conversations.access import Reader, is_readable_by
+from outgate.conversations.access import Reader, ReaderParameters, bind_reader, is_readable_by
 from outgate.conversations.models import (
     Conversation,
     LinkType,
@@ -37,8 +38,8 @@ _BROWSE_SORT_KEY = (Conversation.link_type == LinkType.LOAD, Conversation.folded
 
 
 def get_conversation_summary(reader: Reader, conversation_id: UUID) -> ConversationSchema:
-    statement = _select_summaries(reader).where(Conversation.id == conversation_id)
-    row = db.session.execute(statement).one_or_none()
+    statement = _select_summaries().where(Conversation.id == conversation_id)
+    row = db.session.execute(statement, bind_reader(reader)).one_or_none()
     if row is None:
         raise NotFoundError(f"conversation_id={conversation_id} was not found")
     return ConversationSchema.model_validate(row)
@@ -49,7 +50,7 @@ def list_conversation_summaries(
 ) -> list[ConversationSchema]:
     """No scope is ordered by activity, which would change between pages."""
     sort_key = _BROWSE_SORT_KEY if query.scope == "public" else (Conversation.id,)
-    statement = _select_summaries(reader).order_by(*sort_key).limit(query.row_limit)
+    statement = _select_summaries().order_by(*sort_key).limit(query.row_limit)
     if query.scope == "joined":
         statement = statement.where(Membership.user_id.is_not(None))
     if query.scope == "public":
@@ -57,23 +58,28 @@ def list_conversation_summaries(
     if name := fold_text(query.name):
         statement = statement.where(Conversation.folded_name.contains(name, autoescape=True))
     if query.cursor:
-        statement = statement.where(_is_after_cursor(reader, query.scope, query.cursor))
-    return [ConversationSchema.model_validate(row) for row in db.session.execute(statement)]
+        statement = statement.where(_is_after_cursor(query.scope, query.cursor))
+    rows = db.session.execute(statement, bind_reader(reader))
+    return [ConversationSchema.model_validate(row) for row in rows]
 
 
 def list_joined_versions(reader: Reader) -> list[ConversationVersionSchema]:
-    statement = _select_versions(reader).where(Membership.user_id.is_not(None))
-    return [ConversationVersionSchema.model_validate(row) for row in db.session.execute(statement)]
+    statement = _select_versions().where(Membership.user_id.is_not(None))
+    rows = db.session.execute(statement, bind_reader(reader))
+    return [ConversationVersionSchema.model_validate(row) for row in rows]
 
 
-def _is_after_cursor(reader: Reader, scope: str, cursor: UUID) -> ColumnElement[bool]:
+def _is_after_cursor(scope: str, cursor: UUID) -> ColumnElement[bool]:
     if scope != "public":
         return Conversation.id > cursor
-    cursor_key = select(*_BROWSE_SORT_KEY).where(Conversation.id == cursor, is_readable_by(reader))
+    cursor_key = select(*_BROWSE_SORT_KEY).where(
+        Conversation.id == cursor, is_readable_by(ReaderParameters)
+    )
     return tuple_(*_BROWSE_SORT_KEY) > cursor_key.correlate(None).scalar_subquery()
 
 
-def _select_versions(reader: Reader) -> Select[*tuple[Any, ...]]:
+@cache
+def _select_versions() -> Select[*tuple[Any, ...]]:
     return (
         select(
             Conversation.id,
@@ -83,18 +89,25 @@ def _select_versions(reader: Reader) -> Select[*tuple[Any, ...]]:
         )
         .outerjoin(
             Membership,
-            and_(Membership.conversation_id == Conversation.id, Membership.user_id == reader.id),
+            and_(
+                Membership.conversation_id == Conversation.id,
+                Membership.user_id == ReaderParameters.id,
+            ),
         )
         .outerjoin(
             NotifyPref,
-            and_(NotifyPref.conversation_id == Conversation.id, NotifyPref.user_id == reader.id),
+            and_(
+                NotifyPref.conversation_id == Conversation.id,
+                NotifyPref.user_id == ReaderParameters.id,
+            ),
         )
-        .where(is_readable_by(reader))
+        .where(is_readable_by(ReaderParameters))
     )
 
 
-def _select_summaries(reader: Reader) -> Select[*tuple[Any, ...]]:
-    return _select_versions(reader).add_columns(
+@cache
+def _select_summaries() -> Select[*tuple[Any, ...]]:
+    return _select_versions().add_columns(
         Conversation.org_id,
         Conversation.kind,
         Conversation.visibility,
@@ -105,8 +118,8 @@ def _select_summaries(reader: Reader) -> Select[*tuple[Any, ...]]:
         Conversation.created_by,
         Conversation.created_at,
         func.array_cat(_select_user_ids(), Conversation.operator_ids).label("member_ids"),
-        _count_unread(reader).label("unread_count"),
-        _count_unread(reader, Message.mention_ids.contains([reader.id])).label("mention_count"),
+        _count_unread().label("unread_count"),
+        _count_unread(ReaderParameters.id == any_(Message.mention_ids)).label("mention_count"),
         _select_last_message().label("last_message"),
     )
 
@@ -120,13 +133,13 @@ def _select_user_ids() -> ScalarSelect[Any]:
     )
 
 
-def _count_unread(reader: Reader, *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+def _count_unread(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     unread_messages = (
         select(Message.id)
         .where(
             _IS_TIMELINE_MESSAGE,
             Message.sequence > Membership.last_read_sequence,
-            Message.author_id != reader.id,
+            Message.author_id != ReaderParameters.id,
             *conditions,
         )
         .correlate(Conversation, Membership)

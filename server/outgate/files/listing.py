@@ -37,7 +37,7 @@ def list_conversation_files(
     conversation = get_readable_conversation(reader, conversation_id)
     statement = (
         _select_posted_files(reader)
-        .where(Conversation.id == conversation.id)
+        .where(Conversation.id == conversation.id, Message.has_files)
         .order_by(Message.sequence.desc(), FileRecord.id.desc())
         .limit(query.row_limit)
     )

@@ -11,7 +11,7 @@ from outgate.conversations.models import Conversation
 from outgate.extensions import db
 from outgate.home.schemas import HomeEscalationSchema, HomeSchema
 from outgate.loads.models import Load
-from outgate.loads.predicates import is_at_risk, is_stuck, needs_user
+from outgate.loads.predicates import is_at_risk, is_stuck, needs_attention, needs_user
 from outgate.messages.models import Message
 
 MAX_ESCALATION_COUNT = 10
@@ -23,7 +23,7 @@ def get_home(user: User) -> HomeSchema:
             func.count().filter(is_stuck()).label("stuck_count"),
             func.count().filter(is_at_risk()).label("at_risk_count"),
             func.count().filter(needs_user(user)).label("needs_me_count"),
-        ).where(Load.org_id == user.org_id)
+        ).where(Load.org_id == user.org_id, needs_attention(user))
     ).one()
     return HomeSchema(**counts._asdict(), escalations=_list_unresolved_escalations(user))
 

@@ -45,7 +45,15 @@ class Load(Model):
     """
 
     __tablename__ = "loads"
-    __table_args__ = (Index(None, "org_id", "reference", "id"),)
+    __table_args__ = (
+        Index(None, "org_id", "reference", "id"),
+        Index(None, "org_id", "lane_name"),
+        # One index for each alternative of `is_current`, so that it reads no closed history.
+        Index(None, "org_id", "status"),
+        Index(None, "org_id", "status_changed_at"),
+        Index(None, "org_id", "at_risk"),
+        Index(None, "needs_user_ids", postgresql_using="gin"),
+    )
 
     org_id: Mapped[OrgId] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)
@@ -74,6 +82,8 @@ class Load(Model):
     reference_key: Mapped[str] = mapped_column(_build_computed_key("reference"))
     container_key: Mapped[str] = mapped_column(_build_computed_key("container"))
     lane_key: Mapped[str] = mapped_column(_build_computed_key("lane"))
+    # Short enough for an index entry, a page cursor and a channel's `link_id`.
+    lane_name: Mapped[str] = mapped_column(Computed(func.left(column("lane"), 200), persisted=True))
 
 
 class AttentionRequest(Model):

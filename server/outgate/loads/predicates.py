@@ -5,7 +5,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select
 
 from outgate.accounts.models import User
 from outgate.conversations.access import Reader, is_readable_by
@@ -60,7 +60,9 @@ def is_current(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnEl
 
 
 def is_waiting_for(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnElement[bool]:
-    return Load.id.in_(select_waiting_load_ids(reader).where(*source_filters))
+    waiting_ids = select_waiting_load_ids(reader).where(*source_filters)
+    # Inside an OR, PostgreSQL uses an index for `= ANY(ARRAY(...))` but not for `IN (...)`.
+    return Load.id == any_(func.array(waiting_ids.scalar_subquery()))
 
 
 def has_identifier(identifier: str) -> ColumnElement[bool]:

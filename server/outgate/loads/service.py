@@ -1,6 +1,6 @@
 """Reads a load with its related records, and an org's customers and lanes."""
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import ColumnElement, Label, func, select, tuple_
 
 from outgate.accounts.models import Org
 from outgate.conversations.access import Reader
@@ -61,10 +61,24 @@ def list_customers(org_id: str, query: NameListQuery) -> list[CustomerSchema]:
 
 
 def list_lanes(org_id: str, query: NameListQuery) -> list[LaneSchema]:
-    statement = select(Load.lane).where(
-        Load.org_id == org_id,
-        Load.lane_key.contains(build_match_key(query.name)),
-        Load.lane > (query.cursor or ""),
+    """Step through the index from one lane to the next, because DISTINCT reads every load."""
+    first_lane = select(_select_next_lane(org_id, query.cursor or "")).cte(recursive=True)
+    previous_name = first_lane.c.name
+    lanes = first_lane.union_all(
+        select(_select_next_lane(org_id, previous_name)).where(previous_name.is_not(None))
     )
-    names = db.session.scalars(statement.distinct().order_by(Load.lane).limit(query.row_limit))
+    names = db.session.scalars(
+        select(lanes.c.name)
+        .where(build_match_key(lanes.c.name).contains(build_match_key(query.name)))
+        .order_by(lanes.c.name)
+        .limit(query.row_limit)
+    )
     return [LaneSchema(name=name) for name in names]
+
+
+def _select_next_lane(org_id: str, previous_name: ColumnElement[str] | str) -> Label[str]:
+    return (
+        select(func.min(Load.lane_name))
+        .where(Load.org_id == org_id, Load.lane_name > previous_name)
+        .label("name")
+    )

@@ -2,18 +2,30 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from outgate.conversations.access import Reader, is_readable_by, lock_conversation
+from outgate.conversations.access import (
+    Reader,
+    ReaderParameters,
+    bind_reader,
+    is_readable_by,
+    lock_conversation,
+)
 from outgate.conversations.models import Conversation
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.messages.models import Message
 
+_SELECT_READABLE_MESSAGE = (
+    select(Message)
+    .join(Conversation)
+    .where(Message.id == bindparam("message_id"), is_readable_by(ReaderParameters))
+)
+
 
 def get_readable_message(reader: Reader, message_id: UUID) -> Message:
     message = db.session.scalar(
-        select(Message).join(Conversation).where(Message.id == message_id, is_readable_by(reader))
+        _SELECT_READABLE_MESSAGE, bind_reader(reader, message_id=message_id)
     )
     if message is None:
         raise NotFoundError(f"message_id={message_id} was not found")

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import selectinload
 
 from outgate.conversations.access import Reader, get_readable_conversation
 from outgate.conversations.models import Conversation
@@ -16,6 +17,9 @@ from outgate.messages.schemas import (
     MessagePageSchema,
     MessageSchema,
 )
+
+# By default, each of these takes one statement for every 500 messages.
+MESSAGE_COLLECTIONS = (Message.files, Message.operator_actions, Message.reactions)
 
 
 def list_messages(
@@ -39,6 +43,7 @@ def list_changes(
     messages = db.session.scalars(
         select(Message)
         .where(Message.conversation_id == conversation.id, Message.revision > query.after_revision)
+        .options(*(selectinload(item, chunksize=query.row_limit) for item in MESSAGE_COLLECTIONS))
         .order_by(Message.revision)
         .limit(query.row_limit)
     ).all()

@@ -44,6 +44,12 @@ class Message(Model):
         Index(None, "conversation_id", "sequence", postgresql_where=text("parent_id IS NULL")),
         Index(None, "parent_id", "sequence", postgresql_where=text("parent_id IS NOT NULL")),
         Index(
+            "ix_messages_with_files",
+            "conversation_id",
+            "sequence",
+            postgresql_where=text("has_files"),
+        ),
+        Index(
             "ix_messages_pending_requests",
             "conversation_id",
             postgresql_where=text("pending_operator_ids <> '{}'"),
@@ -69,6 +75,8 @@ class Message(Model):
     created_at: Mapped[CreatedAt]
     edited_at: Mapped[datetime | None]
     deleted: Mapped[bool] = mapped_column(default=False)
+    # Whether the message was posted with files, which lets a file list skip the others.
+    has_files: Mapped[bool] = mapped_column(default=False, server_default="false", deferred=True)
     # The operators that have not answered this message yet.
     pending_operator_ids: Mapped[list[str]] = mapped_column(default=list, server_default="{}")
     # The chips of an operator's reply.

@@ -77,6 +77,7 @@ def post_message(conversation: Conversation, message: Message) -> Message:
     message.conversation_id = conversation.id
     message.sequence = message.revision = conversation.revision
     message.load_id = message.load_id or (parent.load_id if parent else conversation.load_id)
+    message.has_files = bool(message.files)
     if message.load_id:
         for file in message.files:
             file.set_load(message.load_id)
