@@ -55,7 +55,8 @@ export function buildServiceCommands(
       getDataPaths(dataDirectory).mail,
     ],
     worker: buildWorkerArguments('default', 2),
-    'file worker': buildWorkerArguments('files', 1),
+    thumbnails: buildWorkerArguments('previews', 1),
+    'text worker': buildWorkerArguments('text', 1),
     scheduler: [...CELERY_ARGUMENTS, 'beat'],
   };
   return Object.entries(argumentsByName).map(([name, moduleArguments]) =>

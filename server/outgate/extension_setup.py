@@ -13,7 +13,7 @@ from outgate.accounts.sessions import load_token_user
 from outgate.config import Settings
 from outgate.errors import handle_invalid_token
 from outgate.extensions import celery, db, get_socket_server, jwt, limiter, socketio
-from outgate.jobs.queues import FILE_TASK_PREFIX, BrokerConnection, QueueName
+from outgate.jobs.queues import QUEUES_BY_TASK_NAME, BrokerConnection, QueueName
 from outgate.realtime.websocket import MAX_FRAME_BYTES, install_bounded_websocket
 from outgate.redis_access import REDIS_TIMEOUTS
 
@@ -88,7 +88,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         task_ignore_result=True,
         task_default_queue=QueueName.DEFAULT.value,
         task_queues=[Queue(name.value, routing_key=name.value) for name in QueueName],
-        task_routes={f"{FILE_TASK_PREFIX}*": {"queue": QueueName.FILES.value}},
+        task_routes={task: {"queue": queue} for task, queue in QUEUES_BY_TASK_NAME.items()},
         # The default scheduler keeps a file, which a killed process can leave corrupt.
         beat_scheduler="celery.beat:Scheduler",
     )

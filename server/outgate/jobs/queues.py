@@ -7,13 +7,20 @@ from kombu import Connection
 
 from outgate.redis_access import RECONNECT_INTERVAL_SECONDS
 
-FILE_TASK_PREFIX = "files."
-
 
 class QueueName(StrEnum):
+    """Previews must not delay replies or alerts, and text recognition must not delay previews."""
+
     DEFAULT = auto()
-    # File processing is slow, so it has its own queue and cannot delay replies or alerts.
-    FILES = auto()
+    PREVIEWS = auto()
+    TEXT = auto()
+
+
+# Every other task uses the default queue.
+QUEUES_BY_TASK_NAME = {
+    "files.create_previews": QueueName.PREVIEWS.value,
+    "files.extract_text": QueueName.TEXT.value,
+}
 
 
 class BrokerConnection(Connection):

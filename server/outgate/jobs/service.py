@@ -7,12 +7,12 @@ from functools import partial
 from uuid import UUID, uuid4
 
 from pydantic import JsonValue
-from sqlalchemy import select
+from sqlalchemy import case, select
 
 from outgate.database import get_utc_now
 from outgate.extensions import celery, db
 from outgate.jobs.models import Job
-from outgate.jobs.queues import FILE_TASK_PREFIX, QueueName
+from outgate.jobs.queues import QUEUES_BY_TASK_NAME, QueueName
 from outgate.logs import get_request_id
 from outgate.redis_access import RedisWriter
 from outgate.transaction import run_after_commit
@@ -44,11 +44,11 @@ def schedule_job(task_name: str, *, delay: timedelta | None = None, **arguments:
 
 def enqueue_due_jobs(queue_name: QueueName, due_at: datetime) -> None:
     """Enqueue delayed jobs, failed jobs, and jobs whose Celery message was lost."""
-    is_file_job = Job.task_name.startswith(FILE_TASK_PREFIX)
+    job_queue = case(QUEUES_BY_TASK_NAME, value=Job.task_name, else_=QueueName.DEFAULT.value)
     due_jobs = db.session.scalars(
         select(Job)
         .where(Job.next_enqueue_at <= due_at)
-        .where(is_file_job if queue_name == QueueName.FILES else ~is_file_job)
+        .where(job_queue == queue_name)
         .order_by(Job.next_enqueue_at)
         .limit(ENQUEUE_BATCH_SIZE)
         .with_for_update(skip_locked=True)

@@ -107,13 +107,23 @@ def test_sweeps_that_waited_in_a_backlog_enqueue_a_lost_job_once(org, send_task)
     assert send_task.call_count == 1
 
 
-@pytest.mark.parametrize(("queue_name", "expected_count"), [("default", 0), ("files", 1)])
-def test_file_job_is_swept_only_through_its_queue(org, send_task, queue_name, expected_count):
-    schedule_job("files.delete_variants", delay=timedelta(seconds=1), storage_key="unused")
+@pytest.mark.parametrize(
+    ("queue_name", "expected_count"), [("default", 0), ("previews", 0), ("text", 1)]
+)
+def test_text_job_is_swept_only_through_its_queue(org, send_task, queue_name, expected_count):
+    schedule_job("files.extract_text", delay=timedelta(seconds=1), file_id="unused")
 
     enqueue_jobs_due_after(timedelta(minutes=1), queue_name)
 
     assert send_task.call_count == expected_count
+
+
+def test_alerts_previews_and_text_recognition_use_separate_queues(app):
+    task_names = ["alerts.notify_message", "files.create_previews", "files.extract_text"]
+
+    queue_names = [celery.amqp.router.route({}, name)["queue"].name for name in task_names]
+
+    assert queue_names == ["default", "previews", "text"]
 
 
 def test_exhausted_job_is_logged_once(org, caplog):
