@@ -13,10 +13,6 @@ from outgate.extensions import db
 from outgate.transaction import commit_transaction
 
 
-def load_platform_records() -> None:
-    create_orgs()
-
-
 def load_server_records() -> None:
     """Uses one transaction, so that an interrupted run leaves no partial data."""
     create_conversations()
@@ -28,8 +24,8 @@ def load_server_records() -> None:
 
 with create_app().app_context():
     if not db.session.scalar(select(exists().where(Conversation.org_id == ORG_ID))):
-        load_platform_records()
+        create_orgs()
         load_server_records()
     elif not is_org_on_platform():
         # The database has outlived the data directory, as it does with a second clone.
-        load_platform_records()
+        create_orgs()

@@ -22,6 +22,7 @@ from outgate.operators.tools.context import ToolContext
 from outgate.operators.tools.result import Confirmation, ToolError, ToolResult
 from outgate.operators.tools.runner import call_tool, convert_errors
 from outgate.search.index import index_message
+from outgate.transaction import acquire_advisory_lock
 
 
 class ProposalChangedError(ToolError):
@@ -37,6 +38,8 @@ def run_action(action_id: UUID) -> None:
         return
     message = db.session.get_one(Message, action.message_id)
     conversation = db.session.get_one(Conversation, message.conversation_id)
+    # Concurrent actions would each pass the duplicate check before the other had written.
+    acquire_advisory_lock(f"actions:{conversation.org_id}:{action.load_id}")
     with open_platform_client(INTERACTIVE_POLICY) as platform:
         context = ToolContext(
             asker=db.session.get_one(User, action.requested_by),

@@ -96,6 +96,10 @@ def build_accounting():
     }
 
 
+def list_detention_amounts(ledger):
+    return [charge.amount_cents for charge in ledger.charges if charge.type == "detention"]
+
+
 class OperatorClient:
     """Acts as one user in one conversation. Methods run the jobs unless they say otherwise."""
 
