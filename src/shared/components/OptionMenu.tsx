@@ -15,9 +15,9 @@ interface OptionMenuProps extends MenuContent {
 }
 
 /** Opens when mounted. `useOptionMenu` opens one that needs no `renderHeader`. */
-export function OptionMenu({title, options, renderHeader, onClose}: OptionMenuProps) {
+export function OptionMenu({title, options, renderHeader, onClose, onDismiss}: OptionMenuProps) {
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet title={title} onClose={onClose} onDismiss={onDismiss}>
       {closeSheet => (
         <ScrollView keyboardShouldPersistTaps="handled">
           {renderHeader?.(closeSheet)}

@@ -24,6 +24,8 @@ export interface MenuOption {
 export interface MenuContent {
   title?: string;
   options: MenuOption[];
+  /** Runs after the user has closed the menu without choosing an option. */
+  onDismiss?: () => void;
 }
 
 export interface SelectionOption {

@@ -46,7 +46,12 @@ export function AttachmentList({attachments, onKindChange, onRemove}: Attachment
           <Chip
             label={FILE_KIND_LABELS[attachment.kind]}
             trailingIcon={ChevronDown}
-            onPress={() => showKindMenu(kind => onKindChange(attachment, kind), attachment.kind)}
+            onPress={() =>
+              showKindMenu({
+                selectedKind: attachment.kind,
+                onSelect: kind => onKindChange(attachment, kind),
+              })
+            }
           />
           <IconButton
             icon={X}

@@ -17,7 +17,7 @@ interface FileTypeTileProps {
   mime: string;
 }
 
-export function FileTypeTile({mime}: FileTypeTileProps) {
+function FileTypeTile({mime}: FileTypeTileProps) {
   return isImage(mime) ? <IconTile icon={ImageIcon} /> : <IconTile icon={FileText} tone="danger" />;
 }
 

@@ -9,12 +9,19 @@ const KIND_OPTIONS: {kind: FileKind; label: string}[] = [
   {kind: 'other', label: 'Other'},
 ];
 
+interface KindMenuOptions {
+  selectedKind?: FileKind;
+  onSelect: (kind: FileKind) => void;
+  onDismiss?: () => void;
+}
+
 export function useFileKindMenu() {
   const showMenu = useOptionMenu();
 
-  return function showKindMenu(onSelect: (kind: FileKind) => void, selectedKind?: FileKind): void {
+  return function showKindMenu({selectedKind, onSelect, onDismiss}: KindMenuOptions): void {
     showMenu({
       title: 'What kind of file is this?',
+      onDismiss,
       options: KIND_OPTIONS.map(({kind, label}) => ({
         label,
         isSelected: kind === selectedKind,

@@ -91,6 +91,27 @@ describe('load detail', () => {
     );
   });
 
+  test('a file is kept after its kind menu is closed by mistake', async () => {
+    const {services, store} = await renderDetail();
+    await addDocument(services, 'scan.pdf');
+
+    await pressButton('Close');
+    await pressButton('Choose a kind');
+    await pressControl('radio', /Proof of delivery/);
+
+    await waitFor(() => expect(selectOutboxItems(store.getState())).toHaveLength(1));
+  });
+
+  test('a file is not sent after the user confirms discarding it', async () => {
+    const {services, store} = await renderDetail();
+    await addDocument(services, 'scan.pdf');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(selectOutboxItems(store.getState())).toEqual([]);
+  });
+
   test('an invoice is not queued before its audience is confirmed', async () => {
     const {services, store} = await renderDetail();
 

@@ -53,7 +53,11 @@ export function FileActionsButton({file}: FileActionsButtonProps) {
   function openMenu() {
     const options: MenuOption[] = [
       ...navigationOptions,
-      {label: 'Change kind', icon: Tag, onPress: () => showKindMenu(changeKind, file.kind)},
+      {
+        label: 'Change kind',
+        icon: Tag,
+        onPress: () => showKindMenu({selectedKind: file.kind, onSelect: changeKind}),
+      },
     ];
     if (file.canChangeLoad) {
       options.push({label: linkLabel, icon: Link, onPress: () => setIsPickingLoad(true)});

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+
 import {getErrorMessage} from '@core/api/errorMessages';
 import type {FileKind, Load} from '@core/api/generated';
 import {selectIsConnected} from '@core/realtime/connectionSlice';
@@ -40,6 +42,7 @@ function queuePaperwork(load: Load, attachments: Attachment[]): AppThunk<[string
 /** Returns a function that picks files and queues them for a load's channel. It works offline. */
 export function useAddPaperwork() {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const org = useCurrentOrg();
   const {pickFiles} = usePickFiles();
   const showKindMenu = useFileKindMenu();
@@ -65,6 +68,29 @@ export function useAddPaperwork() {
     }
   }
 
+  function askForKind(load: Load, files: PreparedFile[]): void {
+    function sendWithKind(kind: FileKind) {
+      const classifiedFiles = files.map(file => (file.kind === 'other' ? {...file, kind} : file));
+      sendFiles(load, classifiedFiles);
+    }
+
+    // A photo from the camera has no other copy.
+    async function confirmDiscard() {
+      const isConfirmed = await confirm({
+        title: files.length === 1 ? 'Discard this file?' : `Discard ${files.length} files?`,
+        message: `Nothing has been added to ${load.reference} yet.`,
+        confirmLabel: 'Discard',
+        cancelLabel: 'Choose a kind',
+        isDestructive: true,
+      });
+      if (!isConfirmed && navigation.isFocused()) {
+        askForKind(load, files);
+      }
+    }
+
+    showKindMenu({onSelect: sendWithKind, onDismiss: confirmDiscard});
+  }
+
   /** Without `kind`, it asks for the kind of the files whose names suggest none. */
   return function addPaperwork(load: Load, kind?: FileKind): void {
     function handlePick(files: PreparedFile[]) {
@@ -73,14 +99,9 @@ export function useAddPaperwork() {
           load,
           files.map(file => ({...file, kind: kind ?? file.kind})),
         );
-        return;
+      } else {
+        askForKind(load, files);
       }
-      showKindMenu(chosenKind =>
-        sendFiles(
-          load,
-          files.map(file => (file.kind === 'other' ? {...file, kind: chosenKind} : file)),
-        ),
-      );
     }
 
     const subject = kind ? FILE_KIND_LABELS[kind] : 'paperwork';
