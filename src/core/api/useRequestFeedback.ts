@@ -1,3 +1,5 @@
+import {useCallback} from 'react';
+
 import {useToast} from '@shared/hooks/useToast';
 
 import {getErrorMessage} from './errorMessages';
@@ -6,19 +8,22 @@ import {getErrorMessage} from './errorMessages';
 export function useRequestFeedback() {
   const showToast = useToast();
 
-  return async function reportOutcome(
-    request: {unwrap: () => Promise<unknown>},
-    successMessage?: string,
-  ): Promise<boolean> {
-    try {
-      await request.unwrap();
-      if (successMessage) {
-        showToast(successMessage);
+  return useCallback(
+    async (
+      request: {unwrap: () => Promise<unknown>},
+      successMessage?: string,
+    ): Promise<boolean> => {
+      try {
+        await request.unwrap();
+        if (successMessage) {
+          showToast(successMessage);
+        }
+        return true;
+      } catch (error) {
+        showToast(getErrorMessage(error), 'error');
+        return false;
       }
-      return true;
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-      return false;
-    }
-  };
+    },
+    [showToast],
+  );
 }

@@ -1,7 +1,9 @@
+export {discardItem} from './services/discardItem';
 export {registerOutboxListeners} from './services/outboxListeners';
 export {queueMessage} from './services/queueMessage';
 export {
   canCancelUpload,
+  canDiscardItem,
   getBodyLength,
   isTransientError,
   MAX_BODY_LENGTH,
@@ -17,7 +19,6 @@ export {
   selectDraftText,
 } from './state/draftsSlice';
 export {
-  itemDiscarded,
   itemRetried,
   OUTBOX_PERSISTENCE,
   outboxReducer,

@@ -41,6 +41,8 @@ export interface OutboxItem extends Destination, MessageContent {
   attachments: Attachment[];
   createdAt: string;
   sendState: 'pending' | 'failed';
+  /** From the first emit on, the server may have stored the message. */
+  wasEmitted: boolean;
   failedAttemptCount: number;
   errorCode: ApiErrorCode | null;
 }

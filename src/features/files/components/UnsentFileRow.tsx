@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '@core/api/errorMessages';
 import {
   canCancelUpload,
-  itemDiscarded,
+  discardItem,
   itemRetried,
   uploadCancelled,
   type Attachment,
@@ -68,7 +68,7 @@ function UploadControls({item}: {item: OutboxItem}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      dispatch(itemDiscarded(item.clientId));
+      dispatch(discardItem(item.clientId));
     }
   }
 

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 
-import {getErrorMessage} from '@core/api/errorMessages';
 import {api, type Message, type ReactionKind} from '@core/api/generated';
+import {useRequestFeedback} from '@core/api/useRequestFeedback';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
 import {useCurrentUser} from '@features/auth';
-import {itemDiscarded, itemRetried, type OutboxItem} from '@features/outbox';
+import {discardItem, itemRetried, type OutboxItem} from '@features/outbox';
 import {useAppDispatch} from '@shared/hooks/useAppStore';
 import {useConfirm} from '@shared/hooks/useConfirm';
 import {useToast} from '@shared/hooks/useToast';
@@ -12,6 +12,8 @@ import {useToast} from '@shared/hooks/useToast';
 import {isStoredMessage} from '../services/listRows';
 import {hasReacted} from '../services/reactions';
 import type {ListEntry} from '../types';
+
+const {deleteMessage, setReaction} = api.endpoints;
 
 export type MessageCommands = ReturnType<typeof useMessageCommands>;
 
@@ -22,11 +24,10 @@ export function useMessageCommands() {
   const userId = useCurrentUser().id;
   const confirm = useConfirm();
   const showToast = useToast();
+  const reportOutcome = useRequestFeedback();
 
-  return useMemo(() => {
-    const showError = (error: unknown) => showToast(getErrorMessage(error), 'error');
-
-    return {
+  return useMemo(
+    () => ({
       copyText(entry: ListEntry) {
         clipboard.copyText(entry.body);
         showToast('Copied');
@@ -37,9 +38,7 @@ export function useMessageCommands() {
       toggleReaction(message: Message, kind: ReactionKind) {
         const reactionRequest = {kind, selected: !hasReacted(message, userId, kind)};
         haptics.playFeedback('selection');
-        dispatch(api.endpoints.setReaction.initiate({messageId: message.id, reactionRequest}))
-          .unwrap()
-          .catch(showError);
+        reportOutcome(dispatch(setReaction.initiate({messageId: message.id, reactionRequest})));
       },
       async deleteEntry(entry: ListEntry) {
         const isConfirmed = await confirm({
@@ -54,13 +53,12 @@ export function useMessageCommands() {
           return;
         }
         if (isStoredMessage(entry)) {
-          dispatch(api.endpoints.deleteMessage.initiate({messageId: entry.id}))
-            .unwrap()
-            .catch(showError);
-        } else {
-          dispatch(itemDiscarded(entry.clientId));
+          await reportOutcome(dispatch(deleteMessage.initiate({messageId: entry.id})));
+        } else if (!dispatch(discardItem(entry.clientId))) {
+          showToast('That message already went out. Delete it again to remove it.', 'info');
         }
       },
-    };
-  }, [clipboard, confirm, dispatch, haptics, showToast, userId]);
+    }),
+    [clipboard, confirm, dispatch, haptics, reportOutcome, showToast, userId],
+  );
 }

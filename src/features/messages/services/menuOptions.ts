@@ -6,6 +6,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type {Message} from '@core/api/generated';
+import {canDiscardItem} from '@features/outbox';
 import type {MenuOption} from '@shared/types/overlays';
 
 import type {MessageActions} from '../hooks/useMessageActions';
@@ -50,8 +51,7 @@ export function listMenuOptions(
   if (isChangeable && !entry.email && !actions.isReadOnly) {
     options.push({label: 'Edit', icon: Pencil, onPress: () => actions.startEditing(entry)});
   }
-  // A pending message cannot be deleted, because the server may already have stored it.
-  if (isChangeable || isFailed) {
+  if (isStored ? isChangeable : canDiscardItem(entry)) {
     options.push({
       label: 'Delete',
       icon: Trash,

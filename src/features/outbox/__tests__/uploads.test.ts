@@ -4,9 +4,9 @@ import {createTestStore} from '@dev/testing/createTestStore';
 import {selectIsSignedIn, sessionStarted, signedOut} from '@features/auth';
 
 import {
+  discardItem,
   draftChanged,
   EMPTY_DRAFT,
-  itemDiscarded,
   itemRetried,
   queueMessage,
   selectOutboxItems,
@@ -203,7 +203,7 @@ describe('a saved file', () => {
     const outbox = await createOutbox(stallUpload);
     await outbox.queueFiles('a');
 
-    await outbox.dispatchAction(itemDiscarded(outbox.getItem().clientId));
+    await outbox.dispatchAction(discardItem(outbox.getItem().clientId));
 
     expect(outbox.fileStore.savedFiles.size).toBe(0);
   });

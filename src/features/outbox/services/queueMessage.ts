@@ -25,6 +25,7 @@ export function queueMessage(
       clientId: services.crypto.createUuid(),
       createdAt: new Date().toISOString(),
       sendState: 'pending',
+      wasEmitted: false,
       failedAttemptCount: 0,
       errorCode: null,
     };

@@ -47,3 +47,8 @@ export function validateBody(body: string, fileCount = 0): ApiErrorCode | null {
 export function canCancelUpload({sendState, attachments}: OutboxItem): boolean {
   return sendState === 'pending' && attachments.some(attachment => !attachment.fileId);
 }
+
+/** A pending item that was emitted must wait for the server's answer. */
+export function canDiscardItem({sendState, wasEmitted}: OutboxItem): boolean {
+  return sendState === 'failed' || !wasEmitted;
+}

@@ -5,7 +5,7 @@ import {getServerEventAction} from '@core/realtime/actions';
 import {selectIsConnected} from '@core/realtime/connectionSlice';
 
 import {loadChannelResolved} from '../state/destinations';
-import {selectOutboxItem} from '../state/outboxSlice';
+import {itemEmitted, selectOutboxItem} from '../state/outboxSlice';
 import type {ListenerApi, OutboxItem} from '../types';
 import {uploadAttachment} from './uploadStep';
 
@@ -41,7 +41,7 @@ async function resolveLoadChannel(loadId: string, {dispatch}: ListenerApi): Step
 async function emitItem(
   {clientId, body, mentionIds, loadId, parentId, attachments, escalation}: OutboxItem,
   conversationId: string,
-  {take, extra: {realtime}}: ListenerApi,
+  {dispatch, take, extra: {realtime}}: ListenerApi,
 ): StepResult {
   const fileIds = attachments.flatMap(({fileId}) => fileId ?? []);
   const payload = {clientId, conversationId, body, mentionIds, fileIds, loadId, escalation};
@@ -51,6 +51,7 @@ async function emitItem(
   if (!wasEmitted) {
     return 'unreachable';
   }
+  dispatch(itemEmitted(clientId));
 
   const outcome = await take(
     (action, state) =>

@@ -51,6 +51,12 @@ const outboxSlice = createSlice({
     itemQueued(state, action: PayloadAction<OutboxItem>) {
       state.items.push(action.payload);
     },
+    itemEmitted(state, {payload: clientId}: PayloadAction<string>) {
+      const item = findItem(state, clientId);
+      if (item) {
+        item.wasEmitted = true;
+      }
+    },
     attemptFailed(state, {payload}: PayloadAction<{clientId: string; errorCode: ApiErrorCode}>) {
       const item = findItem(state, payload.clientId);
       if (!item) {
@@ -147,6 +153,7 @@ export const outboxReducer = outboxSlice.reducer;
 export const {
   attemptFailed,
   itemDiscarded,
+  itemEmitted,
   itemQueued,
   itemRetried,
   storedMessagesFetched,
