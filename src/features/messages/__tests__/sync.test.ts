@@ -165,6 +165,19 @@ describe('pages', () => {
     expect(selectListMessages(store.getState(), location)).toEqual(messages.slice(200, 400));
   });
 
+  test('a thread is fetched when the cached count predates its only cached reply', async () => {
+    const channel = createFakeChannel();
+    const thread = {...MAIN_LIST, parentId: channel.addMessage().id};
+    channel.addMessage(thread);
+    const {store} = await openList(channel);
+    channel.transport.emitServerEvent('message:new', channel.addMessage(thread));
+
+    store.dispatch(listOpened({location: thread, time: 0}));
+    await store.dispatch(loadList(thread));
+
+    expect(selectListMessages(store.getState(), thread)).toHaveLength(2);
+  });
+
   test('a page that predates the cursor is brought up to date', async () => {
     const channel = createFakeChannel();
     const [outdatedMessage] = channel.addMessages(51);

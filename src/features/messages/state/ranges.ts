@@ -30,16 +30,20 @@ export function listMessagesInRange(
     .sort(compareSequences);
 }
 
+function hasEveryReply(messagesById: Record<string, Message>, parent: Message): boolean {
+  // `replyCount` does not include a reply that is newer than the cached parent.
+  const countedRange = {first: null, last: parent.revision};
+  return listMessagesInRange(messagesById, parent.id, countedRange).length === parent.replyCount;
+}
+
 /** Returns a range for `location` if the cached messages already cover it. */
 export function deriveRange(
   {messagesById, rangesByKey}: ConversationCache,
   {parentId, anchorId}: ListLocation,
 ): SequenceRange | undefined {
-  const hasEveryReply =
-    parentId !== null &&
-    listMessagesInRange(messagesById, parentId, UNBOUNDED_RANGE).length ===
-      messagesById[parentId]?.replyCount;
-  const range = hasEveryReply ? UNBOUNDED_RANGE : rangesByKey[getRangeKey({parentId})];
+  const parent = parentId && messagesById[parentId];
+  const isComplete = parent && hasEveryReply(messagesById, parent);
+  const range = isComplete ? UNBOUNDED_RANGE : rangesByKey[getRangeKey({parentId})];
   if (!range) {
     return undefined;
   }
