@@ -1,7 +1,8 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {buildConversation, buildPage, buildSession} from '@dev/testing/builders';
+import {createFakeServices} from '@dev/fakes/createFakeServices';
+import {buildConversation, buildLoad, buildPage, buildSession} from '@dev/testing/builders';
 import {createFakeTransport} from '@dev/testing/createFakeTransport';
 import {createTestStore} from '@dev/testing/createTestStore';
 import {pressButton} from '@dev/testing/pressControl';
@@ -15,6 +16,12 @@ const CONVERSATION_URL = 'outgate://conversations/dispatch';
 async function renderNavigation(options?) {
   const transport = createFakeTransport();
   transport.setHandler('GET /conversations', () => buildPage([buildConversation()]));
+  transport.setHandler('GET /loads/L%2F1001', () => ({
+    ...buildLoad({id: 'L/1001', reference: 'DR-1001'}),
+    channelId: null,
+    files: [],
+    operatorActions: [],
+  }));
   const context = await createTestStore({transport, ...options});
   render(
     <AppProviders services={context.services} store={context.store}>
@@ -55,6 +62,18 @@ test('opens a pressed notification after sign-in', async () => {
   await act(async () => store.dispatch(sessionStarted(buildSession())));
 
   expect(await findConversationTitle()).toBeOnTheScreen();
+});
+
+test.each([
+  ['outgate://loads/L%2F1001', 'DR-1001'],
+  ['outgate://alerts', 'Alerts'],
+])('a notification for %s that launches the app opens %s', async (url, expectedTitle) => {
+  const services = createFakeServices();
+  services.notifications.emitPress(url);
+
+  await renderNavigation({services});
+
+  expect(await screen.findByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
 });
 
 test('does not push the screen that is already open', async () => {
