@@ -28,6 +28,19 @@ export async function createTestStore({
   return {store, persistor, services, transport};
 }
 
+/** Writes pending changes, then returns the UTF-8 size of a slice's storage entry. */
+export async function measureStoredBytes(
+  {persistor, services}: Awaited<ReturnType<typeof createTestStore>>,
+  sliceKey: string,
+): Promise<number> {
+  await persistor.flush();
+  const entry = await services.storage.getItem(`persist:${sliceKey}`);
+  if (entry === null) {
+    throw new Error(`sliceKey=${sliceKey} has no storage entry`);
+  }
+  return new TextEncoder().encode(entry).length;
+}
+
 export function waitForState(
   store: AppStore,
   predicate: (state: RootState) => boolean,

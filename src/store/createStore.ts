@@ -29,6 +29,7 @@ export function createStore(services: DeviceServices, transport = NETWORK_TRANSP
   const dependencies: StoreDependencies = {
     services,
     serverAccess,
+    runningSyncs: new Map(),
     httpClient: createHttpClient(serverAccess, transport.fetchFn),
     realtime: transport.createRealtimeClient({
       ...serverAccess,

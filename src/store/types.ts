@@ -17,6 +17,8 @@ export interface StoreDependencies {
   serverAccess: ServerAccess;
   httpClient: HttpClient;
   realtime: RealtimeClient;
+  /** The runs of `coalesceSync`, by key. */
+  runningSyncs: Map<string, Promise<void>>;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

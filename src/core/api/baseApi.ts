@@ -16,5 +16,8 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
-/** Options of `endpoint.initiate` for a thunk that stores the response in its own slice. */
-export const UNCACHED_QUERY = {subscribe: false, forceRefetch: true} as const;
+/**
+ * Options of `endpoint.initiate` for a thunk that stores the response in its own slice. Without
+ * `retainFor`, the expiry of the previous response would abort the running request.
+ */
+export const UNCACHED_QUERY = {subscribe: false, forceRefetch: true, retainFor: 1} as const;

@@ -19,13 +19,17 @@ export {findLoadIdentifiers, type TextRange} from './services/identifiers';
 export {registerLoadListeners} from './services/loadListeners';
 export {syncLoads} from './services/loadSync';
 export {loadDetailsReducer, selectLoadDetail} from './state/loadDetailsSlice';
-export {loadsReducer, selectAreLoadsFetched, selectLoadsError} from './state/loadsSlice';
+export {selectLoadIndex} from './state/loadIndexSelector';
+export {
+  loadsReducer,
+  selectAreLoadsFetched,
+  selectLoadsError,
+  selectSortedLoads,
+} from './state/loadsSlice';
 export {LOAD_DETAILS_PERSISTENCE, LOADS_PERSISTENCE} from './state/persistence';
 export {
   selectLoad,
-  selectLoadIndex,
   selectLoadsByFilter,
   selectOwnLoads,
-  selectSortedLoads,
   selectTargetLoadId,
 } from './state/selectors';

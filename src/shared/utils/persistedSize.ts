@@ -1,3 +1,5 @@
+import {createTransform} from 'redux-persist';
+
 /** Hermes provides it, but React Native's types do not declare it. */
 declare const TextEncoder: new () => {encode(text: string): Uint8Array};
 
@@ -29,4 +31,11 @@ export function takeWithinSize<Value extends object>(
     }
   }
   return values;
+}
+
+/** Stores only the leading items of the array `fieldName` that fit in one storage entry. */
+export function createSizeLimitTransform(fieldName: string) {
+  return createTransform((items: object[]) => takeWithinSize(items), null, {
+    whitelist: [fieldName],
+  });
 }

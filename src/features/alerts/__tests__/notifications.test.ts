@@ -2,14 +2,17 @@ import {waitFor} from '@testing-library/react-native';
 
 import {createEmitter} from '@core/device/createEmitter';
 import {createSocketPushService} from '@core/device/createSocketPushService';
+import {conversationRemoved} from '@core/realtime/actions';
 import {foregroundChanged} from '@core/realtime/connectionSlice';
 import {buildPushMessage} from '@dev/fakes/buildPushMessage';
 import {createFakeServices} from '@dev/fakes/createFakeServices';
+import {buildMessage} from '@dev/testing/builders';
 import {createErrorResponse} from '@dev/testing/createFakeTransport';
 import {createTestStore} from '@dev/testing/createTestStore';
 import {signedOut} from '@features/auth';
 
-import {selectUnreadAlertCount, sourceFocused} from '../state/alertsSlice';
+import {syncAlerts} from '../services/alertSync';
+import {selectLatestPage, selectUnreadAlertCount, sourceFocused} from '../state/alertsSlice';
 import {buildAlert, createAlertServer} from './createAlertServer';
 
 const DISPATCH = {conversationId: 'dispatch', parentId: null};
@@ -93,6 +96,51 @@ test('clears a notification when its conversation is read on another device', as
   transport.emitServerEvent('read:update', position);
 
   expect(notifications.displayedMessages).toEqual([]);
+});
+
+test('clears a notification when access to its conversation is lost', async () => {
+  const {store, notifications, emitPush} = await startSession();
+  emitPush();
+
+  store.dispatch(conversationRemoved({conversationId: 'dispatch'}));
+
+  expect(notifications.displayedMessages).toEqual([]);
+});
+
+test.each([
+  [null, 'outgate://conversations/dispatch?messageId=message-1'],
+  ['parent', 'outgate://conversations/dispatch/threads/parent?messageId=message-1'],
+])(
+  'clears the notification of a deleted message with parentId=%s',
+  async (parentId, deepLinkUrl) => {
+    const {transport, notifications, emitPush} = await startSession();
+    emitPush({deepLinkUrl});
+
+    transport.emitServerEvent('message:update', buildMessage({parentId, deleted: true}));
+
+    expect(notifications.displayedMessages).toEqual([]);
+  },
+);
+
+test('drops the cached alerts of a conversation when access is lost', async () => {
+  const otherAlert = buildAlert({id: 'alert-2', conversationId: 'yard'});
+  const {store} = await startSession([buildAlert(), otherAlert]);
+
+  store.dispatch(conversationRemoved({conversationId: 'dispatch'}));
+
+  expect(selectLatestPage(store.getState())).toMatchObject({items: [otherAlert], unreadCount: 1});
+});
+
+test('a burst of alerts sends a pending read once', async () => {
+  const {store, transport} = await startSession([buildAlert()]);
+  store.dispatch(sourceFocused(DISPATCH));
+
+  for (let index = 0; index < 20; index++) {
+    transport.emitServerEvent('alert:new', buildAlert({id: `new-${index}`}));
+  }
+  await store.dispatch(syncAlerts());
+
+  expect(transport.listRequests('POST /alerts/read')).toHaveLength(1);
 });
 
 test('opening a load clears its notification and the icon badge', async () => {

@@ -2,10 +2,12 @@ import type {StartListening} from '@store/types';
 
 import {alertsRead, selectCachedUnreadAlerts, selectLatestPage} from '../state/alertsSlice';
 import {registerAlertSyncListener} from './alertSync';
+import {registerNotificationCleanup} from './notificationCleanup';
 import {registerPushListeners} from './pushListeners';
 import {selectVisibleSource, showsAlert} from './sources';
 
-function registerSourceListeners(startListening: StartListening): void {
+/** Marks the alerts of the visible screen as read. */
+function registerAlertReadListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectVisibleSource(state) !== selectVisibleSource(previousState) ||
@@ -20,21 +22,11 @@ function registerSourceListeners(startListening: StartListening): void {
       }
     },
   });
-
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectVisibleSource(state) !== selectVisibleSource(previousState),
-    effect: async (_action, {getState, extra: {services}}) => {
-      const source = selectVisibleSource(getState());
-      if (source && 'conversationId' in source) {
-        await services.notifications.clearConversation(source.conversationId);
-      }
-    },
-  });
 }
 
 export function registerAlertListeners(startListening: StartListening): void {
   registerAlertSyncListener(startListening);
   registerPushListeners(startListening);
-  registerSourceListeners(startListening);
+  registerNotificationCleanup(startListening);
+  registerAlertReadListener(startListening);
 }

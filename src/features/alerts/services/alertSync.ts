@@ -2,9 +2,9 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {coalesceSync} from '@core/api/coalesceSync';
 import {api} from '@core/api/generated';
-import {getServerEventAction, syncRequested} from '@core/realtime/actions';
-import {selectIsSignedIn} from '@features/auth';
+import {conversationRemoved, getServerEventAction, syncRequested} from '@core/realtime/actions';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
 import {
@@ -20,6 +20,7 @@ const messageUpdated = getServerEventAction('message:update');
 const isAlertChange = isAnyOf(
   syncRequested,
   alertsRead,
+  conversationRemoved,
   getServerEventAction('alert:new'),
   getServerEventAction('alert:read'),
   api.endpoints.markAllAlertsRead.matchFulfilled,
@@ -36,20 +37,15 @@ function sendReads(alertIds: string[]): AppThunk<Promise<boolean>> {
 
 /** Sends pending reads, then refetches the latest alerts. The next sync repeats what fails. */
 export function syncAlerts(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return coalesceSync('alerts', async (dispatch, getState) => {
     const pendingIds = selectPendingReadIds(getState());
     const wereReadsSent = pendingIds.length > 0 && (await dispatch(sendReads(pendingIds)));
-    // A running request may predate the change that caused this one.
-    await dispatch(api.util.getRunningQueryThunk('listAlerts', {}));
-    if (!selectIsSignedIn(getState())) {
-      return;
-    }
     const {data, error} = await dispatch(api.endpoints.listAlerts.initiate({}, UNCACHED_QUERY));
     if (data && !error) {
       const page = copyWithStructuralSharing(selectLatestPage(getState()), data);
       dispatch(alertsReceived({page, sentReadIds: wereReadsSent ? pendingIds : []}));
     }
-  };
+  });
 }
 
 /** An alert follows its message's text, state and readers. */

@@ -2,6 +2,7 @@ import {createSelector, createSlice, isAnyOf, type PayloadAction} from '@reduxjs
 import {shallowEqual} from 'react-redux';
 
 import {api, type Alert, type AlertPage, type PushKind} from '@core/api/generated';
+import {conversationRemoved} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
 import type {PersistOptions} from '@store/persistSlice';
 
@@ -35,6 +36,12 @@ const isSwitchesResponse = isAnyOf(
   api.endpoints.setNotificationSwitch.matchFulfilled,
 );
 
+function removeConversationAlerts(page: AlertPage, conversationId: string): void {
+  const removedAlerts = page.items.filter(alert => alert.conversationId === conversationId);
+  page.unreadCount -= removedAlerts.filter(alert => !alert.read).length;
+  page.items = page.items.filter(alert => !removedAlerts.includes(alert));
+}
+
 const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
@@ -59,6 +66,11 @@ const alertsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(conversationRemoved, ({latestPage}, {payload}) => {
+        if (latestPage) {
+          removeConversationAlerts(latestPage, payload.conversationId);
+        }
+      })
       .addMatcher(isSwitchesResponse, (state, {payload}) => {
         state.silencedKinds = payload.silencedKinds;
       }),

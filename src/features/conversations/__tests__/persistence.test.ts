@@ -1,7 +1,8 @@
-import {buildConversation} from '@dev/testing/builders';
+import {buildConversation, buildUser} from '@dev/testing/builders';
+import {measureStoredBytes} from '@dev/testing/createTestStore';
 import {signedOut} from '@features/auth';
 
-import {selectMemberName, selectMembersById} from '../state/directorySlice';
+import {directoryReceived, selectMemberName, selectMembersById} from '../state/directorySlice';
 import {selectConfirmedConversations, selectJoinedConversations} from '../state/selectors';
 import {buildPreview} from './createConversationServer';
 import {createSyncedStore, restartOffline} from './createSyncedStore';
@@ -53,16 +54,20 @@ test('restores all of 1,000 conversations of 50 members', async () => {
 test.each(['a', '🚚'])(
   'stores under 1 MB for 1,000 conversations with previews of %s',
   async character => {
-    const {persistor, services} = await createSyncedStore(buildLargeList(character));
+    const context = await createSyncedStore(buildLargeList(character));
 
-    await persistor.flush();
-
-    const entry = await services.storage.getItem('persist:conversations');
-    const {byteLength} = await new Response(entry).arrayBuffer();
-    expect(byteLength).toBeGreaterThan(0);
-    expect(byteLength).toBeLessThan(1_000_000);
+    expect(await measureStoredBytes(context, 'conversations')).toBeLessThan(1_000_000);
   },
 );
+
+test('stores under 1 MB for a directory of 10,000 users', async () => {
+  const context = await createSyncedStore();
+  const users = Array.from({length: 10_000}, (_user, index) => buildUser({id: buildId(index)}));
+
+  context.store.dispatch(directoryReceived({users, operators: []}));
+
+  expect(await measureStoredBytes(context, 'directory')).toBeLessThan(1_000_000);
+});
 
 test('erases conversations and names on sign-out', async () => {
   const context = await createSyncedStore();

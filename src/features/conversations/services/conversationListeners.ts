@@ -3,8 +3,9 @@ import {getServerEventAction, isMessageEvent, syncRequested} from '@core/realtim
 import type {AppThunk, StartListening} from '@store/types';
 
 import {selectConfirmedConversations, selectPendingReads, selectUserId} from '../state/selectors';
-import {getRunningRequest, refreshConversation, syncConversations} from './conversationSync';
+import {isBeingFetched, refreshConversation, syncConversations} from './conversationSync';
 import {registerDirectoryListeners} from './directorySync';
+import {registerLoadTargetListener} from './loadChannelTargets';
 import {sendPendingReads} from './readPositions';
 
 const conversationUpdated = getServerEventAction('conversation:update');
@@ -22,7 +23,7 @@ function refreshIfBehind(
 ): AppThunk {
   return (dispatch, getState) => {
     const conversation = selectConfirmedConversations(getState())[conversationId];
-    if (conversation ? conversation[field] < value : dispatch(getRunningRequest(conversationId))) {
+    if (conversation ? conversation[field] < value : dispatch(isBeingFetched(conversationId))) {
       dispatch(refreshConversation(conversationId));
     }
   };
@@ -30,6 +31,7 @@ function refreshIfBehind(
 
 export function registerConversationListeners(startListening: StartListening): void {
   registerDirectoryListeners(startListening);
+  registerLoadTargetListener(startListening);
 
   startListening({
     actionCreator: syncRequested,
@@ -66,7 +68,7 @@ export function registerConversationListeners(startListening: StartListening): v
     effect: ({payload: {conversationId, memberUserIds}}, {dispatch, getState}) => {
       const isCached = conversationId in selectConfirmedConversations(getState());
       const isMember = memberUserIds.includes(selectUserId(getState()));
-      if (isCached || isMember || dispatch(getRunningRequest(conversationId))) {
+      if (isCached || isMember || dispatch(isBeingFetched(conversationId))) {
         dispatch(refreshConversation(conversationId));
       }
     },

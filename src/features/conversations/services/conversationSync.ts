@@ -1,5 +1,6 @@
 import type {ApiError} from '@core/api/ApiError';
 import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {coalesceSync} from '@core/api/coalesceSync';
 import {getErrorCode} from '@core/api/errorMessages';
 import {fetchAllPages} from '@core/api/fetchAllPages';
 import {api, type Conversation, type ConversationVersion} from '@core/api/generated';
@@ -24,26 +25,21 @@ const LIST_PAGE_SIZE = 500;
 /** When more conversations than this are outdated, the whole list is refetched instead. */
 const MAX_SINGLE_REFETCH_COUNT = 10;
 
-export function getRunningRequest(conversationId: string) {
-  return api.util.getRunningQueryThunk('getConversation', {conversationId});
+function getSyncKey(conversationId: string): string {
+  return `conversation:${conversationId}`;
 }
 
-/** Refetches one conversation. All calls made during a request share one request after it. */
+export function isBeingFetched(conversationId: string): AppThunk<boolean> {
+  return (_dispatch, _getState, {runningSyncs}) => runningSyncs.has(getSyncKey(conversationId));
+}
+
 export function refreshConversation(conversationId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    await dispatch(getRunningRequest(conversationId));
-    const sharedRequest = dispatch(getRunningRequest(conversationId));
-    if (sharedRequest) {
-      await sharedRequest;
-    } else if (selectIsSignedIn(getState())) {
-      await dispatch(fetchConversation(conversationId));
-    }
-  };
+  return coalesceSync(getSyncKey(conversationId), fetchConversation(conversationId));
 }
 
 /** Refetches every joined conversation that differs from the server's version. */
 export function syncConversations(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return coalesceSync('conversations', async (dispatch, getState) => {
     dispatch(listErrorChanged(null));
     try {
       const isListLoaded = selectIsListLoaded(getState());
@@ -59,7 +55,7 @@ export function syncConversations(): AppThunk<Promise<void>> {
         dispatch(listErrorChanged(error as ApiError));
       }
     }
-  };
+  });
 }
 
 function fetchConversation(conversationId: string): AppThunk<Promise<void>> {
@@ -108,8 +104,6 @@ function storeResponse(
 
 function fetchOutdatedIds(): AppThunk<Promise<string[]>> {
   return async (dispatch, getState) => {
-    // A running request may predate the events that were lost.
-    await dispatch(api.util.getRunningQueryThunk('listConversationVersions', undefined));
     const {items: versions} = await dispatch(
       api.endpoints.listConversationVersions.initiate(undefined, UNCACHED_QUERY),
     ).unwrap();

@@ -1,5 +1,6 @@
 import type {ApiError} from '@core/api/ApiError';
 import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {coalesceSync} from '@core/api/coalesceSync';
 import {fetchAllPages} from '@core/api/fetchAllPages';
 import {api} from '@core/api/generated';
 import {getServerEventAction, syncRequested} from '@core/realtime/actions';
@@ -20,7 +21,7 @@ const USER_PAGE_SIZE = 500;
 const messagePosted = getServerEventAction('message:new');
 
 export function refreshDirectory(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return coalesceSync('directory', async (dispatch, getState) => {
     const {listOperators, listUsers} = api.endpoints;
     try {
       const [users, operatorPage] = await Promise.all([
@@ -35,7 +36,7 @@ export function refreshDirectory(): AppThunk<Promise<void>> {
         dispatch(directoryFetchFailed(error as ApiError));
       }
     }
-  };
+  });
 }
 
 function fetchUnknownMembers(memberIds: string[]): AppThunk {

@@ -1,9 +1,11 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {createTransform} from 'redux-persist';
 
 import type {ApiError} from '@core/api/ApiError';
 import type {Operator, OperatorDomain, Role, User} from '@core/api/generated';
 import {signedOut} from '@features/auth';
+import {takeWithinSize} from '@shared/utils/persistedSize';
 import type {PersistOptions} from '@store/persistSlice';
 import type {RootState} from '@store/types';
 
@@ -34,10 +36,24 @@ const UNKNOWN_MEMBER_NAME = 'Teammate';
 const OPERATOR_ORDER: OperatorDomain[] = ['command', 'billing', 'payables', 'collections'];
 const NAME_COLLATOR = new Intl.Collator('en-US');
 
+function indexMembers(members: Member[]): Record<string, Member> {
+  return Object.fromEntries(members.map(member => [member.id, member]));
+}
+
+/** Inactive members are the first to be left out of a full storage entry. */
+function encodeMembers(membersById: Record<string, Member>): Member[] {
+  return takeWithinSize(
+    Object.values(membersById).sort(
+      (first, second) => Number(second.isActive) - Number(first.isActive),
+    ),
+  );
+}
+
 export const DIRECTORY_PERSISTENCE: PersistOptions<DirectoryState> = {
   key: 'directory',
   version: 1,
   whitelist: ['membersById'],
+  transforms: [createTransform(encodeMembers, indexMembers, {whitelist: ['membersById']})],
 };
 
 function convertUser({id, displayName, active, role}: User): UserMember {
@@ -53,11 +69,10 @@ const directorySlice = createSlice({
   initialState,
   reducers: {
     directoryReceived(state, {payload}: PayloadAction<{users: User[]; operators: Operator[]}>) {
-      const members = [
-        ...payload.users.map(convertUser),
+      const membersById = indexMembers([
         ...payload.operators.map(convertOperator),
-      ];
-      const membersById = Object.fromEntries(members.map(member => [member.id, member]));
+        ...payload.users.map(convertUser),
+      ]);
       // Unchanged members keep their identity, so that a refetch renders no row.
       state.membersById = copyWithStructuralSharing(state.membersById, membersById);
       state.error = null;

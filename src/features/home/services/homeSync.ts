@@ -1,7 +1,7 @@
 import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {coalesceSync} from '@core/api/coalesceSync';
 import {api} from '@core/api/generated';
 import {getServerEventAction, isMessageEvent, syncRequested} from '@core/realtime/actions';
-import {selectIsSignedIn} from '@features/auth';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
 import {selectEscalations} from '../state/homeSlice';
@@ -9,13 +9,9 @@ import {selectEscalations} from '../state/homeSlice';
 const alertReceived = getServerEventAction('alert:new');
 
 export function syncEscalations(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    // A running request may predate the change that caused this one.
-    await dispatch(api.util.getRunningQueryThunk('getHome', undefined));
-    if (selectIsSignedIn(getState())) {
-      await dispatch(api.endpoints.getHome.initiate(undefined, UNCACHED_QUERY));
-    }
-  };
+  return coalesceSync('home', async dispatch => {
+    await dispatch(api.endpoints.getHome.initiate(undefined, UNCACHED_QUERY));
+  });
 }
 
 function changesEscalations(action: unknown, state: RootState): boolean {

@@ -101,6 +101,46 @@ describe('sync', () => {
     expect(listIds('stuck')).toEqual(['L1001']);
   });
 
+  test('an update moves a load to its new position', async () => {
+    const {transport, listIds} = await createSyncedStore([
+      buildLoad({id: 'L1', lastFreeDay: '2027-01-09'}),
+      buildLoad({id: 'L2', lastFreeDay: '2027-01-11'}),
+      buildLoad({id: 'L3'}),
+    ]);
+
+    transport.emitServerEvent('load:update', buildLoad({id: 'L3', lastFreeDay: '2027-01-10'}));
+
+    expect(listIds('all')).toEqual(['L1', 'L3', 'L2']);
+  });
+
+  test('the later of two overlapping syncs decides the list', async () => {
+    const {store, transport, listIds} = await createSyncedStore([]);
+    const pages = [buildPage([buildLoad({needsUserIds: ['maria']})]), buildPage([buildLoad()])];
+    let laterSync;
+    transport.setHandler('GET /loads', () => {
+      laterSync ??= store.dispatch(syncLoads());
+      return pages.shift();
+    });
+
+    await store.dispatch(syncLoads());
+    await laterSync;
+
+    expect(listIds('needsMe')).toEqual([]);
+  });
+
+  test('a request survives the expiry of the previous response', async () => {
+    const {store, transport, listIds} = await createSyncedStore([buildLoad()]);
+    await jest.advanceTimersByTimeAsync(55_000);
+    transport.setHandler('GET /loads', () => {
+      jest.advanceTimersByTime(6_000);
+      return buildPage([buildLoad(STUCK)]);
+    });
+
+    await store.dispatch(syncLoads());
+
+    expect(listIds('stuck')).toEqual(['L1001']);
+  });
+
   test('loads:refresh replaces the list with every page of the server’s', async () => {
     const {store, transport, listIds} = await createSyncedStore([buildLoad()]);
     transport.setHandler('GET /loads', ({params}) =>

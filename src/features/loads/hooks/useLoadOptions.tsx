@@ -12,7 +12,7 @@ import type {SelectionOption} from '@shared/types/overlays';
 import {LOAD_STATUS_PILLS} from '../components/LoadStatusPills';
 import {buildMatchKey, getMatchKeys} from '../services/identifiers';
 import {describeLoad} from '../services/loadLabels';
-import {selectSortedLoads} from '../state/selectors';
+import {selectSortedLoads} from '../state/loadsSlice';
 
 function buildOption(load: Load): SelectionOption {
   return {

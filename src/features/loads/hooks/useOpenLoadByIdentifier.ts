@@ -8,7 +8,7 @@ import {useToast} from '@shared/hooks/useToast';
 import type {AppThunk} from '@store/types';
 
 import {buildMatchKey} from '../services/identifiers';
-import {selectLoadIndex} from '../state/selectors';
+import {selectLoadIndex} from '../state/loadIndexSelector';
 
 function findLoadId(identifier: string): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {

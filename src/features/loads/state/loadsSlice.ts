@@ -1,4 +1,5 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 
 import type {ApiError} from '@core/api/ApiError';
 import type {Load} from '@core/api/generated';
@@ -6,14 +7,15 @@ import {getServerEventAction} from '@core/realtime/actions';
 import {sessionStarted, signedOut} from '@features/auth';
 
 import {detailReceived} from './loadDetailsSlice';
+import {insertLoad, sortLoads} from './ordering';
 
-export type LoadsById = Record<string, Load>;
+export type LoadsById = Map<string, Load>;
 
 export interface LoadsState {
   /** Empty while signed out. */
   userId: string;
-  /** The server's `current` scope: open, in need of attention, or recently closed. */
-  byId: LoadsById;
+  /** The server's `current` scope, in the order of `sortLoads`. */
+  items: Load[];
   /** The server's last successful sync with the platform, as of `fetchedAt`. */
   syncedAt: string | null;
   /** Epoch milliseconds. Null until the first response. */
@@ -21,29 +23,47 @@ export interface LoadsState {
   error: ApiError | null;
 }
 
-type FetchedLoads = Pick<LoadsState, 'byId' | 'syncedAt' | 'fetchedAt'>;
+type FetchedLoads = Pick<LoadsState, 'items' | 'syncedAt' | 'fetchedAt'>;
 
 const initialState: LoadsState = {
   userId: '',
-  byId: {},
+  items: [],
   syncedAt: null,
   fetchedAt: null,
   error: null,
 };
 
+export function indexLoads(loads: Load[]): LoadsById {
+  return new Map(loads.map(load => [load.id, load]));
+}
+
 export function isNewer(load: Load | undefined, otherLoad: Load | undefined): boolean {
   return !!load && !!otherLoad && Date.parse(load.updatedAt) > Date.parse(otherLoad.updatedAt);
+}
+
+/** Reads `current(state)`, because iterating over a draft creates a proxy for every load. */
+function findLoad(state: LoadsState, loadId: string): Load | undefined {
+  return current(state).items.find(({id}) => id === loadId);
+}
+
+function storeLoad(state: LoadsState, load: Load): void {
+  const otherLoads = current(state).items.filter(({id}) => id !== load.id);
+  state.items = insertLoad(otherLoads, load, state.userId);
 }
 
 const loadsSlice = createSlice({
   name: 'loads',
   initialState,
   reducers: {
-    loadsReceived: (state, {payload}: PayloadAction<FetchedLoads>) => ({
-      ...state,
-      ...payload,
-      error: null,
-    }),
+    loadsReceived(state, {payload}: PayloadAction<FetchedLoads>) {
+      const items = sortLoads(payload.items, state.userId);
+      if (!shallowEqual(items, current(state).items)) {
+        state.items = items;
+      }
+      state.syncedAt = payload.syncedAt;
+      state.fetchedAt = payload.fetchedAt;
+      state.error = null;
+    },
     loadsErrorChanged(state, action: PayloadAction<ApiError | null>) {
       state.error = action.payload;
     },
@@ -56,21 +76,21 @@ const loadsSlice = createSlice({
       })
       .addCase(getServerEventAction('load:update'), (state, {payload: load}) => {
         // `needsUserIds` changes without a new `updatedAt`, so an equal one is applied too.
-        if (!isNewer(state.byId[load.id], load)) {
-          state.byId[load.id] = load;
+        if (!isNewer(findLoad(state, load.id), load)) {
+          storeLoad(state, load);
         }
       })
       .addCase(detailReceived, (state, {payload: {load}}) => {
-        if (isNewer(load, state.byId[load.id])) {
-          state.byId[load.id] = load;
+        if (isNewer(load, findLoad(state, load.id))) {
+          storeLoad(state, load);
         }
       }),
   selectors: {
     selectAreLoadsFetched: state => state.fetchedAt !== null,
-    selectLoadsById: state => state.byId,
     selectLoadsError: state => state.error,
     selectLoadsFetchedAt: state => state.fetchedAt,
     selectLoadsSyncedAt: state => state.syncedAt,
+    selectSortedLoads: state => state.items,
     selectUserId: state => state.userId,
   },
 });
@@ -81,9 +101,11 @@ export const {loadsErrorChanged, loadsReceived} = loadsSlice.actions;
 
 export const {
   selectAreLoadsFetched,
-  selectLoadsById,
   selectLoadsError,
   selectLoadsFetchedAt,
   selectLoadsSyncedAt,
+  selectSortedLoads,
   selectUserId,
 } = loadsSlice.selectors;
+
+export const selectLoadsById = createSelector([selectSortedLoads], indexLoads);

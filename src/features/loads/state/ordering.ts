@@ -17,6 +17,8 @@ const getSortKey = weakMapMemoize((load: Load) => {
   };
 });
 
+type RankedLoad = ReturnType<typeof rankLoad>;
+
 function getGroupIndex(load: Load, userId: string): number {
   if (!getSortKey(load).isActive) {
     return 2;
@@ -24,16 +26,38 @@ function getGroupIndex(load: Load, userId: string): number {
   return load.driverId === userId ? 0 : 1;
 }
 
+function rankLoad(load: Load, userId: string) {
+  return {load, groupIndex: getGroupIndex(load, userId), key: getSortKey(load)};
+}
+
+function compareRanks(first: RankedLoad, second: RankedLoad): number {
+  return (
+    first.groupIndex - second.groupIndex ||
+    first.key.deadlineTime - second.key.deadlineTime ||
+    first.key.eventTime - second.key.eventTime ||
+    (first.load.reference < second.load.reference ? -1 : 1)
+  );
+}
+
 /** Orders the loads that `userId` drives, then other active loads, each by deadline and ETA. */
 export function sortLoads(loads: Load[], userId: string): Load[] {
   return loads
-    .map(load => ({load, groupIndex: getGroupIndex(load, userId), key: getSortKey(load)}))
-    .sort(
-      (first, second) =>
-        first.groupIndex - second.groupIndex ||
-        first.key.deadlineTime - second.key.deadlineTime ||
-        first.key.eventTime - second.key.eventTime ||
-        (first.load.reference < second.load.reference ? -1 : 1),
-    )
+    .map(load => rankLoad(load, userId))
+    .sort(compareRanks)
     .map(({load}) => load);
+}
+
+/** Returns a copy of `sortedLoads` with `load` at the index that a binary search finds. */
+export function insertLoad(sortedLoads: Load[], load: Load, userId: string): Load[] {
+  let start = 0;
+  let end = sortedLoads.length;
+  while (start < end) {
+    const middle = Math.floor((start + end) / 2);
+    if (compareRanks(rankLoad(sortedLoads[middle], userId), rankLoad(load, userId)) < 0) {
+      start = middle + 1;
+    } else {
+      end = middle;
+    }
+  }
+  return sortedLoads.slice(0, start).concat(load, sortedLoads.slice(start));
 }

@@ -11,24 +11,17 @@ import {selectOutboxItems, type OutboxItem} from '@features/outbox';
 import type {ConversationTarget, LoadFilter} from '@navigation/types';
 import type {RootState} from '@store/types';
 
-import {isOpen} from '../services/deadlines';
-import {buildLoadIndex, getMatchKeys} from '../services/identifiers';
 import {selectLoadDetail} from './loadDetailsSlice';
-import {selectLoadsById, selectUserId} from './loadsSlice';
-import {sortLoads} from './ordering';
+import {selectLoadsById, selectSortedLoads, selectUserId} from './loadsSlice';
 
 /** Keeps the previous result while it is shallowly equal, so that dependents do not recompute. */
 const STABLE_RESULT = {memoizeOptions: {resultEqualityCheck: shallowEqual}};
 
 export function selectLoad(state: RootState, loadId: string | null | undefined): Load | undefined {
   return loadId
-    ? (selectLoadsById(state)[loadId] ?? selectLoadDetail(state, loadId)?.load)
+    ? (selectLoadsById(state).get(loadId) ?? selectLoadDetail(state, loadId)?.load)
     : undefined;
 }
-
-export const selectSortedLoads = createSelector([selectLoadsById, selectUserId], (byId, userId) =>
-  sortLoads(Object.values(byId), userId),
-);
 
 const selectJoinedLoadIds = createSelector(
   [selectJoinedConversations],
@@ -72,35 +65,6 @@ export const selectLoadsByFilter = createSelector(
 export const selectOwnLoads = createSelector([selectSortedLoads, selectUserId], (loads, userId) =>
   loads.filter(load => load.driverId === userId),
 );
-
-function hasSameIndexEntry(load: Load, otherLoad: Load): boolean {
-  return (
-    load.id === otherLoad.id &&
-    load.reference === otherLoad.reference &&
-    load.container === otherLoad.container &&
-    isOpen(load) === isOpen(otherLoad)
-  );
-}
-
-/** Ignores the changes that do not affect the index, on which every message's text depends. */
-const selectIndexedLoads = createSelector([selectLoadsById], byId => Object.values(byId), {
-  memoizeOptions: {
-    resultEqualityCheck: (loads: Load[], otherLoads: Load[]) =>
-      loads.length === otherLoads.length &&
-      loads.every((load, index) => hasSameIndexEntry(load, otherLoads[index])),
-  },
-});
-
-export const selectLoadIndex = createSelector([selectIndexedLoads], loads => {
-  // A container is reused, and a later entry replaces an earlier one, so its open load wins.
-  const entries = [...loads.filter(load => !isOpen(load)), ...loads.filter(isOpen)].flatMap(
-    load => [
-      [getMatchKeys(load).container, load.id],
-      [getMatchKeys(load).reference, load.id],
-    ],
-  );
-  return buildLoadIndex(Object.fromEntries(entries));
-});
 
 /** Returns the load to which every message in `target` belongs by default. */
 export function selectTargetLoadId(state: RootState, target: ConversationTarget): string | null {

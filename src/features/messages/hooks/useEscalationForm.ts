@@ -1,7 +1,6 @@
 import {useState} from 'react';
 
 import {getErrorMessage} from '@core/api/errorMessages';
-import type {Conversation} from '@core/api/generated';
 import {useDeviceServices} from '@core/device/DeviceServicesContext';
 import {
   selectConversation,
@@ -10,22 +9,11 @@ import {
 } from '@features/conversations';
 import {selectLoad} from '@features/loads';
 import {queueMessage} from '@features/outbox';
-import type {ConversationTarget, RootStackParamList} from '@navigation/types';
+import type {RootStackParamList} from '@navigation/types';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {selectMessage} from '../state/selectors';
 import {useMessageForm} from './useMessageForm';
-
-function getTarget(
-  params: RootStackParamList['Escalate'],
-  conversation: Conversation | undefined,
-): ConversationTarget {
-  if (!('loadId' in params)) {
-    return {conversationId: params.conversationId};
-  }
-  // An open channel lists only the outbox items that target its own id.
-  return conversation ? {conversationId: conversation.id} : {loadId: params.loadId};
-}
 
 /** Queues an escalation in the outbox, so that it can be raised offline. */
 export function useEscalationForm(params: RootStackParamList['Escalate']) {
@@ -49,7 +37,7 @@ export function useEscalationForm(params: RootStackParamList['Escalate']) {
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
 
   function submitForm() {
-    const target = getTarget(params, conversation);
+    const target = isLoad ? {loadId: params.loadId} : {conversationId: params.conversationId};
     const escalation = {assigneeId, sourceMessageId: isLoad ? null : params.messageId};
     const errorCode = dispatch(
       queueMessage({target, parentId: null}, {body: form.text, mentionIds: [], escalation}),

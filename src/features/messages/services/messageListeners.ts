@@ -3,10 +3,9 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {api} from '@core/api/generated';
 import {syncRequested} from '@core/realtime/actions';
-import {selectIsConnected} from '@core/realtime/connectionSlice';
 import {selectConversation, selectUnreadConversations} from '@features/conversations';
 import {storedMessagesFetched} from '@features/outbox';
-import type {AppThunk, RootState, StartListening} from '@store/types';
+import type {RootState, StartListening} from '@store/types';
 
 import {
   cacheReplaced,
@@ -44,24 +43,6 @@ function fetchReadReceipts(conversationId: string) {
 }
 
 export function registerMessageListeners(startListening: StartListening): void {
-  const requestedIds = new Set<string>();
-  const runningIds = new Set<string>();
-
-  /** All calls made during a conversation's sync share one more sync after it. */
-  function scheduleSync(conversationId: string): AppThunk<Promise<void>> {
-    return async (dispatch, getState) => {
-      requestedIds.add(conversationId);
-      if (runningIds.has(conversationId)) {
-        return;
-      }
-      runningIds.add(conversationId);
-      while (requestedIds.delete(conversationId) && selectIsConnected(getState())) {
-        await dispatch(syncConversation(conversationId));
-      }
-      runningIds.delete(conversationId);
-    };
-  }
-
   startListening({
     predicate: (action, state, previousState) =>
       syncRequested.match(action) ||
@@ -72,7 +53,7 @@ export function registerMessageListeners(startListening: StartListening): void {
         ...selectOutdatedIds(getState()),
         ...selectPrefetchIds(getState()),
       ]);
-      conversationIds.forEach(conversationId => dispatch(scheduleSync(conversationId)));
+      conversationIds.forEach(conversationId => dispatch(syncConversation(conversationId)));
     },
   });
 
@@ -80,7 +61,7 @@ export function registerMessageListeners(startListening: StartListening): void {
     actionCreator: syncRequested,
     effect: ({payload: {reason}}, {dispatch, getState}) => {
       for (const conversationId of new Set(selectOpenIds(getState()))) {
-        dispatch(scheduleSync(conversationId));
+        dispatch(syncConversation(conversationId));
         if (reason !== 'periodic') {
           dispatch(fetchReadReceipts(conversationId));
         }
@@ -91,7 +72,7 @@ export function registerMessageListeners(startListening: StartListening): void {
   startListening({
     actionCreator: listOpened,
     effect: ({payload: {location}}, {dispatch}) => {
-      dispatch(scheduleSync(location.conversationId));
+      dispatch(syncConversation(location.conversationId));
       if (!location.parentId) {
         dispatch(fetchReadReceipts(location.conversationId));
       }

@@ -1,7 +1,9 @@
 import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {coalesceSync} from '@core/api/coalesceSync';
 import {getErrorCode} from '@core/api/errorMessages';
 import {api} from '@core/api/generated';
 import {conversationRemoved} from '@core/realtime/actions';
+import {selectIsConnected} from '@core/realtime/connectionSlice';
 import type {AppThunk} from '@store/types';
 
 import {cacheReplaced, changesReceived} from '../state/messagesSlice';
@@ -28,7 +30,10 @@ function loadChanges(conversationId: string, afterRevision: number): AppThunk<Pr
 /** Brings a conversation's cache up to date. The next sync request repeats a failed one. */
 export function syncConversation(conversationId: string): AppThunk<Promise<void>> {
   const mainList = {conversationId, parentId: null};
-  return async (dispatch, getState) => {
+  return coalesceSync(`messages:${conversationId}`, async (dispatch, getState) => {
+    if (!selectIsConnected(getState())) {
+      return;
+    }
     const cursor = selectCache(getState(), conversationId)?.cursor ?? null;
     const isLoaded = cursor !== null && selectRange(getState(), mainList);
     try {
@@ -38,5 +43,5 @@ export function syncConversation(conversationId: string): AppThunk<Promise<void>
         dispatch(conversationRemoved({conversationId}));
       }
     }
-  };
+  });
 }

@@ -1,9 +1,10 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 
 import {UNCACHED_QUERY} from '@core/api/baseApi';
+import {coalesceSync} from '@core/api/coalesceSync';
 import {api, type Message} from '@core/api/generated';
 import {getServerEventAction, syncRequested} from '@core/realtime/actions';
-import {selectCurrentUser, selectIsSignedIn} from '@features/auth';
+import {selectCurrentUser} from '@features/auth';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
 const isActionEvent = isAnyOf(
@@ -13,13 +14,9 @@ const isActionEvent = isAnyOf(
 
 /** A failed request keeps the cached list; the next sync repeats it. */
 export function refreshWaitingApprovals(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    // A running request may predate the change that caused this one.
-    await dispatch(api.util.getRunningQueryThunk('listWaitingApprovals', undefined));
-    if (selectIsSignedIn(getState())) {
-      await dispatch(api.endpoints.listWaitingApprovals.initiate(undefined, UNCACHED_QUERY));
-    }
-  };
+  return coalesceSync('approvals', async dispatch => {
+    await dispatch(api.endpoints.listWaitingApprovals.initiate(undefined, UNCACHED_QUERY));
+  });
 }
 
 function selectHasOwnAction(state: RootState, message: Message): boolean {

@@ -1,7 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {api, type PostedAction} from '@core/api/generated';
+import {conversationRemoved} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
+import {createSizeLimitTransform} from '@shared/utils/persistedSize';
 import type {PersistOptions} from '@store/persistSlice';
 
 /** The newest are kept. Older ones follow as the user decides these. */
@@ -17,6 +19,7 @@ export const APPROVALS_PERSISTENCE: PersistOptions<ApprovalsState> = {
   key: 'approvals',
   version: 1,
   whitelist: ['waitingActions'],
+  transforms: [createSizeLimitTransform('waitingActions')],
 };
 
 const approvalsSlice = createSlice({
@@ -26,6 +29,11 @@ const approvalsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(conversationRemoved, (state, {payload}) => {
+        state.waitingActions = state.waitingActions.filter(
+          ({conversationId}) => conversationId !== payload.conversationId,
+        );
+      })
       .addMatcher(api.endpoints.listWaitingApprovals.matchFulfilled, (state, {payload}) => {
         state.waitingActions = payload.items.slice(0, MAX_CACHED_APPROVALS);
       }),

@@ -1,7 +1,9 @@
-import {sessionStarted, signedOut} from '@features/auth';
 import {buildConversation, buildMessage, buildSession, buildUser} from '@dev/testing/builders';
+import {createFakeChannel} from '@dev/testing/createFakeChannel';
 import {createErrorResponse} from '@dev/testing/createFakeTransport';
-import {createTestStore, waitForState} from '@dev/testing/createTestStore';
+import {createTestStore, measureStoredBytes, waitForState} from '@dev/testing/createTestStore';
+import {sessionStarted, signedOut} from '@features/auth';
+import {syncConversations} from '@features/conversations';
 
 import {
   itemRetried,
@@ -181,6 +183,19 @@ describe('a load target', () => {
     ]);
   });
 
+  test('is sent before a later message to its cached channel', async () => {
+    const {transport} = createFakeChannel({linkType: 'load', linkId: 'L1'});
+    const outbox = await createOutbox({transport});
+    await outbox.store.dispatch(syncConversations());
+    transport.setSocketReachable(false);
+    outbox.queueText('first', LOAD_CHANNEL);
+    outbox.queueText('second', CHANNEL);
+
+    transport.setSocketReachable(true);
+
+    expect(outbox.listSentBodies()).toEqual(['first']);
+  });
+
   test('fails when the load no longer exists', async () => {
     const outbox = await createOutbox();
     outbox.transport.setHandler('POST /loads/L1/channel', () =>
@@ -229,11 +244,8 @@ describe('persistence', () => {
     const outbox = await createOutbox();
 
     const errorCodes = Array.from({length: 100}, () => outbox.queueText('提'.repeat(4000)));
-    await outbox.persistor.flush();
 
     expect(errorCodes.at(-1)).toBe('outbox_full');
-    expect(Buffer.byteLength(outbox.services.storage.items.get('persist:outbox'))).toBeLessThan(
-      1_000_000,
-    );
+    expect(await measureStoredBytes(outbox, 'outbox')).toBeLessThan(1_000_000);
   });
 });
