@@ -80,6 +80,8 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         flask_app=app,
         broker_url=settings.redis_url,
         broker_transport_options={
+            # Job rows already redeliver. Kombu's emulation can crash a worker that loses Redis.
+            "ack_emulation": False,
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
             **REDIS_TIMEOUTS,
