@@ -68,7 +68,11 @@ def forbid_caching_by_default(response: Response) -> Response:
 def create_api() -> APIFlask:
     """Create the application with its routes only, which is enough to generate OpenAPI."""
     app = APIFlask(
-        "outgate", title="Outgate API", version="1.0.0", enable_openapi=False, static_folder=None
+        "outgate",
+        title="Outgate API",
+        version="1.0.0",
+        enable_openapi=False,
+        static_folder=None,  # type: ignore[arg-type]  # APIFlask's annotation omits Flask's None.
     )
     app.url_map.converters["identifier"] = IdentifierConverter
     for blueprint in BLUEPRINTS:

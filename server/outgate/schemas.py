@@ -33,7 +33,8 @@ class OutputSchema(BaseModel):
     @classmethod
     def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # noqa: ANN401  # Forwarded unchanged.
         """APIFlask asks for validation mode, which fails if two fields nest the same model."""
-        return super().model_json_schema(*args, **kwargs | {"mode": "serialization"})
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
 
 
 class InputSchema(BaseModel):

@@ -27,6 +27,6 @@ class BrokerConnection(Connection):
     """Reconnects at a fixed interval. Celery has no setting for Kombu's backoff of up to 30 s."""
 
     def ensure_connection(self, *args: Any, **kwargs: Any) -> Self:  # noqa: ANN401  # Forwarded unchanged.
-        intervals = {"interval_start": RECONNECT_INTERVAL_SECONDS, "interval_step": 0}
-        super().ensure_connection(*args, **intervals | kwargs)
+        kwargs.update(interval_start=RECONNECT_INTERVAL_SECONDS, interval_step=0)
+        super().ensure_connection(*args, **kwargs)
         return self

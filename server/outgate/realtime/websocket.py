@@ -11,7 +11,7 @@ import simple_websocket
 from engineio import Server
 from engineio.async_drivers.gevent import WebSocketWSGI
 from wsproto.connection import Connection, ConnectionType
-from wsproto.events import Message
+from wsproto.events import BytesMessage, TextMessage
 
 logger = logging.getLogger(__name__)
 
@@ -24,7 +24,8 @@ SEND_TIMEOUT_SECONDS = 10
 @lru_cache(maxsize=128)
 def _encode_frame(frame: str | bytes) -> bytes:
     """A server's frames are neither masked nor compressed, so all recipients get the same bytes."""
-    return Connection(ConnectionType.SERVER).send(Message(frame))
+    message = TextMessage(frame) if isinstance(frame, str) else BytesMessage(frame)
+    return Connection(ConnectionType.SERVER).send(message)
 
 
 class FrameBuffer(list[str | bytes]):
