@@ -83,6 +83,7 @@ def build_file_document(message: Message, file: FileRecord) -> Document:
             *_list_location_tags(message),
             *_list_file_tags(file),
             *_list_key_tags(file.name, PurePosixPath(file.name).stem),
+            *_list_key_tags(*_list_identifiers(file.name)),
             build_tag(Tag.AUTHOR, file.uploaded_by),
         ],
     )
@@ -143,6 +144,17 @@ def _list_location_tags(message: Message) -> list[str]:
 
 def _list_file_tags(file: FileRecord) -> list[str]:
     return [lexemes.HAS_FILE_TAG, build_tag(Tag.KIND, file.kind)]
+
+
+def _list_identifiers(file_name: str) -> list[str]:
+    """`RateCon_DR-1002.pdf` has `1002` and `dr1002`."""
+    identifiers = []
+    previous_text = ""
+    for token in tokenize_text(fold_characters(file_name)):
+        if token.is_number:
+            identifiers += [token.text, previous_text + token.text]
+        previous_text = token.text
+    return identifiers
 
 
 def _list_key_tags(*keys: str) -> list[str]:

@@ -14,6 +14,7 @@ from outgate.conversations.access import Identity
 from outgate.search.folding import fold_characters
 from outgate.search.lexicon import expand_slots
 from outgate.search.models import SearchType
+from outgate.search.optional_terms import list_required_indexes
 from outgate.search.parser import ParsedQuery
 from outgate.search.patterns import build_clauses
 from outgate.search.plan import ExpandedClause, QueryPlan, build_plan, expand_clause, format_clause
@@ -42,7 +43,8 @@ def build_fallback(
     if not query.terms or len(query.terms) > MAX_FALLBACK_TERM_COUNT:
         return None
     prefix_indexes = {len(query.terms) - 1} if query.is_last_term_open else set()
-    words = {index: term.word for index, term in enumerate(query.terms) if term.word}
+    required_indexes = list_required_indexes(query.terms)
+    words = {index: word for index in required_indexes if (word := query.terms[index].word)}
     clauses = build_clauses(query.terms, prefix_indexes)
     prefix_clauses = build_clauses(query.terms, words)
     expansions = expand_slots(reader.org_id, chain(*chain(*clauses, *prefix_clauses)))

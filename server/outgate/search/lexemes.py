@@ -82,7 +82,9 @@ def format_vector(
 
 
 def join_with_or(expressions: Iterable[str]) -> str:
-    return f"({' | '.join(expressions)})"
+    """Ignore empty expressions, and return "" if no other remains."""
+    alternatives = " | ".join(filter(None, expressions))
+    return f"({alternatives})" if alternatives else ""
 
 
 def format_any_lexeme(org_id: str, lexemes: Iterable[str]) -> str:

@@ -18,7 +18,7 @@ def find_page_snippet(
 ) -> tuple[int, HighlightedTextSchema] | tuple[None, None]:
     """Return the number and snippet of the matching page that has the most of the typed text."""
     # The expanded patterns must not order the pages, because they can include private words.
-    typed_texts = {token.text for term in plan.terms for token in term.tokens}
+    typed_texts = {token.text for item in plan.terms for token in item.term.tokens}
 
     def count_typed_texts(page: FilePage) -> int:
         page_text = fold_characters(page.text).casefold().translate(NUMBER_SEPARATORS)

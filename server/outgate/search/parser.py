@@ -44,8 +44,6 @@ IDENTIFIER_INTRODUCTION = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
-# Every term is required anyway, and a record may have "&" for it.
-CONJUNCTION = re.compile(r"(?<=\s)and(?=\s)", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -102,7 +100,7 @@ def parse_query(query_text: str) -> ParsedQuery:
 
 
 def _add_unquoted_terms(query: ParsedQuery, text: str) -> None:
-    text = CONJUNCTION.sub("", IDENTIFIER_INTRODUCTION.sub("", text))
+    text = IDENTIFIER_INTRODUCTION.sub("", text)
     previous = None
     for token in tokenize_text(text):
         if previous and _continues_term(token, gap=text[previous.end : token.start]):

@@ -20,3 +20,8 @@ def format_period_key(search_type: SearchType, time: datetime) -> str:
 def format_period_number_sql(search_type: SearchType, time_sql: str) -> str:
     elapsed_seconds = f"extract(epoch FROM {time_sql}) - ({PERIOD_ORIGIN.timestamp():.0f})"
     return f"div({elapsed_seconds}, {PERIOD_LENGTHS[search_type].total_seconds():.0f})::integer"
+
+
+def format_period_start_sql(search_type: SearchType, number_sql: str) -> str:
+    elapsed_seconds = f"{number_sql}::bigint * {PERIOD_LENGTHS[search_type].total_seconds():.0f}"
+    return f"to_timestamp({elapsed_seconds} + ({PERIOD_ORIGIN.timestamp():.0f}))"

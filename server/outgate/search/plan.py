@@ -1,30 +1,33 @@
-"""Compiles a parsed query to tsquery conditions and highlight patterns."""
+"""Compiles a parsed query to a tsquery for each term, and to highlight patterns."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
 from itertools import chain
 
-from outgate.search.lexemes import (
-    ANY_DOCUMENT_TAG,
-    join_with_or,
-    quote_lexeme,
-)
+from outgate.search.lexemes import join_with_or, quote_lexeme
 from outgate.search.lexicon import Expansion, expand_slots
 from outgate.search.parser import ParsedQuery, Term
 from outgate.search.patterns import Clause, Slot, build_clauses
-from outgate.search.ranking import Rank
 
 ExpandedPattern = tuple[Expansion, ...]
 ExpandedClause = list[ExpandedPattern]
 
 
 @dataclass(frozen=True, slots=True)
+class TermPlan:
+    """A tsquery is empty if the lexicon has no word that can match it."""
+
+    term: Term
+    word_tsquery: str
+    # Also matches completions, if the term may be unfinished.
+    prefix_tsquery: str
+
+
+@dataclass(frozen=True, slots=True)
 class QueryPlan:
-    org_id: str
-    terms: list[Term]
-    # One tsquery per term, then one for the exclusions. A rank that cannot match is left out.
-    conditions: dict[Rank, list[str]]
-    highlight_patterns: set[ExpandedPattern]
+    terms: list[TermPlan]
+    excluded_terms: list[TermPlan]
+    highlight_patterns: frozenset[ExpandedPattern]
 
 
 def build_plan(
@@ -33,23 +36,24 @@ def build_plan(
     prefix_indexes: Collection[int] = (),
     typo_indexes: Collection[int] = (),
 ) -> QueryPlan:
-    clauses_by_rank = {Rank.WORD: build_clauses(query.terms, (), typo_indexes)}
-    if prefix_indexes:
-        clauses_by_rank[Rank.PREFIX] = build_clauses(query.terms, prefix_indexes, typo_indexes)
-    excluded_patterns = [item for term in query.excluded_terms for item in build_clauses([term])[0]]
-    all_patterns = chain(excluded_patterns, *chain(*clauses_by_rank.values()))
-    expansions = expand_slots(org_id, chain(*all_patterns))
+    word_clauses = build_clauses(query.terms, (), typo_indexes)
+    prefix_clauses = build_clauses(query.terms, prefix_indexes, typo_indexes)
+    excluded_clauses = [build_clauses([term])[0] for term in query.excluded_terms]
+    patterns = list(dict.fromkeys(chain(*word_clauses, *prefix_clauses)))
+    expansions = expand_slots(org_id, chain(*patterns, *chain(*excluded_clauses)))
 
-    excluded_clause = expand_clause(excluded_patterns, expansions)
-    exclusions = [f"!{format_clause(org_id, excluded_clause)}"] if excluded_clause else []
-    plan = QueryPlan(org_id, query.terms, {}, set())
-    for rank, clauses in clauses_by_rank.items():
-        expanded_clauses = [expand_clause(clause, expansions) for clause in clauses]
-        if all(expanded_clauses):
-            parts = [format_clause(org_id, clause) for clause in expanded_clauses]
-            plan.conditions[rank] = (parts or [quote_lexeme(org_id, ANY_DOCUMENT_TAG)]) + exclusions
-            plan.highlight_patterns.update(*expanded_clauses)
-    return plan
+    def plan_term(term: Term, word_clause: Clause, prefix_clause: Clause) -> TermPlan:
+        return TermPlan(
+            term,
+            word_tsquery=format_clause(org_id, expand_clause(word_clause, expansions)),
+            prefix_tsquery=format_clause(org_id, expand_clause(prefix_clause, expansions)),
+        )
+
+    return QueryPlan(
+        list(map(plan_term, query.terms, word_clauses, prefix_clauses)),
+        list(map(plan_term, query.excluded_terms, excluded_clauses, excluded_clauses)),
+        frozenset(expand_clause(patterns, expansions)),
+    )
 
 
 def expand_clause(clause: Clause, expansions: dict[Slot, Expansion]) -> ExpandedClause:

@@ -4,49 +4,56 @@ from itertools import pairwise
 
 from outgate.conversations.access import Identity
 from outgate.search.folding import compact_text
-from outgate.search.identifiers import MIN_SUFFIX_LENGTH, build_reference_lexeme
-from outgate.search.lexemes import Tag, build_tag, format_any_lexeme, join_with_or
+from outgate.search.identifiers import build_reference_lexeme
+from outgate.search.lexemes import (
+    ANY_DOCUMENT_TAG,
+    Tag,
+    build_tag,
+    format_any_lexeme,
+    join_with_or,
+    quote_lexeme,
+)
+from outgate.search.linked_loads import format_linked_loads
 from outgate.search.models import SearchType
+from outgate.search.optional_terms import list_required_indexes
 from outgate.search.parser import Term
 from outgate.search.plan import QueryPlan
 from outgate.search.ranking import Rank
-from outgate.search.retrieval import find_hits
-from outgate.search.scope import Scope
-
-MAX_LINKED_LOAD_COUNT = 20
 
 
 def build_rank_queries(
     reader: Identity, plan: QueryPlan, search_type: SearchType
 ) -> dict[Rank, str]:
-    """Each tsquery includes the matches of the better ranks."""
-    conditions = dict(plan.conditions)
-    if Rank.WORD in conditions:
-        if lexemes := _list_identifier_lexemes(plan.terms, search_type):
-            has_identifier = format_any_lexeme(plan.org_id, lexemes)
-            conditions[Rank.IDENTIFIER] = [*conditions[Rank.WORD], has_identifier]
-        if search_type == SearchType.FILES:
-            conditions[Rank.PREFIX] = _include_linked_loads(reader, plan)
-    return {rank: " & ".join(parts) for rank, parts in conditions.items()}
+    """Each tsquery includes the better ranks' matches. A rank that cannot match is left out."""
+    terms = [item.term for item in plan.terms]
+    required_terms = [plan.terms[index] for index in list_required_indexes(terms, search_type)]
+    exclusions = [item.word_tsquery for item in plan.excluded_terms]
+    conditions = {
+        Rank.WORD: [item.word_tsquery for item in plan.terms],
+        Rank.RELAXED: [item.word_tsquery for item in required_terms],
+        Rank.PREFIX: [item.prefix_tsquery for item in required_terms],
+    }
+    if lexemes := _list_identifier_lexemes(terms, search_type):
+        has_identifier = format_any_lexeme(reader.org_id, lexemes)
+        conditions[Rank.IDENTIFIER] = [*conditions[Rank.WORD], has_identifier]
+    if search_type == SearchType.FILES:
+        linked_loads = format_linked_loads(reader, required_terms)
+        for rank in (Rank.RELAXED, Rank.PREFIX):
+            conditions[rank] = list(map(_add_alternative, conditions[rank], linked_loads))
+        excluded_identifiers = [item for item in plan.excluded_terms if not item.term.word]
+        exclusions += format_linked_loads(reader, excluded_identifiers)
+
+    any_document = [quote_lexeme(reader.org_id, ANY_DOCUMENT_TAG)]
+    negations = [f"!{tsquery}" for tsquery in exclusions if tsquery]
+    return {
+        rank: " & ".join((tsqueries or any_document) + negations)
+        for rank, tsqueries in conditions.items()
+        if all(tsqueries)
+    }
 
 
-def _include_linked_loads(reader: Identity, plan: QueryPlan) -> list[str]:
-    """Let the first identifier also match a file's load, which finds an illegible photo."""
-    conditions = list(plan.conditions[max(plan.conditions)])
-    index = next((index for index, term in enumerate(plan.terms) if _is_identifier(term)), None)
-    if index is None:
-        return conditions
-    load_queries = {Rank.WORD: plan.conditions[Rank.WORD][index]}
-    if hits := find_hits(Scope(reader), SearchType.LOADS, load_queries, MAX_LINKED_LOAD_COUNT):
-        has_load = format_any_lexeme(
-            plan.org_id, (build_tag(Tag.LOAD, hit.source_id) for hit in hits)
-        )
-        conditions[index] = join_with_or([conditions[index], has_load])
-    return conditions
-
-
-def _is_identifier(term: Term) -> bool:
-    return any(token.is_number and len(token.text) >= MIN_SUFFIX_LENGTH for token in term.tokens)
+def _add_alternative(tsquery: str, alternative: str) -> str:
+    return join_with_or([tsquery, alternative]) if alternative else tsquery
 
 
 def _list_identifier_lexemes(terms: list[Term], search_type: SearchType) -> list[str]:

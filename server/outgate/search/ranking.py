@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from enum import IntEnum
 from typing import NamedTuple
 
-CURSOR_PATTERN = r"^[01]_[0-2]_-?[0-9]{1,16}_.{1,200}$"
+CURSOR_PATTERN = r"^[01]_[0-3]_-?[0-9]{1,16}_.{1,200}$"
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 
@@ -12,7 +12,9 @@ MICROSECOND = timedelta(microseconds=1)
 class Rank(IntEnum):
     IDENTIFIER = 0
     WORD = 1
-    PREFIX = 2
+    # Without the query's optional words, or through a file's load.
+    RELAXED = 2
+    PREFIX = 3
 
 
 class Hit(NamedTuple):

@@ -97,6 +97,19 @@ def test_unreadable_content_changes_no_response(search, org, create_content):
     assert collect_responses(search) == responses_before
 
 
+def test_private_word_does_not_decide_whether_a_file_matches_through_its_load(
+    search, channel, user
+):
+    load = create_load(user.org, reference="DR-1012")
+    create_indexed_file(channel, user, "signed.jpg", load_id=load.id)
+    page_before = search.get_page("1012 sig", "files")
+    owner = create_user(user.org)
+
+    create_message(create_channel(owner, visibility="private"), owner, "sig")
+
+    assert search.get_page("1012 sig", "files") == page_before
+
+
 @pytest.mark.parametrize("path", ["/search", "/search/counts", "/search/suggestions"])
 @pytest.mark.parametrize("template", ["{}", "in:{}"])
 def test_private_channel_name_gets_the_response_of_an_unknown_name(search, org, template, path):

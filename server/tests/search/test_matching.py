@@ -124,3 +124,10 @@ def test_query_without_a_term_or_filter_finds_nothing(search, channel, user, que
     create_message(channel, user, "chassis")
 
     assert search.list_ids(query) == []
+
+
+def test_number_in_a_file_name_ranks_above_the_same_number_in_a_newer_file(search, channel, user):
+    named = create_indexed_file(channel, user, "BOL-4471.pdf")
+    newer = create_indexed_file(channel, user, "Delivery order.pdf", ["CMAU5044710"])
+
+    assert search.list_ids("4471", "files") == list_record_ids(named, newer)

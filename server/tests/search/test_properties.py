@@ -42,7 +42,7 @@ storable_texts = texts.filter(lambda text: "\x00" not in text)
 filters = st.builds("{}:{}".format, st.sampled_from(FilterName), texts)
 queries = st.lists(texts | filters, max_size=3).map(" ".join)
 
-CAMION_PATTERNS = [(Expansion(frozenset(["camion"])),)]
+CAMION_PATTERNS = frozenset([(Expansion(frozenset(["camion"])),)])
 camion_spellings = st.sampled_from(
     ["camion", "CAMIÓN", "camio\u0301n", "camion\u0303\u0301", "𝐜amion"]
 )
@@ -108,9 +108,21 @@ def test_highlights_are_ordered_and_never_separate_an_accent(text):
         (Expansion(frozenset([token.text])),) for token in tokenize_text(fold_characters(text))
     ]
 
-    highlights = highlight_text(text, patterns).highlights
+    highlights = highlight_text(text, frozenset(patterns)).highlights
 
     offsets = [offset for highlight in highlights for offset in (highlight.start, highlight.end)]
     remainders = [text.encode("utf-16-le")[2 * offset :].decode("utf-16-le") for offset in offsets]
     assert offsets == sorted(set(offsets))
     assert not any(unicodedata.combining(remainder[0]) for remainder in remainders if remainder)
+
+
+@property_settings
+@given(texts)
+def test_words_get_the_same_highlights_when_the_whole_text_is_tokenized(text):
+    phrase = (Expansion(frozenset(["b"])), Expansion(frozenset(["l"])))
+    word_patterns = frozenset([phrase, (Expansion(frozenset(), prefix="chas"),)])
+    absent_number = (Expansion(frozenset(["#absent1"])),)
+
+    expected = highlight_text(text, word_patterns | {absent_number})
+
+    assert highlight_text(text, word_patterns) == expected

@@ -9,6 +9,7 @@ import pytest
 from outgate.messages.service import delete_message
 from tests.support.factories import (
     create_channel,
+    create_customer,
     create_load,
     create_message,
     create_org,
@@ -18,7 +19,7 @@ from tests.support.factories import (
 from tests.support.search import SearchClient, create_indexed_action, create_indexed_file
 
 CASE_DIRECTORY = Path(__file__).parent / "cases"
-COLLECTION_NAMES = ["core", "extended"]
+COLLECTION_NAMES = ["core", "extended", "dispatcher"]
 
 
 def read_json_lines(name):
@@ -26,14 +27,21 @@ def read_json_lines(name):
     return [json.loads(line) for line in lines]
 
 
+def create_load_record(document, org):
+    fields = {name: document[name] for name in ("id", "reference", "container", "lane", "status")}
+    if "customer" in document:
+        create_customer(org, id=document["id"], name=document["customer"])
+    return create_load(org, customer_id=document["id"], **fields)
+
+
 def create_record(document, channel, author):
     match document["type"]:
         case "files":
-            pages = document.get("pages", [])
-            return create_indexed_file(channel, author, document["name"], pages, document["kind"])
+            name, kind, pages = document["name"], document["kind"], document.get("pages", [])
+            load_id = document.get("load")
+            return create_indexed_file(channel, author, name, pages, kind, load_id=load_id)
         case "loads":
-            fields = {name: document[name] for name in ("reference", "container", "lane", "status")}
-            return create_load(author.org, **fields)
+            return create_load_record(document, author.org)
         case "actions":
             return create_indexed_action(channel, author, document["summary"])
     message = create_message(channel, author, document["body"])
