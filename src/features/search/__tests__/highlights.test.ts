@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import {cutSnippet, foldForMatching, highlightTerms, splitSegments} from '../services/highlights';
+import {
+  cutSnippet,
+  foldForMatching,
+  highlightField,
+  highlightTerms,
+  splitSegments,
+} from '../services/highlights';
 
 const PROPERTY_OPTIONS = {seed: 4471, numRuns: 200};
 const texts = fc.string({
@@ -82,4 +88,17 @@ test('cuts a long text on both sides of its match', () => {
   const {text} = cutSnippet(highlightTerms(`${padding}reefer ${padding}`, ['reefer']));
 
   expect(text).toMatch(/^….{1,50}reefer.{1,110}…$/);
+});
+
+test.each([
+  ['4471', 'tghu8804471', 'TGHU 880447 1', ['447 1']],
+  ['edison', 'Newark-Edison', 'Newark → Edison', ['Edison']],
+  ['newark', 'Newark Foods', 'Newark Foods', ['Newark']],
+  ['foods', 'Newark-Edison', 'Newark → Edison', []],
+])('the highlights of %s follow %s to its formatted text', (term, field, formatted, expected) => {
+  const details = highlightTerms('tghu8804471 · Newark-Edison · Newark Foods', [term]);
+
+  const {text, highlights} = highlightField(details, field, formatted);
+
+  expect(highlights.map(({start, end}) => text.slice(start, end))).toEqual(expected);
 });

@@ -81,6 +81,36 @@ export function cutSnippet({text, highlights}: HighlightedText): HighlightedText
   };
 }
 
+/**
+ * Returns `formattedText` with the highlights that `fieldText` has in `content`. Formatting may
+ * change letter case and separators, as `CMAU 504471 0` does for `cmau5044710`.
+ */
+export function highlightField(
+  content: HighlightedText,
+  fieldText: string,
+  formattedText = fieldText,
+): HighlightedText {
+  const lowercaseText = content.text.toLowerCase();
+  const sourceIndexes = new Array<number>(formattedText.length).fill(-1);
+  let sourceIndex = content.text.indexOf(fieldText);
+  for (const {0: word, index} of formattedText.matchAll(/\S+/g)) {
+    const wordIndex = lowercaseText.indexOf(word.toLowerCase(), sourceIndex);
+    if (wordIndex >= 0 && fieldText.toLowerCase().includes(word.toLowerCase())) {
+      for (let offset = 0; offset < word.length; offset += 1) {
+        sourceIndexes[index + offset] = wordIndex + offset;
+      }
+      sourceIndex = wordIndex + word.length;
+    }
+  }
+  const highlights = content.highlights.flatMap(({start, end}) => {
+    const flags = sourceIndexes.map(index => index >= start && index < end);
+    return flags.includes(true)
+      ? {start: flags.indexOf(true), end: flags.lastIndexOf(true) + 1}
+      : [];
+  });
+  return {text: formattedText, highlights};
+}
+
 export function splitSegments({text, highlights}: HighlightedText): TextSegment[] {
   const offsets = [0, ...highlights.flatMap(({start, end}) => [start, end])];
   return offsets
