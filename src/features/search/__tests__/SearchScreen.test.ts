@@ -136,7 +136,11 @@ describe('results', () => {
   test.each([
     ['Conversation', {}, {conversationId: 'dispatch', messageId: 'message-1'}],
     ['Thread', {source: {parentId: 'parent'}}, {parentId: 'parent', messageId: 'message-1'}],
-    ['LoadDetail', {id: 'L1', type: 'loads', load: buildLoad()}, {loadId: 'L1'}],
+    [
+      'LoadDetail',
+      {id: 'L1', type: 'loads', load: buildLoad({stuckReason: 'Seal 88213'})},
+      {loadId: 'L1'},
+    ],
     [
       'FileViewer',
       {id: 'F1', type: 'files', file: buildFile(), pageNumber: 3},

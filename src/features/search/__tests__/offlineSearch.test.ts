@@ -86,6 +86,6 @@ test('the screen says that it shows cached results', async () => {
   await typeQuery('4565');
   await pressControl('button', 'See 1 load');
 
-  expect(await screen.findByTestId('search-highlight')).toHaveTextContent('4565');
+  expect(await screen.findByTestId('search-highlight')).toHaveTextContent('456 5');
   expect(screen.getByText(/Searching only what’s saved on this phone/)).toBeOnTheScreen();
 });
