@@ -5,11 +5,13 @@ from collections.abc import Sequence
 from outgate.search.models import SearchType
 from outgate.search.parser import Term
 
-ARTICLES = {"a", "an", "the", "all", "any"}
-# `s` is the second token of "where's".
-QUESTION_WORDS = {"where", "wheres", "what", "whats", "is", "s", "are", "show", "find", "me"}
-# Optional only between two terms, because they carry the meaning of "in gate" and "on hold".
-CONNECTING_WORDS = {"about", "and", "at", "by", "for", "from", "in", "of", "on", "to", "with"}
+# `s` is the second token of "where's" and "Bluefin's".
+FILLER_WORDS = {"a", "an", "the", "all", "any", "is", "are", "was", "s", "show", "find", "me"}
+QUESTION_WORDS = {"what", "whats", "when", "where", "wheres", "which", "who"}
+# Required as the first term, because they carry the meaning of "in gate" and "on hold".
+PREPOSITIONS = {"about", "at", "by", "for", "from", "in", "of", "on", "to", "with"}
+OPTIONAL_FIRST_WORDS = FILLER_WORDS | QUESTION_WORDS
+OPTIONAL_INNER_WORDS = OPTIONAL_FIRST_WORDS | PREPOSITIONS | {"and", "going", "number"}
 TYPE_NAMES = {
     SearchType.MESSAGES: {"message", "messages"},
     SearchType.FILES: {"file", "files", "doc", "docs", "document", "documents", "paperwork"},
@@ -22,17 +24,14 @@ def list_required_indexes(
     terms: Sequence[Term], search_type: SearchType | None = None
 ) -> list[int]:
     """Return every index if all of `terms` would be optional."""
-    words = [term.word for term in terms]
-    opening_words = ARTICLES | QUESTION_WORDS
 
     def is_optional(index: int) -> bool:
-        if search_type and words[index] in TYPE_NAMES[search_type]:
+        word = terms[index].word
+        if search_type and word in TYPE_NAMES[search_type]:
             return True
+        optional_words = OPTIONAL_INNER_WORDS if index > 0 else OPTIONAL_FIRST_WORDS
         # The last word can be the start of a longer one.
-        if index == len(words) - 1:
-            return False
-        is_connecting = index > 0 and words[index] in CONNECTING_WORDS | ARTICLES
-        return is_connecting or opening_words.issuperset(words[: index + 1])
+        return word in optional_words and index < len(terms) - 1
 
     indexes = range(len(terms))
     return [index for index in indexes if not is_optional(index)] or list(indexes)

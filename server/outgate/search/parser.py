@@ -39,7 +39,8 @@ IDENTIFIER_INTRODUCTION = re.compile(
     r"""
     (?<!\S) (?:the\s+)?
     (?: (?:(?:box|can|container|load|one)\s+)? (?:that\s+)? end(?:s|ing) (?:\s+(?:in|with))?
-      | (?:box|container|load|ref|reference) (?:\s+(?:number|no\.?))? )
+      | last \s+ (?:4|four) (?:\s+digits)?
+      | (?:box|cntr|container|load|ref|reference) (?:\s+(?:number|no\.?))? )
     \s+ (?= \#?[ ]? \d{4} | [a-z]{1,4}-?\d{3} | [a-z]{3}[uz][ ]\d{3} )
     """,
     re.VERBOSE | re.IGNORECASE,

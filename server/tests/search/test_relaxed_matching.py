@@ -46,3 +46,10 @@ def test_file_is_found_through_its_load(search, photo, query):
 @pytest.mark.usefixtures("photo")
 def test_letters_inside_a_customer_name_do_not_find_its_files(search):
     assert search.list_ids("seal pod", "files") == []
+
+
+@pytest.mark.parametrize("query", ["last 4 4565", "bluefin's seal", "seal number 718264"])
+def test_words_around_a_name_or_number_need_not_match(search, channel, user, query):
+    message = create_message(channel, user, "Bluefin MSKU1234565, seal 718264")
+
+    assert search.list_ids(query) == list_record_ids(message)
