@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 import requests
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from outgate.carrier_platform.accounting import AccountingClient
 from outgate.extensions import celery, db
@@ -14,6 +14,11 @@ from outgate.operators.tools import emails
 from tests.support.factories import build_auth_headers
 from tests.support.jobs import run_pending_jobs
 from tests.support.operators import list_detention_amounts
+from tests.support.polling import wait_until
+
+IS_BLOCKING_QUERY = text(
+    "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 @pytest.fixture
@@ -66,10 +71,21 @@ def test_redelivered_task_adds_one_charge(channel, action, ledger):
     assert list_detention_amounts(ledger) == [17000]
 
 
-def test_concurrent_approvals_of_a_repeated_request_add_one_charge(channel, action, ledger):
+def test_concurrent_approvals_of_a_repeated_request_add_one_charge(
+    channel, action, ledger, monkeypatch
+):
     channel.post_decision(channel.request_action("@billing add detention"))
     channel.post_decision(action)
     job_ids = db.session.scalars(select(Job.id).filter_by(task_name="operators.run_action")).all()
+    add_charge, writing_clients = AccountingClient.add_charge, []
+
+    def add_charge_after_other_worker(client, *arguments):
+        """Wait until the other worker is about to write too, or is blocked."""
+        writing_clients.append(client)
+        wait_until(lambda: len(writing_clients) == 2 or db.session.scalar(IS_BLOCKING_QUERY))
+        return add_charge(client, *arguments)
+
+    monkeypatch.setattr(AccountingClient, "add_charge", add_charge_after_other_worker)
 
     with ThreadPoolExecutor() as executor:
         list(executor.map(celery.tasks["operators.run_action"], map(str, job_ids)))
