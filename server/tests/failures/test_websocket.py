@@ -2,7 +2,6 @@
 
 import socket
 import struct
-import time
 from uuid import uuid4
 
 import pytest
@@ -14,13 +13,13 @@ from outgate.realtime.presence import has_open_socket
 from outgate.realtime.websocket import MAX_FRAME_BYTES, MAX_UNHANDLED_FRAMES
 from tests.support.alerts import fetch_json
 from tests.support.api_process import (
-    TIMEOUT_SECONDS,
     open_websocket,
     receive_event,
     run_api_process,
     send_event,
 )
 from tests.support.factories import create_channel, create_token, create_user
+from tests.support.polling import wait_until
 
 
 @pytest.fixture(scope="module")
@@ -42,13 +41,6 @@ def send_messages(connection, channel, bodies):
         payload = {"clientId": uuid4().hex, "conversationId": str(channel.id), "body": body}
         send_event(connection, "message:send", payload)
     return [receive_event(connection, "message:ack") for _ in bodies]
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"condition is false after {TIMEOUT_SECONDS} s"
-        time.sleep(0.1)
 
 
 def test_burst_is_acknowledged_in_order(api_port, user):
