@@ -2,16 +2,16 @@ import {useEffect, useMemo} from 'react';
 
 import {getErrorMessage} from '@core/api/errorMessages';
 import {api, type AlertKind, type AlertPage, type ListAlertsApiArg} from '@core/api/generated';
+import {buildNextPage, CURSOR_PAGING} from '@core/api/paging';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {syncAlerts} from '../services/alertSync';
 import {selectLatestPage, selectPendingReadIds} from '../state/alertsSlice';
 
-// The code generator does not emit infinite queries.
 const pagedApi = api.enhanceEndpoints({addTagTypes: ['AlertPages']}).injectEndpoints({
   endpoints: build => ({
     listAlertPages: build.infiniteQuery<AlertPage, {kind?: AlertKind}, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions: CURSOR_PAGING,
       providesTags: ['AlertPages'],
       query: ({queryArg: {kind}, pageParam}) => ({
         url: '/alerts',
@@ -42,12 +42,6 @@ export function useAlertList(kind: AlertKind | undefined) {
     return [...items.filter(alert => !alert.read), ...items.filter(alert => alert.read)];
   }, [currentData, kind, latestPage, pendingReadIds]);
 
-  function loadNextPage() {
-    if (result.hasNextPage && !result.isFetching) {
-      result.fetchNextPage();
-    }
-  }
-
   // With no next page, the cache holds every alert, so an empty list is the true answer.
   const isComplete = currentData !== undefined || latestPage?.nextCursor === null;
   return {
@@ -55,8 +49,6 @@ export function useAlertList(kind: AlertKind | undefined) {
     isLoading: !isComplete && result.isFetching,
     errorMessage: !isComplete && result.error ? getErrorMessage(result.error) : undefined,
     refresh: () => Promise.all([result.refetch(), dispatch(syncAlerts())]),
-    isLoadingNextPage: result.isFetchingNextPage,
-    hasNextPageError: result.isFetchNextPageError,
-    loadNextPage,
+    nextPage: buildNextPage(result),
   };
 }

@@ -6,7 +6,6 @@ import {Chip} from '@shared/components/Chip';
 import {ChipRow} from '@shared/components/ChipRow';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
 import {ListFallback} from '@shared/components/ListFallback';
-import {NextPageFooter} from '@shared/components/NextPageFooter';
 import {Screen} from '@shared/components/Screen';
 import {SectionedCardList} from '@shared/components/SectionedCardList';
 import {StackHeader} from '@shared/components/StackHeader';
@@ -59,14 +58,7 @@ export function AlertsScreen({navigation, route}: RootScreenProps<'Alerts'>) {
             />
           </ListFallback>
         }
-        ListFooterComponent={
-          <NextPageFooter
-            isLoading={list.isLoadingNextPage}
-            hasError={list.hasNextPageError}
-            onRetry={list.loadNextPage}
-          />
-        }
-        onEndReached={list.loadNextPage}
+        nextPage={list.nextPage}
         onRefresh={list.refresh}
       />
     </Screen>

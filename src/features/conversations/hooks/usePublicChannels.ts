@@ -2,16 +2,16 @@ import {useMemo} from 'react';
 
 import {getErrorMessage} from '@core/api/errorMessages';
 import {api, type ConversationPage, type ListConversationsApiArg} from '@core/api/generated';
+import {buildNextPage, CURSOR_PAGING} from '@core/api/paging';
 
 import {useSearchQuery} from './useSearchQuery';
 
 const PAGE_SIZE = 40;
 
-// The code generator does not emit infinite queries.
 const {useListPublicChannelsInfiniteQuery} = api.injectEndpoints({
   endpoints: build => ({
     listPublicChannels: build.infiniteQuery<ConversationPage, string, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({queryArg: name, pageParam}) => ({
         url: '/conversations',
         params: {
@@ -32,12 +32,6 @@ export function usePublicChannels() {
   const pages = (result.isFetching ? data : currentData)?.pages;
   const channels = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
 
-  function loadNextPage() {
-    if (result.hasNextPage && !result.isFetching) {
-      result.fetchNextPage();
-    }
-  }
-
   return {
     channels,
     query,
@@ -45,8 +39,6 @@ export function usePublicChannels() {
     isLoading: result.isFetching,
     errorMessage: result.error && getErrorMessage(result.error),
     refetch: result.refetch,
-    isLoadingNextPage: result.isFetchingNextPage,
-    hasNextPageError: result.isFetchNextPageError,
-    loadNextPage,
+    nextPage: buildNextPage(result),
   };
 }

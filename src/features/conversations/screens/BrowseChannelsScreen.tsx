@@ -7,7 +7,6 @@ import {Button} from '@shared/components/Button';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
 import {KeyboardAvoidingScreen} from '@shared/components/KeyboardAvoidingScreen';
 import {ListFallback} from '@shared/components/ListFallback';
-import {NextPageFooter} from '@shared/components/NextPageFooter';
 import {SectionedCardList} from '@shared/components/SectionedCardList';
 
 import {PublicChannelRow} from '../components/PublicChannelRow';
@@ -57,14 +56,7 @@ export function BrowseChannelsScreen({navigation}: RootScreenProps<'BrowseChanne
             </EmptyListNotice>
           </ListFallback>
         }
-        ListFooterComponent={
-          <NextPageFooter
-            isLoading={list.isLoadingNextPage}
-            hasError={list.hasNextPageError}
-            onRetry={list.loadNextPage}
-          />
-        }
-        onEndReached={list.loadNextPage}
+        nextPage={list.nextPage}
         onRefresh={list.refetch}
       />
     </KeyboardAvoidingScreen>

@@ -1,8 +1,8 @@
 import type {ApiError} from '@core/api/ApiError';
 import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {coalesceSync} from '@core/api/coalesceSync';
-import {fetchAllPages} from '@core/api/fetchAllPages';
 import {api} from '@core/api/generated';
+import {fetchAllPages} from '@core/api/paging';
 import {getServerEventAction, syncRequested} from '@core/realtime/actions';
 import {selectIsSignedIn} from '@features/auth';
 import type {AppThunk, StartListening} from '@store/types';

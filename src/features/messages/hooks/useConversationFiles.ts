@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import {getErrorCode, getErrorMessage} from '@core/api/errorMessages';
 import {api, type ListConversationFilesApiArg, type PostedFilePage} from '@core/api/generated';
+import {buildNextPage, CURSOR_PAGING} from '@core/api/paging';
 import {selectConversation} from '@features/conversations';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -13,11 +14,10 @@ interface FileListKey {
   revision: number | undefined;
 }
 
-// The code generator does not emit infinite queries.
 const {useListFilePagesInfiniteQuery} = api.injectEndpoints({
   endpoints: build => ({
     listFilePages: build.infiniteQuery<PostedFilePage, FileListKey, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions: CURSOR_PAGING,
       serializeQueryArgs: ({queryArgs: {conversationId}}) => ({conversationId}),
       query: ({queryArg: {conversationId}, pageParam}) => ({
         url: `/conversations/${conversationId}/files`,
@@ -41,8 +41,6 @@ export function useConversationFiles(conversationId: string) {
     isLoading: result.isFetching && !pages,
     errorMessage: error && getErrorMessage(error),
     refetch: result.refetch,
-    isLoadingNextPage: result.isFetchingNextPage,
-    hasNextPageError: result.isFetchNextPageError,
-    loadNextPage: () => result.hasNextPage && !result.isFetching && result.fetchNextPage(),
+    nextPage: buildNextPage(result),
   };
 }

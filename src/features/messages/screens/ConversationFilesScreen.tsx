@@ -7,7 +7,6 @@ import {PostedFileRow} from '@features/loads';
 import type {RootScreenProps} from '@navigation/types';
 import {EmptyListNotice} from '@shared/components/EmptyListNotice';
 import {ListFallback} from '@shared/components/ListFallback';
-import {NextPageFooter} from '@shared/components/NextPageFooter';
 import {Screen} from '@shared/components/Screen';
 import {SectionedCardList} from '@shared/components/SectionedCardList';
 import {StackHeader} from '@shared/components/StackHeader';
@@ -44,14 +43,7 @@ export function ConversationFilesScreen({navigation, route}: RootScreenProps<'Co
             />
           </ListFallback>
         }
-        ListFooterComponent={
-          <NextPageFooter
-            isLoading={list.isLoadingNextPage}
-            hasError={list.hasNextPageError}
-            onRetry={list.loadNextPage}
-          />
-        }
-        onEndReached={list.loadNextPage}
+        nextPage={list.nextPage}
         onRefresh={list.refetch}
       />
     </Screen>
