@@ -4,14 +4,14 @@ const path = require('node:path');
 const baseConfig = require('./jest.base.config');
 
 const SOURCE_DIRECTORY = path.join(__dirname, 'src');
-const RENDERER_IMPORT_PATTERN = /@testing-library\/react-native|\/render[A-Z]/;
+const RENDERING_PATTERN = /\brender\w*\(|\bscreen\.\w/;
 
-/** A screen test imports Testing Library or a `render…` helper. */
+/** A screen test calls a `render…` function or queries `screen`. Other tests run only as iOS. */
 function listScreenTests() {
   return readdirSync(SOURCE_DIRECTORY, {recursive: true})
     .filter(relativePath => /\.test\.tsx?$/.test(relativePath))
     .map(relativePath => path.join(SOURCE_DIRECTORY, relativePath))
-    .filter(testPath => RENDERER_IMPORT_PATTERN.test(readFileSync(testPath, 'utf8')));
+    .filter(testPath => RENDERING_PATTERN.test(readFileSync(testPath, 'utf8')));
 }
 
 module.exports = {
