@@ -6,6 +6,7 @@ from flask import Flask
 from flask_cors import CORS
 from jwt import Key
 from kombu import Queue
+from pydantic_core import from_json
 from socketio import Manager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -23,6 +24,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
         "pool_size": 15,
+        "json_deserializer": from_json,
         # Parameters hold message text, which must not reach the logs.
         "hide_parameters": True,
         "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},

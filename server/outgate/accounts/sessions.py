@@ -62,9 +62,13 @@ def load_token_user(_header: object, claims: TokenClaims) -> User | None:
 
 
 def find_ended_session_ids(session_ids: Collection[UUID]) -> set[UUID]:
-    is_listed = AuthSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
-    statement = select(AuthSession.id).join(User).where(is_listed, _IS_SESSION_VALID)
-    return set(session_ids) - set(db.session.scalars(statement))
+    listed_ids = literal(list(session_ids), ARRAY(Uuid))
+    valid_ids = (
+        select(AuthSession.id)
+        .join(User)
+        .where(AuthSession.id == any_(listed_ids), _IS_SESSION_VALID)
+    )
+    return set(db.session.scalars(select(func.unnest(listed_ids)).except_(valid_ids)))
 
 
 def delete_ended_sessions() -> None:

@@ -7,7 +7,7 @@ from functools import partial
 from uuid import UUID, uuid4
 
 from pydantic import JsonValue
-from sqlalchemy import case, select
+from sqlalchemy import case, insert, select
 
 from outgate.database import get_utc_now
 from outgate.extensions import celery, db
@@ -23,6 +23,8 @@ MAX_JOB_ATTEMPTS = 30
 REENQUEUE_DELAY = timedelta(seconds=10)
 ENQUEUE_BATCH_SIZE = 1000
 
+_INSERT_JOB = insert(Job)
+
 
 def _send_tasks(tasks: list[tuple[str, UUID]]) -> None:
     for task_name, job_id in tasks:
@@ -34,12 +36,17 @@ task_writer = RedisWriter(_send_tasks)
 
 def schedule_job(task_name: str, *, delay: timedelta | None = None, **arguments: JsonValue) -> None:
     """Run the function registered as `task_name` once the current transaction has committed."""
-    job = Job(id=uuid4(), task_name=task_name, arguments=arguments, request_id=get_request_id())
-    db.session.add(job)
-    if delay:
-        job.next_enqueue_at = get_utc_now() + delay
-    else:
-        _enqueue_job(job)
+    job_id = uuid4()
+    row = {
+        "id": job_id,
+        "task_name": task_name,
+        "arguments": arguments,
+        "request_id": get_request_id(),
+        "next_enqueue_at": get_utc_now() + (delay or REENQUEUE_DELAY),
+    }
+    db.session.connection().execute(_INSERT_JOB, row)
+    if not delay:
+        _send_task_after_commit(task_name, job_id)
 
 
 def enqueue_due_jobs(queue_name: QueueName, due_at: datetime) -> None:
@@ -74,4 +81,8 @@ def retry_job(job: Job) -> None:
 
 def _enqueue_job(job: Job) -> None:
     job.next_enqueue_at = get_utc_now() + REENQUEUE_DELAY
-    run_after_commit(partial(task_writer.submit_item, (job.task_name, job.id)))
+    _send_task_after_commit(job.task_name, job.id)
+
+
+def _send_task_after_commit(task_name: str, job_id: UUID) -> None:
+    run_after_commit(partial(task_writer.submit_item, (task_name, job_id)))
