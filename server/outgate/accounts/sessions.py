@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, exists, literal, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, exists, func, literal, select
 
 from outgate.accounts.models import AuthSession, User
 from outgate.database import get_utc_now
