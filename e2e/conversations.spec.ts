@@ -18,6 +18,23 @@ test('a driver finds a public channel and joins it', async ({org, openApp, conne
   await expect(getConversationRow(page, 'yard')).toBeVisible();
 });
 
+test('acceptance check 2: Browse channels hides a private channel from a non-member', async ({
+  org,
+  openApp,
+  connectUser,
+}) => {
+  const dispatcher = await connectUser(org.dispatcher);
+  await dispatcher.createChannel({name: 'Lane-Newark', visibility: 'private'});
+  await dispatcher.createChannel({name: 'Lane-Edison'});
+  const page = await openApp(org.admin);
+  await openConversationsTab(page);
+
+  await clickButton(page, 'Browse channels');
+
+  await expect(page.getByText('Lane-Edison')).toBeVisible();
+  await expect(page.getByText('Lane-Newark')).toBeHidden();
+});
+
 test('a new DM reaches its recipient with its first message', async ({org, openApp}) => {
   const [sender, recipient] = await Promise.all([openApp(org.dispatcher), openApp(org.driver)]);
   await Promise.all([sender, recipient].map(openConversationsTab));

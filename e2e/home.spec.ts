@@ -1,5 +1,5 @@
 import {openAlerts} from './support/alertActions';
-import {disconnectNetwork} from './support/appActions';
+import {disconnectNetwork, waitForStoredText} from './support/appActions';
 import {expect, test} from './support/fixtures';
 
 function getLoadCards(page) {
@@ -61,9 +61,8 @@ test('Home and Alerts are readable after an offline restart', async ({
   const channel = await billing.createChannel();
   await billing.sendMessage(channel.id, 'Bluefin is on credit hold', {escalation: {}});
   const page = await openApp(org.dispatcher);
-  for (const key of ['persist:home', 'persist:alerts']) {
-    await page.waitForFunction(name => sessionStorage.getItem(name)?.includes('credit hold'), key);
-  }
+  await waitForStoredText(page, 'home', 'credit hold');
+  await waitForStoredText(page, 'alerts', 'credit hold');
   await page.waitForFunction(() => /fetchedAt":"\d/.test(sessionStorage.getItem('persist:loads')));
 
   await disconnectNetwork(page);

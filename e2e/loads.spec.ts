@@ -1,4 +1,4 @@
-import {disconnectNetwork} from './support/appActions';
+import {disconnectNetwork, waitForStoredText} from './support/appActions';
 import {clickButton} from './support/conversationActions';
 import {getCard, openLoad, openLoadsTab} from './support/fileActions';
 import {expect, test} from './support/fixtures';
@@ -74,9 +74,7 @@ test('loads stay readable, with their age, after an offline restart', async ({or
   const page = await openApp(org.dispatcher);
   await openLoad(page, 'DR-1001');
   await expect(page.getByText('No POD')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => sessionStorage.getItem('persist:loads')))
-    .toContain('DR-1001');
+  await waitForStoredText(page, 'loads', 'DR-1001');
 
   await disconnectNetwork(page);
   await page.reload();

@@ -1,18 +1,6 @@
-import type {Page} from '@playwright/test';
-
-import {disconnectNetwork, reconnectNetwork} from './support/appActions';
+import {disconnectNetwork, reconnectNetwork, waitForStoredText} from './support/appActions';
 import {expect, test} from './support/fixtures';
 import {getComposer, getMessageRow, openConversation, sendText} from './support/messagingActions';
-
-async function waitForStoredText(page: Page, sliceKey: string, text: string): Promise<void> {
-  const readEntries = () => page.evaluate(() => Object.entries<string>(sessionStorage));
-  await expect
-    .poll(
-      async () =>
-        (await readEntries()).find(([key]) => key.endsWith(`persist:${sliceKey}`))?.[1] ?? '',
-    )
-    .toContain(text);
-}
 
 test('acceptance check 7: two messages sent offline are pending, then send in order', async ({
   org,

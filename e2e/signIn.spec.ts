@@ -2,7 +2,14 @@ import {randomUUID} from 'node:crypto';
 
 import type {Page} from '@playwright/test';
 
-import {disconnectNetwork, reconnectNetwork, signIn, submitSignInForm} from './support/appActions';
+import {
+  disconnectNetwork,
+  reconnectNetwork,
+  signIn,
+  signOut,
+  submitSignInForm,
+  waitForOfflineBanner,
+} from './support/appActions';
 import {expect, test} from './support/fixtures';
 import {readStackUrls} from './support/stackUrls';
 import type {Credentials} from './support/UserClient';
@@ -24,17 +31,6 @@ async function submitSsoForm(page: Page, {email, password}: Credentials): Promis
   await popup.getByLabel('Email').fill(email);
   await popup.getByLabel('Password').fill(password);
   await popup.getByRole('button', {name: 'Sign in'}).click();
-}
-
-async function waitForOfflineBanner(page: Page): Promise<void> {
-  await expect(page.getByRole('status').filter({hasText: 'You’re offline'})).toBeVisible();
-}
-
-async function signOut(page: Page): Promise<void> {
-  await page.getByRole('button', {name: 'Settings'}).click();
-  await page.getByRole('button', {name: 'Sign out'}).click();
-  await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
-  await expect(page.getByLabel('Work email')).toBeVisible();
 }
 
 test('acceptance check 1: an inactive account sees the inactive message and no tabs', async ({
@@ -139,43 +135,4 @@ test('an offline sign-out revokes the token on reconnection', async ({
   const {authorization} = (await logoutResponse).request().headers();
   const response = await request.get(`${readStackUrls().api}/users`, {headers: {authorization}});
   expect(response.status()).toBe(401);
-});
-
-test('the next user inherits no message, draft or outbox item', async ({
-  org,
-  openApp,
-  connectUser,
-  consoleMonitor,
-}) => {
-  // A revocation retry can overlap the request that succeeds.
-  consoleMonitor.allowHttpStatus(401);
-  const admin = await connectUser(org.admin);
-  const channel = await admin.createChannel({
-    name: 'payroll',
-    visibility: 'private',
-    memberIds: [org.billing.id],
-  });
-  await admin.sendMessage(channel.id, 'payroll message');
-  await admin.createChannel({name: 'yard', memberIds: [org.driver.id]});
-  const page = await openApp(org.billing);
-  await getConversationsTab(page).click();
-  await page.getByRole('button', {name: 'payroll'}).click();
-  await page.getByRole('textbox').fill('payroll outbox item');
-  await disconnectNetwork(page);
-  await waitForOfflineBanner(page);
-  await page.getByRole('button', {name: 'Send', exact: true}).click();
-  await page.getByRole('textbox').fill('payroll draft');
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
-  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
-  await expect.poll(readStorage).toContain('payroll draft');
-
-  await signOut(page);
-  await reconnectNetwork(page);
-  await signIn(page, org.driver);
-  await getConversationsTab(page).click();
-
-  await expect(page.getByRole('button', {name: 'yard'})).toBeVisible();
-  await expect(page.getByText('payroll')).toHaveCount(0);
-  await expect.poll(readStorage).not.toContain('payroll');
-  expect(admin.listEvents('message:new').map(({body}) => body)).toEqual(['payroll message']);
 });

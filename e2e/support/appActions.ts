@@ -29,3 +29,20 @@ export async function reconnectNetwork(page: Page): Promise<void> {
   await page.context().setOffline(false);
   await page.unroute(`${readStackUrls().preview}/**`);
 }
+
+export async function waitForOfflineBanner(page: Page): Promise<void> {
+  await expect(page.getByRole('status').filter({hasText: 'You’re offline'})).toBeVisible();
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await page.getByRole('button', {name: 'Settings'}).click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
+  await expect(page.getByLabel('Work email')).toBeVisible();
+}
+
+export async function waitForStoredText(page: Page, sliceKey: string, text: string): Promise<void> {
+  await expect
+    .poll(() => page.evaluate(key => sessionStorage.getItem(key) ?? '', `persist:${sliceKey}`))
+    .toContain(text);
+}
