@@ -18,6 +18,8 @@ from outgate.voice.stream import VoiceStream
 
 logger = logging.getLogger(__name__)
 
+MAX_STREAMS_PER_USER = 3
+
 
 class StreamRegistry:
     def __init__(self) -> None:
@@ -60,13 +62,18 @@ class StreamRegistry:
             self.send_heartbeats()
 
     def _require_capacity(self, connection: Connection) -> None:
-        """A stream that replaces one of the same user's, as in a resume, reuses its slot."""
+        """A user's streams share one slot, because all but the newest are about to close."""
         users = [stream.connection.user for stream in self._streams.values()]
         max_sessions = get_settings().voice_max_sessions
-        if len(users) - (connection.user in users) >= max_sessions:
+        if len({*users, connection.user}) > max_sessions:
             raise UnavailableError(
                 ErrorCode.VOICE_BUSY,
                 f"This process runs VOICE_MAX_SESSIONS={max_sessions} sessions",
+            )
+        if users.count(connection.user) >= MAX_STREAMS_PER_USER:
+            raise UnavailableError(
+                ErrorCode.VOICE_BUSY,
+                f"The user has MAX_STREAMS_PER_USER={MAX_STREAMS_PER_USER} unclosed streams",
             )
 
 

@@ -32,13 +32,13 @@ FAILURE_REASONS = {VoiceEndReason.CONNECTION_LOST, VoiceEndReason.RECOGNIZER_FAI
 def open_session(connection: Connection, request: VoiceStartRequest) -> VoiceSession:
     """Start or resume a session on this socket. A session that cannot resume is returned ended."""
     _lock_command_dm(connection.user, request.conversation_id)
+    session = db.session.get(VoiceSession, (connection.user.id, request.session_id))
     if active_session := find_active_session(request.conversation_id):
         if _has_timed_out(active_session):
             end_session(active_session, VoiceEndReason.CONNECTION_LOST)
-        elif active_session.id != request.session_id:
+        elif session is None:
             end_session(active_session, VoiceEndReason.REPLACED)
 
-    session = db.session.get(VoiceSession, (connection.user.id, request.session_id))
     session = session or VoiceSession(
         user_id=connection.user.id, id=request.session_id, conversation_id=request.conversation_id
     )
@@ -61,8 +61,8 @@ def lock_session(user_id: str, session_id: str) -> VoiceSession:
     return session
 
 
-def set_muted(session: VoiceSession, is_muted: bool) -> None:
-    if not session.ended_at:
+def set_muted(connection: Connection, session: VoiceSession, is_muted: bool) -> None:
+    if not session.ended_at and session.socket_id == connection.socket_id:
         session.state = VoiceState.MUTED if is_muted else VoiceState.LIVE
         _publish_state(session)
 

@@ -52,7 +52,7 @@ class VoiceStream:
         if is_muted:
             self._recognizer.finish_utterance()
         if self._is_ready:
-            service.set_muted(self._lock_session(), is_muted)
+            service.set_muted(self.connection, self._lock_session(), is_muted)
 
     def close(self, end_reason: VoiceEndReason | None) -> None:
         if not self._is_closing:
@@ -62,10 +62,14 @@ class VoiceStream:
 
     def send_heartbeat(self) -> None:
         """Keep the session alive, and apply the changes that other processes made to it."""
-        is_connected = self.connection.socket_id in connections_by_socket_id
-        session = is_connected and service.record_heartbeat(self.connection, self._session_id)
-        if not session:
+        if self.connection.socket_id not in connections_by_socket_id:
             self.close(None)
+            return
+        session = service.record_heartbeat(self.connection, self._session_id)
+        if session is None:
+            # Until READY, the transaction that opened the session may be uncommitted.
+            if self._is_ready:
+                self.close(None)
             return
         self._recognizer.set_load_expected(session.is_load_expected)
         heartbeat = VoiceHeartbeatSchema(
@@ -88,7 +92,7 @@ class VoiceStream:
         match result.kind:
             case ResultKind.READY:
                 self._is_ready = True
-                service.set_muted(self._lock_session(), self._is_muted)
+                service.set_muted(self.connection, self._lock_session(), self._is_muted)
             case ResultKind.FINAL if result.text:
                 service.post_utterance(self.connection.user, self._lock_session(), result.text)
             case ResultKind.PARTIAL | ResultKind.FINAL:

@@ -5,6 +5,7 @@ from queue import Queue
 import pytest
 
 from benchmarks.voice.audio import build_recording, synthesize_speech
+from outgate.voice.recognition import process
 from outgate.voice.recognition.interface import (
     BYTES_PER_SECOND,
     RecognitionResult,
@@ -15,6 +16,7 @@ from outgate.voice.recognition.interface import (
 from outgate.voice.recognition.process import MAX_QUEUED_COMMANDS, ProcessRecognizer
 
 RESULT_TIMEOUT_SECONDS = 120
+PIPE_OVERFLOW_BYTES = 2 * 1024 * 1024
 VOCABULARY = Vocabulary(
     phrases=[],
     load_references=[f"DR-{number}" for number in range(1001, 1041)],
@@ -22,6 +24,19 @@ VOCABULARY = Vocabulary(
     customers=["Bluefin Foods"],
     people=[],
 )
+
+
+@pytest.fixture
+def results():
+    return Queue()
+
+
+@pytest.fixture
+def unresponsive_recognizer(results, monkeypatch):
+    monkeypatch.setattr(process, "EXIT_TIMEOUT_SECONDS", 0)
+    recognizer = ProcessRecognizer(VOCABULARY, results.put, "tests.voice.unresponsive_worker")
+    yield recognizer
+    recognizer.close()
 
 
 def recognize_audio(pcm, vocabulary=VOCABULARY):
@@ -62,19 +77,22 @@ def test_org_without_records_is_transcribed():
     assert texts == ["What's stuck?"]
 
 
-def test_crash_is_reported_as_closed():
-    results = Queue()
-
+def test_crash_is_reported_as_closed(results):
     ProcessRecognizer(VOCABULARY, results.put, worker_module="outgate.voice.missing_module")
 
     assert results.get(timeout=RESULT_TIMEOUT_SECONDS).kind == ResultKind.CLOSED
 
 
-def test_audio_past_the_queue_limit_is_refused():
-    recognizer = ProcessRecognizer(VOCABULARY, Queue().put)
+def test_close_kills_a_child_that_does_not_read_its_input(unresponsive_recognizer, results):
+    unresponsive_recognizer.add_audio(bytes(PIPE_OVERFLOW_BYTES))
+
+    unresponsive_recognizer.close()
+
+    assert results.get(timeout=RESULT_TIMEOUT_SECONDS).kind == ResultKind.CLOSED
+
+
+def test_audio_past_the_queue_limit_is_refused(unresponsive_recognizer):
     chunks = [bytes(BYTES_PER_SECOND // 10)] * MAX_QUEUED_COMMANDS * 10
 
     with pytest.raises(RecognizerOverloadError):
-        list(map(recognizer.add_audio, chunks))
-
-    recognizer.close()
+        list(map(unresponsive_recognizer.add_audio, chunks))

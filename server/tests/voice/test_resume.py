@@ -32,11 +32,30 @@ def test_session_resumes_muted(voice, start_voice, user):
     assert resumed_voice.get_session()["state"] == "muted"
 
 
-def test_session_resumes_at_the_session_cap(voice, start_voice, org, user, settings):
-    for _ in range(settings.voice_max_sessions - 1):
-        start_voice(create_user(org))
+def test_every_session_resumes_at_the_session_cap(start_voice, org, settings):
+    users = [create_user(org) for _ in range(settings.voice_max_sessions)]
+    for user in users:
+        start_voice(user, session_id="session-1")
 
-    assert start_voice(user, session_id=voice.session_id).get_session()["state"] == "live"
+    clients = [start_voice(user, session_id="session-1") for user in users]
+
+    assert [code for client in clients for code in client.list_error_codes()] == []
+
+
+def test_resume_of_a_replaced_session_leaves_the_new_session_live(voice, start_voice, user):
+    new_voice = start_voice(user)
+
+    start_voice(user, session_id=voice.session_id)
+
+    assert new_voice.get_session()["state"] == "live"
+
+
+def test_previous_sockets_recognizer_does_not_unmute_a_resumed_session(voice, start_voice, user):
+    resumed_voice = start_voice(user, session_id=voice.session_id, muted=True)
+
+    voice.recognizer.emit_result(ResultKind.READY)
+
+    assert resumed_voice.get_session()["state"] == "muted"
 
 
 def test_resume_after_12_seconds_fails_the_session(voice, start_voice, user, time_machine):

@@ -6,8 +6,11 @@ from sqlalchemy import event
 from outgate.extensions import db
 from outgate.loads.models import LoadStatus
 from outgate.operators.models import OperatorDomain
+from outgate.realtime import handlers
+from outgate.transaction import commit_transaction
 from outgate.voice import vocabulary
 from outgate.voice.recognition.interface import ResultKind
+from outgate.voice.registry import MAX_STREAMS_PER_USER, stream_registry
 from outgate.voice.schemas import MAX_CHUNK_BYTES
 from tests.support.factories import create_dm, create_load, create_org, create_user, get_operator
 from tests.support.voice import VoiceClient, send_heartbeats
@@ -52,6 +55,37 @@ def test_start_past_the_session_cap_is_refused_as_busy(start_voice, org, setting
         start_voice(create_user(org))
 
     assert start_voice(create_user(org)).list_error_codes() == ["voice_busy"]
+
+
+def test_repeated_starts_of_one_user_leave_slots_for_others(start_voice, org, user, settings):
+    for _ in range(settings.voice_max_sessions):
+        start_voice(user)
+
+    assert start_voice(create_user(org)).list_error_codes() == []
+
+
+def test_start_is_refused_while_too_many_of_the_users_recognizers_are_closing(start_voice, user):
+    for _ in range(MAX_STREAMS_PER_USER):
+        start_voice(user)
+
+    assert start_voice(user).list_error_codes() == ["voice_busy"]
+
+
+def test_heartbeat_before_the_start_commits_keeps_the_recognizer(
+    org, user, connect_socket, recognizers, monkeypatch
+):
+    conversation = create_dm(user, get_operator(org, OperatorDomain.COMMAND))
+    voice = VoiceClient(connect_socket(user), conversation)
+
+    def commit_after_heartbeat():
+        stream_registry.send_heartbeats()
+        commit_transaction()
+
+    monkeypatch.setattr(handlers, "commit_transaction", commit_after_heartbeat)
+
+    voice.emit_event("voice:start", conversationId=str(conversation.id))
+
+    assert not recognizers[0].is_closing
 
 
 def test_ended_session_frees_its_slot(start_voice, org, settings):

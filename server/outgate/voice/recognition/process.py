@@ -64,6 +64,7 @@ class ProcessRecognizer:
 
     def close(self) -> None:
         self._commands.put(None)
+        Thread(target=self._wait_for_exit, daemon=True).start()
 
     def _write_commands(self, pipe: IO[bytes]) -> None:
         # _read_results reports a child that has exited.
@@ -71,6 +72,9 @@ class ProcessRecognizer:
             for command in iter(self._commands.get, None):
                 pipe.write(f"{json.dumps(command)}\n".encode())
                 pipe.flush()
+
+    def _wait_for_exit(self) -> None:
+        """Has its own thread, because a child that stops reading blocks _write_commands."""
         try:
             self._process.wait(EXIT_TIMEOUT_SECONDS)
         except subprocess.TimeoutExpired:

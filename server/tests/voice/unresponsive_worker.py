@@ -1,0 +1,5 @@
+"""A recognizer child process that never reads its input."""
+
+import time
+
+time.sleep(300)
