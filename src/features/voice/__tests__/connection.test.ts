@@ -62,6 +62,27 @@ test('requests the session when a heartbeat shows a missed entry', async () => {
   expect(transport.listClientEvents('voice:start')).toHaveLength(2);
 });
 
+test('replaces partial text with a missed entry', async () => {
+  const {emitPartialText, emitState} = await renderLiveVoice();
+  await emitPartialText('Where is load');
+
+  await emitState({transcript: [buildEntry({speaker: 'user', text: 'Where is load DR-1004?'})]});
+
+  expect(screen.queryByText('Where is load…')).toBeNull();
+});
+
+test('ends the session on the server when a repeated start is refused', async () => {
+  const {emitEvent, getSessionId, transport} = await renderLiveVoice();
+
+  await emitEvent('event:error', {
+    event: 'voice:start',
+    clientId: null,
+    error: {code: 'service_unavailable', message: 'The database is unavailable'},
+  });
+
+  expect(transport.listClientEvents('voice:end')).toMatchObject([{sessionId: getSessionId()}]);
+});
+
 test('speaks a reply once when it arrives both in the session and as an event', async () => {
   const {emitEntry, emitState, services} = await renderLiveVoice();
 

@@ -60,6 +60,14 @@ test('replaces partial text with the final text', async () => {
   expect(screen.getByText(/Where is/)).toHaveTextContent('Where is load DR-1004?');
 });
 
+test('says that the operator is taking longer when a request is 60 seconds old', async () => {
+  const {emitEntry} = await renderLiveVoice();
+
+  await emitEntry({speaker: 'user', at: new Date(Date.now() - 60_000).toISOString()});
+
+  expect(screen.getByText('Operator is taking longer')).toBeVisible();
+});
+
 test('speaks a reply with its references spelled out', async () => {
   const {emitEntry, services} = await renderLiveVoice();
 

@@ -57,6 +57,30 @@ test('starts on return from the system settings with the permission granted', as
   expect(transport.listClientEvents('voice:start')).toHaveLength(1);
 });
 
+describe('with the permission granted while the app is in the background', () => {
+  async function grantInBackground() {
+    const voice = await renderWithPermission('denied');
+    voice.services.permissions.promptResult = 'granted';
+    await act(async () => voice.store.dispatch(foregroundChanged(false)));
+    await pressButton('Allow microphone');
+    return voice;
+  }
+
+  test('keeps the microphone closed', async () => {
+    const {services} = await grantInBackground();
+
+    expect(services.microphone.isCapturing).toBe(false);
+  });
+
+  test('starts on return to the foreground', async () => {
+    const {services, store} = await grantInBackground();
+
+    await act(async () => store.dispatch(foregroundChanged(true)));
+
+    expect(services.microphone.isCapturing).toBe(true);
+  });
+});
+
 test('starts no session when the microphone cannot be opened', async () => {
   const services = createFakeServices();
   services.microphone.startCapture = () => Promise.reject(new Error('A call holds the microphone'));
@@ -87,6 +111,16 @@ test('tries again with a new session', async () => {
   await pressButton('Try again');
 
   expect(getSessionId()).not.toBe(failedSessionId);
+});
+
+test('stops speaking the failure notice when the user tries again', async () => {
+  const {emitState, services} = await renderLiveVoice();
+  await emitState({state: 'failed', endReason: 'recognizer_failed'});
+  const stopSpeaking = jest.spyOn(services.speech, 'stopSpeaking');
+
+  await pressButton('Try again');
+
+  expect(stopSpeaking).toHaveBeenCalled();
 });
 
 test('refuses to start offline', async () => {

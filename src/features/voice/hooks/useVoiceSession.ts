@@ -15,6 +15,12 @@ function useMicrophonePermission() {
   const {permissions} = useDeviceServices();
   const isForeground = useAppSelector(selectIsForeground);
   const [permission, setPermission] = useState<PermissionStatus>();
+  const [canOpenMicrophone, setCanOpenMicrophone] = useState(false);
+
+  // The permission result can arrive after the user has left the app.
+  if (permission === 'granted' && isForeground && !canOpenMicrophone) {
+    setCanOpenMicrophone(true);
+  }
 
   function requestPermission() {
     permissions.requestPermission('microphone').then(setPermission);
@@ -33,7 +39,7 @@ function useMicrophonePermission() {
     }
   }, [isForeground]);
 
-  return {permission, requestPermission};
+  return {permission, canOpenMicrophone, requestPermission};
 }
 
 /** Runs a session from the moment that the microphone is permitted until the screen is left. */
@@ -41,11 +47,11 @@ export function useVoiceSession(conversationId: string) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const status = useAppSelector(selectStatus);
-  const {permission, requestPermission} = useMicrophonePermission();
+  const {permission, canOpenMicrophone, requestPermission} = useMicrophonePermission();
   useMessageAlertSource(conversationId, null);
 
   useEffect(() => {
-    if (permission !== 'granted') {
+    if (!canOpenMicrophone) {
       return undefined;
     }
     dispatch(startSession(conversationId));
@@ -57,7 +63,7 @@ export function useVoiceSession(conversationId: string) {
       dispatch(endSession('user_request'));
       dispatch(sessionCleared());
     };
-  }, [conversationId, dispatch, navigation, permission]);
+  }, [canOpenMicrophone, conversationId, dispatch, navigation]);
 
   function openConversation() {
     dispatch(endSession('user_request'));

@@ -21,6 +21,16 @@ export function registerConnectionListeners(startListening: StartListening): voi
   });
 
   startListening({
+    actionCreator: getServerEventAction('event:error'),
+    effect: ({payload}, {dispatch}) => {
+      // After it refuses a repeated `voice:start`, the server still runs the session.
+      if (payload.event === 'voice:start') {
+        dispatch(endSession('refused'));
+      }
+    },
+  });
+
+  startListening({
     actionCreator: heartbeatReceived,
     effect: ({payload}, {dispatch, getState}) => {
       // State and transcript events travel through Redis, which can lose them.

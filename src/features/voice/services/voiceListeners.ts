@@ -34,6 +34,8 @@ export function registerVoiceListeners(startListening: StartListening): void {
     actionCreator: sessionRequested,
     effect: async (_action, {condition, dispatch, extra: {services}, getState}) => {
       const allowSleep = services.keepAwake.keepScreenAwake();
+      // The previous session's close notice would be recognized as a request.
+      services.speech.stopSpeaking();
       services.microphone
         .startCapture(chunk => dispatch(sendAudio(chunk)))
         .then(

@@ -62,6 +62,14 @@ function getStatus(state: VoiceState): VoiceSession['state'] {
   return state.isMuted ? 'muted' : 'live';
 }
 
+/** Ignores a repeated entry, and one that follows a gap. */
+function appendEntry(state: VoiceState, entry: TranscriptEntry): void {
+  if (entry.index === state.entries.length) {
+    state.entries.push(entry);
+    state.partialText = '';
+  }
+}
+
 const voiceSlice = createSlice({
   name: 'voice',
   initialState,
@@ -111,7 +119,7 @@ const voiceSlice = createSlice({
       .addCase(getServerEventAction('voice:state'), (state, {payload}) => {
         if (payload.id === getActiveSession(state)?.sessionId) {
           state.closeReason = payload.endReason;
-          state.entries.push(...payload.transcript.slice(state.entries.length));
+          payload.transcript.forEach(entry => appendEntry(state, entry));
           state.isRecognizerReady = payload.state === 'live' || payload.state === 'muted';
           state.hasBeenLive ||= state.isRecognizerReady;
         }
@@ -120,12 +128,11 @@ const voiceSlice = createSlice({
         if (payload.sessionId !== state.session?.sessionId) {
           return;
         }
-        if (!payload.isFinal) {
+        if (payload.isFinal) {
+          appendEntry(state, payload);
+        } else {
           state.partialText = payload.text;
           state.isTooNoisy = false;
-        } else if (payload.index === state.entries.length) {
-          state.entries.push(payload);
-          state.partialText = '';
         }
       })
       .addCase(getServerEventAction('voice:heartbeat'), state => {
@@ -136,7 +143,6 @@ const voiceSlice = createSlice({
       })
       .addCase(getServerEventAction('event:error'), (state, {payload}) => {
         if (payload.event === 'voice:start' && getActiveSession(state)) {
-          state.closeReason = 'refused';
           state.errorCode = payload.error.code;
         }
       }),
