@@ -1,5 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {OperatorWorkingIndicator} from '@features/operators';
 import {AppText} from '@shared/components/AppText';
 import {TYPOGRAPHY} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -9,7 +10,7 @@ import {TranscriptLine} from './TranscriptLine';
 /** Shows the utterance in progress, or that the assistant has not answered yet. */
 export function PendingLine() {
   const partialText = useAppSelector(state => state.voice.partialText);
-  const isReplyPending = useAppSelector(state => state.voice.entries.at(-1)?.speaker === 'user');
+  const lastEntry = useAppSelector(state => state.voice.entries.at(-1));
 
   if (partialText) {
     // The recognizer is least sure of the last word.
@@ -25,13 +26,14 @@ export function PendingLine() {
       </TranscriptLine>
     );
   }
-  return isReplyPending ? (
-    <TranscriptLine speaker="operator" isDimmed>
-      Working on it…
-    </TranscriptLine>
+  return lastEntry?.speaker === 'user' ? (
+    <View style={styles.indicator}>
+      <OperatorWorkingIndicator operatorName="Command" requestedAt={lastEntry.at} />
+    </View>
   ) : null;
 }
 
 const styles = StyleSheet.create({
+  indicator: {alignItems: 'flex-start'},
   leadingWords: {fontWeight: TYPOGRAPHY.bodyStrong.fontWeight},
 });
