@@ -6,6 +6,7 @@ import {Provider} from 'react-redux';
 
 import type {DeviceServices} from '@core/device/DeviceServices';
 import {DeviceServicesContext} from '@core/device/DeviceServicesContext';
+import {StuckLoadsProvider} from '@features/loads';
 import {ThemeProvider} from '@features/settings';
 import {OverlayProvider} from '@shared/components/OverlayProvider';
 import type {AppStore} from '@store/createStore';
@@ -24,7 +25,9 @@ export function AppProviders({services, store, children}: AppProvidersProps) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <OverlayProvider>{children}</OverlayProvider>
+                <StuckLoadsProvider>
+                  <OverlayProvider>{children}</OverlayProvider>
+                </StuckLoadsProvider>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

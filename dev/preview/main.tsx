@@ -4,9 +4,11 @@ import {enableScreens} from 'react-native-screens';
 import {name as appName} from '../../app.json';
 import {App} from '../../src/App';
 import {createPreviewServices} from './createPreviewServices';
+import {labelSheetDialogs} from './labelSheetDialogs';
 
 // Hides inactive tabs as on a phone; otherwise their controls stay focusable.
 enableScreens();
+labelSheetDialogs();
 
 const services = createPreviewServices();
 

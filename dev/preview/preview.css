@@ -22,6 +22,12 @@ body * {
   font-family: 'Inter Variable', 'Noto Color Emoji', sans-serif !important;
 }
 
+/* A covered screen keeps its layout, and so its scroll position, as it does on a phone. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Text fields draw their own focus border, as they do on a phone. */
 input,
 textarea {

@@ -42,11 +42,19 @@ async function resizeViewport(page: Page, viewport: ViewportSize): Promise<void>
   await page.setViewportSize(viewport);
 }
 
+/** Lists every WCAG violation, and the serious and critical violations of best practices. */
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const {violations} = await new AxeBuilder({page}).withTags(WCAG_TAGS).setLegacyMode().analyze();
-  return violations.flatMap(({id, nodes}) =>
-    nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`),
-  );
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .withTags([...WCAG_TAGS, 'best-practice'])
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(
+      ({tags, impact}) =>
+        !tags.includes('best-practice') || impact === 'serious' || impact === 'critical',
+    )
+    .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`));
 }
 
 /**

@@ -2,6 +2,7 @@ export {ChannelIcon, ConversationIcon} from './components/ConversationIcon';
 export {ConversationRow} from './components/ConversationRow';
 export {MemberAvatar, OPERATOR_ICONS} from './components/MemberAvatar';
 export {useConversation} from './hooks/useConversation';
+export {StuckLoadIdsContext} from './hooks/useIsLoadStuck';
 export {useJoinChannel} from './hooks/useJoinChannel';
 export {getOrCreateDirectMessage, useOpenDirectMessage} from './hooks/useOpenDirectMessage';
 export {useRequestQuery} from './hooks/useSearchQuery';

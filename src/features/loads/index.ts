@@ -7,6 +7,7 @@ export {LoadStatusPills} from './components/LoadStatusPills';
 export {LoadSuggestion} from './components/LoadSuggestion';
 export {PostedActionList} from './components/PostedActionList';
 export {PostedFileRow} from './components/PostedFileRow';
+export {StuckLoadsProvider} from './components/StuckLoadsProvider';
 export {useAddPaperwork} from './hooks/useAddPaperwork';
 export {useLoad} from './hooks/useLoad';
 export {useLoadOptions} from './hooks/useLoadOptions';

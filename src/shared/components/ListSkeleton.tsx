@@ -9,21 +9,28 @@ interface ListSkeletonProps {
   rowCount?: number;
 }
 
-export function ListSkeleton({rowCount = 6}: ListSkeletonProps) {
+export function ListSkeleton(props: ListSkeletonProps) {
   return (
     <Skeleton>
-      <RowGroup>
-        {Array.from({length: rowCount}, (_, index) => (
-          <View key={index} style={styles.row}>
-            <SkeletonBlock width={ROW_LEADING_SIZE} height={ROW_LEADING_SIZE} />
-            <View style={styles.lines}>
-              <SkeletonBlock width={index % 2 === 0 ? '45%' : '60%'} />
-              <SkeletonBlock width={index % 2 === 0 ? '85%' : '70%'} height={10} />
-            </View>
-          </View>
-        ))}
-      </RowGroup>
+      <SkeletonRows {...props} />
     </Skeleton>
+  );
+}
+
+/** Render it inside a `Skeleton`. */
+export function SkeletonRows({rowCount = 6}: ListSkeletonProps) {
+  return (
+    <RowGroup>
+      {Array.from({length: rowCount}, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock width={ROW_LEADING_SIZE} height={ROW_LEADING_SIZE} />
+          <View style={styles.lines}>
+            <SkeletonBlock width={index % 2 === 0 ? '45%' : '60%'} />
+            <SkeletonBlock width={index % 2 === 0 ? '85%' : '70%'} height={10} />
+          </View>
+        </View>
+      ))}
+    </RowGroup>
   );
 }
 

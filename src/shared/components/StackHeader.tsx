@@ -1,8 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
-import {COMPACT_MAX_FONT_SCALE, SPACING} from '../constants/theme';
+import {COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, OPACITY, SPACING} from '../constants/theme';
 import {AppText} from './AppText';
 import {HeaderBar} from './HeaderBar';
 import {IconButton} from './IconButton';
@@ -11,15 +11,21 @@ interface StackHeaderProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** A shortcut to one of `actions`. Screen readers read the title as a heading only. */
+  onTitlePress?: () => void;
   onBack: () => void;
 }
 
-export function StackHeader({title, subtitle, actions, onBack}: StackHeaderProps) {
+export function StackHeader({title, subtitle, actions, onTitlePress, onBack}: StackHeaderProps) {
   return (
     <HeaderBar>
       <View style={styles.row}>
         <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
-        <View style={styles.titles}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onTitlePress}
+          style={({pressed}) => [styles.titles, pressed && onTitlePress && styles.pressed]}>
           <AppText
             role="heading"
             variant="title"
@@ -36,7 +42,7 @@ export function StackHeader({title, subtitle, actions, onBack}: StackHeaderProps
               {subtitle}
             </AppText>
           ) : null}
-        </View>
+        </Pressable>
         {actions}
       </View>
     </HeaderBar>
@@ -45,5 +51,11 @@ export function StackHeader({title, subtitle, actions, onBack}: StackHeaderProps
 
 const styles = StyleSheet.create({
   row: {minHeight: 52, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs},
-  titles: {flex: 1, marginHorizontal: SPACING.xs},
+  titles: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    marginHorizontal: SPACING.xs,
+  },
+  pressed: {opacity: OPACITY.pressed},
 });

@@ -5,6 +5,7 @@ import {Chip} from '@shared/components/Chip';
 import {ChipRow} from '@shared/components/ChipRow';
 import {FieldError} from '@shared/components/FieldError';
 import {IconButton} from '@shared/components/IconButton';
+import {IconTile} from '@shared/components/IconTile';
 import {ListRow} from '@shared/components/ListRow';
 import {RowGroup} from '@shared/components/RowGroup';
 import {SectionLabel} from '@shared/components/SectionLabel';
@@ -12,6 +13,7 @@ import {SelectionSheet} from '@shared/components/SelectionSheet';
 
 import {useLinkOptions, type LinkTargetType} from '../hooks/useLinkOptions';
 import type {ChannelLink} from '../hooks/useNewChannelForm';
+import {LINK_ICONS} from './ConversationIcon';
 
 const LINK_TYPES: {type: LinkTargetType; label: string}[] = [
   {type: 'team', label: 'Team'},
@@ -48,6 +50,7 @@ export function ChannelLinkField({link, error, onChange}: ChannelLinkFieldProps)
             title={link.title}
             subtitle={link.subtitle}
             titleVariant="body"
+            leading={<IconTile icon={LINK_ICONS[link.type]} />}
             action={
               <IconButton
                 icon={X}
@@ -80,6 +83,7 @@ interface LinkPickerProps extends Pick<ChannelLinkFieldProps, 'link' | 'onChange
 
 function LinkPicker({type, link, onChange, onClose}: LinkPickerProps) {
   const source = useLinkOptions(type);
+  const leading = <IconTile icon={LINK_ICONS[type]} />;
 
   function handleSelect(optionId: string) {
     const option = source.options.find(({id}) => id === optionId);
@@ -91,6 +95,7 @@ function LinkPicker({type, link, onChange, onClose}: LinkPickerProps) {
   return (
     <SelectionSheet
       {...source}
+      options={source.options.map(option => ({...option, leading}))}
       title={`Choose a ${type}`}
       searchLabel={type === 'team' ? 'Search or type a team' : `Search ${type}s`}
       selectedId={link?.type === type ? link.id : null}

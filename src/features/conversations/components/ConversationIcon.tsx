@@ -11,10 +11,11 @@ import type {Conversation, LinkType} from '@core/api/generated';
 import {IconTile} from '@shared/components/IconTile';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
+import {useIsLoadStuck} from '../hooks/useIsLoadStuck';
 import {selectPeerId} from '../state/labelSelectors';
 import {MemberAvatar} from './MemberAvatar';
 
-const LINK_ICONS: Record<LinkType, LucideIcon> = {
+export const LINK_ICONS: Record<LinkType, LucideIcon> = {
   none: Hash,
   team: Hash,
   customer: Building,
@@ -23,15 +24,24 @@ const LINK_ICONS: Record<LinkType, LucideIcon> = {
 };
 
 interface ChannelIconProps {
-  channel: Pick<Conversation, 'archived' | 'visibility' | 'linkType'>;
+  channel: Pick<Conversation, 'archived' | 'visibility' | 'linkType'> & {linkId?: string | null};
   size?: number;
 }
 
-export function ChannelIcon({channel: {archived, visibility, linkType}, size}: ChannelIconProps) {
+export function ChannelIcon({channel, size}: ChannelIconProps) {
+  const {archived, visibility, linkType} = channel;
+  const isStuck = useIsLoadStuck(channel);
+
   if (archived) {
     return <IconTile icon={Archive} tone="neutral" size={size} />;
   }
-  return <IconTile icon={visibility === 'private' ? Lock : LINK_ICONS[linkType]} size={size} />;
+  return (
+    <IconTile
+      icon={visibility === 'private' ? Lock : LINK_ICONS[linkType]}
+      tone={isStuck ? 'danger' : 'info'}
+      size={size}
+    />
+  );
 }
 
 interface ConversationIconProps {

@@ -13,6 +13,7 @@ import {useAppSelector} from '@shared/hooks/useAppStore';
 import {formatCount} from '@shared/utils/numbers';
 import {formatListTime} from '@shared/utils/time';
 
+import {useIsLoadStuck} from '../hooks/useIsLoadStuck';
 import {useRowPreview} from '../hooks/useRowPreview';
 import {selectConversationTitle} from '../state/labelSelectors';
 import {getActivityTime} from '../state/ordering';
@@ -29,6 +30,7 @@ function ConversationRowView({conversation, now}: ConversationRowProps) {
   const navigation = useNavigation();
   const title = useAppSelector(state => selectConversationTitle(state, conversation));
   const {marker, text} = useRowPreview(conversation);
+  const isStuck = useIsLoadStuck(conversation);
   const {id: conversationId, mentionCount, unreadCount} = conversation;
   const hasUnread = isUnread(conversation);
   const isMuted = conversation.notifyLevel === 'muted';
@@ -38,6 +40,7 @@ function ConversationRowView({conversation, now}: ConversationRowProps) {
     isMuted && 'muted',
     hasUnread && `${unreadCount} unread`,
     hasUnread && mentionCount > 0 && formatCount(mentionCount, 'mention'),
+    isStuck && 'load is stuck',
     marker?.label,
     text,
     timeText,

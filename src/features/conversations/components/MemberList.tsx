@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {createSelector} from '@reduxjs/toolkit';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import Search from 'lucide-react-native/icons/search';
 import {StyleSheet, View} from 'react-native';
 
 import type {Conversation} from '@core/api/generated';
@@ -69,6 +70,12 @@ export function MemberList({conversation, onRefresh}: MemberListProps) {
           <View style={styles.settings}>
             {kind === 'channel' && <ChannelSettingsCard channel={conversation} />}
             <RowGroup>
+              <ListRow
+                title="Search this conversation"
+                leading={<IconTile icon={Search} />}
+                hasChevron
+                onPress={() => navigation.navigate('ConversationSearch', {conversationId})}
+              />
               <ListRow
                 title="Files"
                 leading={<IconTile icon={Paperclip} />}

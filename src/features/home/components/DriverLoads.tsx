@@ -6,7 +6,9 @@ import {StyleSheet, View} from 'react-native';
 import type {Load} from '@core/api/generated';
 import {isOpen, LoadCard, useAddPaperwork} from '@features/loads';
 import {Button} from '@shared/components/Button';
+import {Card} from '@shared/components/Card';
 import {SectionLabel} from '@shared/components/SectionLabel';
+import {CARD_PADDING} from '@shared/constants/layout';
 import {SPACING} from '@shared/constants/theme';
 import {getDayOffset} from '@shared/utils/time';
 
@@ -44,22 +46,24 @@ export function DriverLoads({loads, now}: DriverLoadsProps) {
         action={currentLoads.length > COLLAPSED_LOAD_COUNT ? toggle : undefined}
       />
       {currentLoads.slice(0, isExpanded ? undefined : COLLAPSED_LOAD_COUNT).map(load => (
-        <View key={load.id} role="group" aria-label={load.reference} style={styles.load}>
-          <LoadCard load={load} now={now} />
-          <View style={styles.actions}>
-            <Button
-              label="Add POD"
-              icon={Camera}
-              style={styles.action}
-              onPress={() => addPaperwork(load, 'pod')}
-            />
-            <Button
-              label="Send update"
-              variant="secondary"
-              style={styles.action}
-              onPress={() => navigation.navigate('Conversation', {loadId: load.id})}
-            />
-          </View>
+        <View key={load.id} role="group" aria-label={load.reference}>
+          <Card style={styles.card}>
+            <LoadCard load={load} now={now} style={styles.summary} />
+            <View style={styles.actions}>
+              <Button
+                label="Add POD"
+                icon={Camera}
+                style={styles.action}
+                onPress={() => addPaperwork(load, 'pod')}
+              />
+              <Button
+                label="Send update"
+                variant="secondary"
+                style={styles.action}
+                onPress={() => navigation.navigate('Conversation', {loadId: load.id})}
+              />
+            </View>
+          </Card>
         </View>
       ))}
     </>
@@ -67,7 +71,14 @@ export function DriverLoads({loads, now}: DriverLoadsProps) {
 }
 
 const styles = StyleSheet.create({
-  load: {gap: SPACING.sm, marginBottom: SPACING.xs},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  action: {flexGrow: 1},
+  card: {padding: 0},
+  summary: {boxShadow: 'none'},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: CARD_PADDING,
+    paddingBottom: CARD_PADDING,
+  },
+  action: {flexGrow: 1, paddingHorizontal: SPACING.md},
 });

@@ -1,9 +1,10 @@
 import {getErrorMessage} from '@core/api/errorMessages';
 import {selectIsOffline} from '@core/realtime/connectionSlice';
 import {ErrorNotice} from '@shared/components/ErrorNotice';
-import {ListSkeleton} from '@shared/components/ListSkeleton';
 import {ScrollScreen} from '@shared/components/ScrollScreen';
 import {useAppSelector} from '@shared/hooks/useAppStore';
+
+import {HomeSkeleton} from './HomeSkeleton';
 
 interface HomeFallbackProps {
   error: unknown;
@@ -20,7 +21,7 @@ export function HomeFallback({error, onRetry}: HomeFallbackProps) {
       {error || isOffline ? (
         <ErrorNotice message={getErrorMessage(error ?? {code: 'unreachable'})} onRetry={onRetry} />
       ) : (
-        <ListSkeleton />
+        <HomeSkeleton />
       )}
     </ScrollScreen>
   );

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {Load} from '@core/api/generated';
 import {useCurrentOrg, useCurrentUser} from '@features/auth';
@@ -24,9 +24,10 @@ interface LoadCardProps {
   load: Load;
   /** Epoch milliseconds, from `useCurrentTime`. */
   now: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-function LoadCardView({load, now}: LoadCardProps) {
+function LoadCardView({load, now, style}: LoadCardProps) {
   const navigation = useNavigation();
   const {tones} = useTheme();
   const isOwn = useCurrentUser().id === load.driverId;
@@ -36,7 +37,9 @@ function LoadCardView({load, now}: LoadCardProps) {
   const TimingIcon = timing.tone ? CalendarClock : Clock;
 
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('LoadDetail', {loadId: load.id})}>
+    <Card
+      style={[styles.card, style]}
+      onPress={() => navigation.navigate('LoadDetail', {loadId: load.id})}>
       <View style={styles.summary}>
         <View style={styles.heading}>
           <AppText variant="title" style={styles.reference}>

@@ -5,12 +5,12 @@ import {useLoadAlertSource} from '@features/alerts';
 import type {RootScreenProps} from '@navigation/types';
 import {ErrorNotice} from '@shared/components/ErrorNotice';
 import {IconButton} from '@shared/components/IconButton';
-import {ListSkeleton} from '@shared/components/ListSkeleton';
 import {ScrollScreen} from '@shared/components/ScrollScreen';
 import {StackHeader} from '@shared/components/StackHeader';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 
 import {AskOperatorButton} from '../components/AskOperatorButton';
+import {LoadCardSkeleton} from '../components/LoadCardSkeleton';
 import {LoadChannelRow} from '../components/LoadChannelRow';
 import {LoadFiles} from '../components/LoadFiles';
 import {LoadOperatorActions} from '../components/LoadOperatorActions';
@@ -35,7 +35,7 @@ export function LoadDetailScreen({navigation, route}: RootScreenProps<'LoadDetai
             onRetry={errorCode === 'not_found' ? undefined : refetch}
           />
         ) : (
-          <ListSkeleton />
+          <LoadCardSkeleton cardCount={1} />
         )}
       </ScrollScreen>
     );

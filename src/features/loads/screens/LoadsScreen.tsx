@@ -2,12 +2,12 @@ import {getErrorMessage} from '@core/api/errorMessages';
 import {useCurrentUser} from '@features/auth';
 import type {LoadFilter, TabScreenProps} from '@navigation/types';
 import {ErrorNotice} from '@shared/components/ErrorNotice';
-import {ListSkeleton} from '@shared/components/ListSkeleton';
 import {Screen} from '@shared/components/Screen';
 import {ScrollScreen} from '@shared/components/ScrollScreen';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 
+import {LoadCardSkeleton} from '../components/LoadCardSkeleton';
 import {LoadFilterChips} from '../components/LoadFilterChips';
 import {LoadList} from '../components/LoadList';
 import {LoadsSyncBanner} from '../components/LoadsSyncBanner';
@@ -39,7 +39,7 @@ export function LoadsScreen({navigation, route}: TabScreenProps<'Loads'>) {
         {error ? (
           <ErrorNotice message={getErrorMessage(error)} onRetry={refreshLoads} />
         ) : (
-          <ListSkeleton />
+          <LoadCardSkeleton cardCount={4} />
         )}
       </ScrollScreen>
     );

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Search from 'lucide-react-native/icons/search';
 import Mic from 'lucide-react-native/icons/mic';
 import Users from 'lucide-react-native/icons/users';
 
@@ -25,36 +24,28 @@ export function ConversationHeader({conversation}: ConversationHeaderProps) {
   const subtitle = useAppSelector(state => selectConversationSubtitle(state, conversation));
   const operator = useAppSelector(state => selectPeerOperator(state, conversation));
   const params = {conversationId: conversation.id};
+  const openDetails = () => navigation.navigate('Members', params);
 
   return (
     <StackHeader
       title={title}
       subtitle={subtitle}
+      onTitlePress={openDetails}
       onBack={navigation.goBack}
       actions={
         <>
-          <IconButton
-            icon={Search}
-            label="Search this conversation"
-            onPress={() => navigation.navigate('ConversationSearch', params)}
-          />
           <IconButton
             icon={conversation.notifyLevel === 'muted' ? BellOff : Bell}
             label="Notification settings"
             onPress={() => navigation.navigate('NotificationSettings', params)}
           />
-          {operator?.domain === 'command' ? (
+          <IconButton icon={Users} label="Members" onPress={openDetails} />
+          {operator?.domain === 'command' && (
             <IconButton
               icon={Mic}
               label="Start voice"
               variant="tinted"
               onPress={() => navigation.navigate('Voice', params)}
-            />
-          ) : (
-            <IconButton
-              icon={Users}
-              label="Members"
-              onPress={() => navigation.navigate('Members', params)}
             />
           )}
         </>

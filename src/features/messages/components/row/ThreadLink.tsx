@@ -3,7 +3,7 @@ import {selectEnabledOperators} from '@features/conversations';
 import {OperatorAnswerLink} from '@features/operators';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {formatCount} from '@shared/utils/numbers';
-import {formatClockTime, formatDate, getDayOffset} from '@shared/utils/time';
+import {formatClockTime, formatDay, getDayOffset} from '@shared/utils/time';
 import type {RootState} from '@store/types';
 
 import {useMessageActions} from '../../hooks/useMessageActions';
@@ -15,7 +15,7 @@ interface ThreadLinkProps {
 }
 
 function describeLastReply(time: string): string {
-  return `last ${getDayOffset(time) === 0 ? formatClockTime(time) : formatDate(time)}`;
+  return getDayOffset(time) === 0 ? `last ${formatClockTime(time)}` : formatDay(time);
 }
 
 function selectAnsweringOperator(state: RootState, message: Message) {
