@@ -10,6 +10,7 @@ from outgate.alerts.models import LoadAlertReason
 from outgate.conversations.models import Conversation
 from outgate.database import get_utc_now
 from outgate.extensions import db
+from outgate.loads.labels import describe_load
 from outgate.loads.models import Load
 from outgate.messages.models import AuthorKind, Message
 from outgate.operators.models import Operator
@@ -41,7 +42,7 @@ def build_load_notice(load: Load, reason: LoadAlertReason, occurrence_key: str) 
     return Notice(
         event_key=f"{load.id}/{reason}/{occurrence_key}",
         title=LOAD_TITLES[reason].format(reference=load.reference),
-        body=(stuck_reason or f"{load.container} · {load.lane}")[:MAX_PREVIEW_LENGTH],
+        body=(stuck_reason or describe_load(load))[:MAX_PREVIEW_LENGTH],
         deep_link_url=build_load_link(load.id),
         occurred_at=get_utc_now(),
         load_id=load.id,

@@ -1,3 +1,4 @@
+from outgate.loads.labels import describe_load
 from outgate.loads.models import LoadStatus
 from outgate.operators.catalog import LoadStatusArguments, ToolName
 from outgate.operators.schemas import ActionCardSchema
@@ -28,7 +29,7 @@ def get_load_status(context: ToolContext, arguments: LoadStatusArguments) -> Too
         card=ActionCardSchema(
             title=f"Load {load.reference}",
             steps=[
-                build_step(customer_name, f"{load.container} · {load.lane}"),
+                build_step(customer_name, describe_load(load)),
                 load_text.build_data_age_step(context),
             ],
         ),
