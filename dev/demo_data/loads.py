@@ -11,6 +11,7 @@ from outgate.carrier_platform.records import LoadRecord
 from outgate.loads.models import LoadStatus
 
 TABLE_PATH = Path(__file__).with_name("loads.csv")
+APPOINTMENT_STEP_MINUTES = 15
 ARRIVAL_DELAY = timedelta(minutes=10)
 CONTAINER_FREE_TIME = timedelta(days=5)
 
@@ -46,7 +47,7 @@ def build_load_records() -> list[LoadRecord]:
 
 
 def _build_load_record(row: LoadRow) -> LoadRecord:
-    appointment_at = _resolve_optional_time(row.appointment_day, row.appointment_time)
+    appointment_at = _resolve_appointment_time(row)
     # A container for a later day's appointment leaves the terminal in the afternoon.
     is_pre_pull = row.out_gate_day != row.appointment_day
     out_gate_at = _resolve_optional_time(row.out_gate_day, "15:20" if is_pre_pull else "07:05")
@@ -79,6 +80,12 @@ def _build_load_record(row: LoadRow) -> LoadRecord:
         out_gate_at=out_gate_at,
         in_gate_at=in_gate_at,
     )
+
+
+def _resolve_appointment_time(row: LoadRow) -> datetime | None:
+    """Round down, because the shift of day 0 gives an arbitrary minute."""
+    time = _resolve_optional_time(row.appointment_day, row.appointment_time)
+    return time - timedelta(minutes=time.minute % APPOINTMENT_STEP_MINUTES) if time else None
 
 
 def _resolve_optional_time(day: int | None, clock_time: str) -> datetime | None:
