@@ -196,6 +196,7 @@ test('search within a conversation stays in it, and Back returns to it', async (
   const page = await openApp(org.dispatcher);
   await openConversation(page, 'yard');
 
+  await clickButton(page, 'Members');
   await clickButton(page, 'Search this conversation');
   await getSearchBox(page).pressSequentially('chassis');
   await expect(page.getByTestId('search-highlight')).toHaveText(['Chassis']);

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import {submitSignInForm} from '../support/appActions';
+import {holdRequests} from '../support/apiRoutes';
+import {disconnectNetwork, reconnectNetwork, submitSignInForm} from '../support/appActions';
 import {captureScene, expect, test} from '../support/sceneFixtures';
 
 test('sign-in', async ({org, openApp, consoleMonitor}) => {
@@ -20,6 +21,31 @@ test('sign-in', async ({org, openApp, consoleMonitor}) => {
   await submitSignInForm(page, await org.createUser({active: false}));
   await expect(page.getByText('is not active')).toBeVisible();
   await captureScene(page, 'sign-in-inactive');
+});
+
+test('signed out, then a slow and an unreachable server', async ({
+  org,
+  openApp,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowHttpStatus(401);
+  const page = await openApp(org.driver);
+  await org.updateUser(org.driver.id, {active: false});
+  await expect(page.getByText('You were signed out')).toBeVisible();
+  await captureScene(page, 'sign-in-signed-out');
+
+  await disconnectNetwork(page);
+  await submitSignInForm(page, org.dispatcher);
+  await expect(page.getByText('Can’t reach Outgate')).toBeVisible();
+  await captureScene(page, 'sign-in-unreachable');
+
+  await reconnectNetwork(page);
+  await holdRequests(page, '/auth/login');
+  await submitSignInForm(page, org.dispatcher);
+  await captureScene(page, 'sign-in-busy');
+
+  await page.getByText('taking too long').waitFor();
+  await captureScene(page, 'sign-in-slow');
 });
 
 test('settings', async ({org, openApp}) => {

@@ -1,5 +1,9 @@
+import type {Message} from '@core/api/generated';
+
 import {openAlerts, sendCustomerReply} from '../support/alertActions';
+import {rewriteListItems} from '../support/apiRoutes';
 import {disconnectNetwork} from '../support/appActions';
+import {clickButton} from '../support/conversationActions';
 import {getMessageRow, openConversation} from '../support/messagingActions';
 import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
 
@@ -45,7 +49,15 @@ test('escalation', async ({org, connectUser, openApp}) => {
   await dispatcher.sendMessage(id, 'Customs hold is still showing. Go to the trouble window.', {
     escalation: {assigneeId: org.driver.id},
   });
-  await expect(page.getByRole('button', {name: 'I’m on it'})).toBeVisible();
+
+  await clickButton(page, 'I’m on it');
+  await expect(getMessageRow(page, 'You’re on it')).toBeVisible();
+  await captureScene(page, 'escalation-acknowledged');
+
+  await clickButton(page, 'Resolve');
+  await clickButton(page, 'Mark resolved');
+  await expect(getMessageRow(page, 'Resolved by you')).toBeVisible();
+  await captureScene(page, 'escalation-resolved');
 
   await page.getByRole('button', {name: 'Problem'}).click();
   await captureScene(page, 'escalate');
@@ -54,7 +66,7 @@ test('escalation', async ({org, connectUser, openApp}) => {
   await page.getByRole('button', {name: 'No chassis'}).click();
   await page.getByRole('button', {name: 'Send escalation'}).click();
   await expect(getMessageRow(page, 'No chassis')).toBeVisible();
-  await captureScene(page, 'escalation-cards');
+  await captureScene(page, 'escalation-pending');
 });
 
 test('customer email', async ({org, openApp}) => {
@@ -76,4 +88,13 @@ test('customer email', async ({org, openApp}) => {
   await page.getByRole('button', {name: 'Send email'}).click();
   await expect(page.getByText('Emailed to the customer')).toBeVisible();
   await captureScene(page, 'email-answer-sent');
+
+  const failurePage = await openApp(org.customerService);
+  await rewriteListItems<Message>(failurePage, '/replies', ({email}) => ({
+    email: email && {...email, state: 'failed'},
+  }));
+  await openConversation(failurePage, 'Bluefin Foods');
+  await failurePage.getByRole('button', {name: /^1 reply/}).click();
+  await expect(failurePage.getByText('Email not sent')).toBeVisible();
+  await captureScene(failurePage, 'email-answer-failed');
 });

@@ -4,6 +4,7 @@ import {
   getConversationRow,
   openConversationsTab,
 } from '../support/conversationActions';
+import {openConversation} from '../support/messagingActions';
 import {captureScene, getDemoLogin, test} from '../support/sceneFixtures';
 
 test('conversation list', async ({openApp}) => {
@@ -30,10 +31,28 @@ test('empty conversation list', async ({openApp}) => {
 test('browse channels', async ({openApp}) => {
   const page = await openApp(getDemoLogin('driver'));
   await openConversationsTab(page);
+  await page.getByText('Ask Command').waitFor();
+  await captureScene(page, 'conversations-driver');
+
   await clickButton(page, 'New conversation');
   await page.getByRole('button', {name: 'Browse channels'}).click();
   await page.getByText('Joined').first().waitFor();
   await captureScene(page, 'browse-channels');
+
+  await page.getByRole('button', {name: /^Bluefin Foods/}).click();
+  await page.getByTestId('message-row').first().waitFor();
+  await captureScene(page, 'conversation-join');
+});
+
+test('removal from a private channel', async ({org, connectUser, openApp, consoleMonitor}) => {
+  consoleMonitor.allowHttpStatus(404);
+  const admin = await connectUser(org.admin);
+  const {id} = await admin.createChannel({visibility: 'private', memberIds: [org.driver.id]});
+  const page = await openApp(org.driver);
+  await openConversation(page, 'dispatch');
+  await admin.http.delete(`/conversations/${id}/members/${org.driver.id}`);
+  await page.getByText('No longer available').waitFor();
+  await captureScene(page, 'conversation-unavailable');
 });
 
 test('new channel', async ({openApp}) => {

@@ -25,6 +25,13 @@ test('loads', async ({openApp}) => {
   await captureScene(page, 'load-detail-offline');
 });
 
+test('load channel', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('dispatcher'));
+  await openConversation(page, 'DR-1001');
+  await getCard(page, 'trouble-ticket.pdf').waitFor();
+  await captureScene(page, 'load-channel');
+});
+
 test('attachments', async ({openApp}) => {
   const page = await openApp(getDemoLogin('billing'));
   await page.evaluate(() => sessionStorage.setItem('permission:camera', 'blocked'));

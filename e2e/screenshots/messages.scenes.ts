@@ -72,3 +72,18 @@ test('empty, offline and archived conversation', async ({org, connectUser, openA
   await expect(getMessageRow(page, 'Not sent')).toBeVisible();
   await captureScene(page, 'conversation-archived');
 });
+
+test('long names and a message of the maximum length', async ({org, connectUser, openApp}) => {
+  const displayName = 'Maria Guadalupe Fernández de la Concepción Villanueva-Ortega';
+  const name = 'Elizabeth to Allentown overweight permits and tri-axle loads';
+  const author = await connectUser(await org.createUser({displayName, role: 'dispatcher'}));
+  const {id} = await author.createChannel({name, memberIds: [org.driver.id]});
+  await author.sendMessage(id, ''.padEnd(4000, 'Scale every container before it gets on 78. '));
+  await (await connectUser(org.driver)).sendMessage(id, 'Will do.');
+  await author.sendMessage(id, 'Call me if it’s over.');
+  const page = await openApp(org.driver);
+
+  await openConversation(page, name);
+  await expect(getMessageRow(page, 'Call me')).toBeVisible();
+  await captureScene(page, 'conversation-long-content');
+});

@@ -1,16 +1,23 @@
+import type {Page} from '@playwright/test';
+
+import type {Message} from '@core/api/generated';
+
+import {rewriteListItems} from '../support/apiRoutes';
 import {disconnectNetwork} from '../support/appActions';
 import {clickButton, openConversationsTab} from '../support/conversationActions';
 import {buildPdf, createLoadChannel, getCard, uploadFile} from '../support/fileActions';
 import {getMessageRow, openConversation, sendText} from '../support/messagingActions';
 import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
 
-test('approval on Home, in its thread and on its load', async ({openApp}) => {
+async function openDetentionThread(page: Page): Promise<void> {
+  await openConversation(page, 'DR-1012');
+  await getMessageRow(page, 'add detention').getByRole('button').click();
+}
+
+test('approval in its thread and on its load', async ({openApp}) => {
   const page = await openApp(getDemoLogin('dispatcher'));
 
-  await expect(page.getByText('Waiting for your approval')).toBeVisible();
-  await captureScene(page, 'operator-home');
-
-  await getCard(page, 'Add \\$').click();
+  await openDetentionThread(page);
   await expect(page.getByText('Needs your approval')).toBeVisible();
   await captureScene(page, 'operator-approval');
 
@@ -21,6 +28,27 @@ test('approval on Home, in its thread and on its load', async ({openApp}) => {
   await clickButton(page, 'Ask operator');
   await page.getByRole('radio', {name: 'Billing'}).click();
   await captureScene(page, 'operator-ask');
+});
+
+test('an approval that belongs to someone else', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('billing'));
+  await openDetentionThread(page);
+  await expect(getMessageRow(page, 'Waiting for Maria')).toBeVisible();
+  await captureScene(page, 'operator-waiting');
+});
+
+test('a running action', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('dispatcher'));
+  await rewriteListItems<Message>(page, '/replies', ({operatorActions}) => ({
+    operatorActions: operatorActions.map(action => ({
+      ...action,
+      decision: 'approved',
+      isRunning: true,
+    })),
+  }));
+  await openDetentionThread(page);
+  await expect(getMessageRow(page, 'Running')).toBeVisible();
+  await captureScene(page, 'operator-running');
 });
 
 test('introduction, report and choices', async ({openApp}) => {
@@ -76,18 +104,16 @@ test('working, overdue and answered requests', async ({org, connectUser, openApp
   }
   const page = await openApp(org.dispatcher);
   // An answer takes under a second, so the response is rewritten to the state before it.
-  await page.route(`**/conversations/${channel.id}/messages*`, async route => {
-    const response = await route.fetch();
-    const json = await response.json();
-    [0, 90_000].forEach((ageMs, index) =>
-      Object.assign(json.items[index], {
-        pendingOperatorIds: json.items[index].mentionIds,
-        replyCount: 0,
-        createdAt: new Date(Date.now() - ageMs).toISOString(),
-      }),
-    );
-    await route.fulfill({response, json});
-  });
+  const requestAgesMs = [0, 90_000];
+  await rewriteListItems<Message>(page, '/messages', ({mentionIds}, index) =>
+    index < requestAgesMs.length
+      ? {
+          pendingOperatorIds: mentionIds,
+          replyCount: 0,
+          createdAt: new Date(Date.now() - requestAgesMs[index]).toISOString(),
+        }
+      : {},
+  );
 
   await openConversation(page, 'DR-1001');
   await expect(page.getByText('Billing is working on it')).toBeVisible();

@@ -1,6 +1,5 @@
 import {disconnectNetwork} from '../support/appActions';
 import {clickButton} from '../support/conversationActions';
-import {buildPdf, createLoadChannel, uploadFile} from '../support/fileActions';
 import {openConversation} from '../support/messagingActions';
 import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
 import {
@@ -11,46 +10,28 @@ import {
   waitForFileMatches,
 } from '../support/searchActions';
 
-const PDF_TEXTS = {
-  'INV-20318.pdf': 'Line haul $685.00, chassis 2 days. Reference BOL 4471',
-  'BOL-4471.pdf': 'Bill of lading no. 4471, Bluefin Foods, 22 pallets',
-};
-
-test('search results of each type', async ({org, openApp, connectUser}) => {
-  const [billing, driver] = await Promise.all([org.billing, org.driver].map(connectUser));
-  const load = await org.createLoad({container: 'CMAU5044710', status: 'stuck', atRisk: true});
-  const loadChannel = await createLoadChannel(billing, load.id);
-  for (const [name, text] of Object.entries(PDF_TEXTS)) {
-    const file = await uploadFile(billing, await buildPdf(name, [text]));
-    await billing.sendMessage(loadChannel.id, '', {fileIds: [file.id]});
-  }
-  await billing.sendMessage(loadChannel.id, '@billing send invoice');
-  const {id} = await billing.createChannel();
-  const parent = await billing.sendMessage(id, 'Bluefin is asking about the box ending 4471.', {
-    loadId: load.id,
-  });
-  await driver.sendMessage(id, 'CMAU 504471 0 is still on customs hold.', {parentId: parent.id});
-  await waitForFileMatches(billing, '"4471"', 2);
-  const page = await openApp(org.dispatcher);
+test('search results of each type', async ({openApp, connectUser}) => {
+  await waitForFileMatches(await connectUser(getDemoLogin('dispatcher')), '4471', 3);
+  const page = await openApp(getDemoLogin('dispatcher'));
 
   await searchText(page, '4471');
-  await expect(getResult(page, 'customs hold')).toBeVisible();
+  await expect(getResult(page, 'frozen shrimp')).toBeVisible();
   await captureScene(page, 'search-messages');
 
   await selectTab(page, 'Files');
-  await expect(getResult(page, 'Reference BOL')).toBeVisible();
+  await expect(getResult(page, 'BOL-4471.pdf')).toBeVisible();
   await captureScene(page, 'search-files');
 
   await selectTab(page, 'Loads');
-  await expect(getResult(page, 'Stuck')).toBeVisible();
+  await expect(getResult(page, 'DR-1023')).toBeVisible();
   await captureScene(page, 'search-loads');
 
   await selectTab(page, 'Operator actions');
   await expect(page.getByText('No operator actions found')).toBeVisible();
   await captureScene(page, 'search-no-results');
 
-  await getSearchBox(page).fill('invoice');
-  await expect(getResult(page, 'Billing in DR-1001')).toBeVisible();
+  await getSearchBox(page).fill('detention');
+  await expect(getResult(page, 'Billing in DR-1012')).toBeVisible();
   await captureScene(page, 'search-actions');
 });
 
@@ -94,6 +75,7 @@ test('search within a conversation, offline', async ({openApp}) => {
   await expect(page.getByTestId('message-row').first()).toBeVisible();
   await disconnectNetwork(page);
 
+  await clickButton(page, 'Members');
   await clickButton(page, 'Search this conversation');
   await getSearchBox(page).fill('chass');
   await expect(page.getByTestId('search-highlight').first()).toBeVisible();

@@ -8,6 +8,15 @@ import {selectOutboxItems} from '@features/outbox';
 
 import {createLoadServer} from './createLoadServer';
 
+test('the conversation list marks the channel of a stuck load', async () => {
+  const load = buildLoad({status: 'stuck'});
+  const transport = createLoadServer([load], {channel: {linkType: 'load', linkId: load.id}});
+
+  await renderScreen('Tabs', {screen: 'Conversations'}, {transport});
+
+  expect(await screen.findByRole('button', {name: /load is stuck/})).toBeOnTheScreen();
+});
+
 describe('the Loads tab', () => {
   test('a filter opened from Home has a chip with the length of its list', async () => {
     const transport = createLoadServer([buildLoad({atRisk: true}), buildLoad({id: 'L1002'})]);

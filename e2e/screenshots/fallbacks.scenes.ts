@@ -1,0 +1,77 @@
+import type {Page} from '@playwright/test';
+
+import {openAlerts} from '../support/alertActions';
+import {holdRequests, rewriteListItems} from '../support/apiRoutes';
+import {disconnectNetwork, signIn} from '../support/appActions';
+import {clickButton, openConversationsTab} from '../support/conversationActions';
+import {getCard, openLoad} from '../support/fileActions';
+import {openConversation} from '../support/messagingActions';
+import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
+import {searchText, selectTab} from '../support/searchActions';
+
+interface FetchingScreen {
+  name: string;
+  pathSuffix: string;
+  openScreen(page: Page): Promise<void>;
+}
+
+const FETCHING_SCREENS: FetchingScreen[] = [
+  {name: 'home', pathSuffix: '/home', openScreen: page => selectTab(page, 'Home')},
+  {name: 'conversations', pathSuffix: '/conversations', openScreen: openConversationsTab},
+  {
+    name: 'conversation',
+    pathSuffix: '/messages',
+    openScreen: page => openConversation(page, 'dispatch'),
+  },
+  {name: 'loads', pathSuffix: '/loads', openScreen: page => selectTab(page, 'Loads')},
+  {name: 'search', pathSuffix: '/search', openScreen: page => searchText(page, 'chassis')},
+  {name: 'alerts', pathSuffix: '/alerts', openScreen: openAlerts},
+];
+
+for (const {name, pathSuffix, openScreen} of FETCHING_SCREENS) {
+  test(`${name} while loading and after a failure`, async ({openApp, consoleMonitor}) => {
+    consoleMonitor.allowHttpStatus(500);
+    const page = await openApp();
+    const failRequests = await holdRequests(page, pathSuffix);
+    await signIn(page, getDemoLogin('dispatcher'));
+    await openScreen(page);
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await captureScene(page, `${name}-loading`);
+
+    failRequests();
+    await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+    await captureScene(page, `${name}-error`);
+  });
+}
+
+test('content that is not saved on the phone', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('dispatcher'));
+  await openLoad(page, 'DR-1001');
+  await getCard(page, 'BOL-4471.pdf').waitFor();
+  await disconnectNetwork(page);
+  await getCard(page, 'BOL-4471.pdf').click();
+  await expect(page.getByText('isn’t on your phone yet')).toBeVisible();
+  await captureScene(page, 'file-offline');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+  await selectTab(page, 'Home');
+  await captureScene(page, 'home-offline');
+});
+
+test('an org with no loads', async ({openApp}) => {
+  const page = await openApp(getDemoLogin('empty org'));
+  await selectTab(page, 'Loads');
+  await expect(page.getByText('No current loads')).toBeVisible();
+  await captureScene(page, 'loads-empty');
+});
+
+test('error boundary', async ({openApp, consoleMonitor}) => {
+  consoleMonitor.allowMessage(/Cannot read properties of null/);
+  const page = await openApp();
+  await rewriteListItems(page, '/alerts', () => ({body: null}));
+  await signIn(page, getDemoLogin('dispatcher'));
+  await openAlerts(page);
+  await expect(page.getByText('This screen stopped working')).toBeVisible();
+  await captureScene(page, 'error-boundary');
+});
