@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 
 import {MIN_TOUCH_TARGET, OPACITY, RADIUS, SPACING} from '../constants/theme';
 import {createStylesHook} from '../hooks/createStylesHook';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 
@@ -26,6 +27,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const numberOfLines = useIsLargeText() ? 2 : 1;
   const color = isSelected ? colors.onPrimary : colors.text;
   const isRadio = isSelected !== undefined && !TrailingIcon;
 
@@ -37,7 +39,10 @@ export function Chip({
       onPress={() => onPress()}
       style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <AppText variant="captionStrong" numberOfLines={1} style={[styles.label, {color}]}>
+        <AppText
+          variant="captionStrong"
+          numberOfLines={numberOfLines}
+          style={[styles.label, {color}]}>
           {label}
         </AppText>
         {TrailingIcon && <TrailingIcon size={14} color={color} />}
@@ -47,7 +52,12 @@ export function Chip({
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  touchTarget: {minHeight: MIN_TOUCH_TARGET, maxWidth: 288, justifyContent: 'center'},
+  touchTarget: {
+    minHeight: MIN_TOUCH_TARGET,
+    maxWidth: 288,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pressed: {opacity: OPACITY.pressed},
   pill: {
     flexDirection: 'row',

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {CARD_PADDING} from '../constants/layout';
-import {COMPACT_MAX_FONT_SCALE, SPACING, type Tone} from '../constants/theme';
+import {SPACING, type Tone} from '../constants/theme';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {AppText} from './AppText';
 
 export interface ListRowContentProps {
@@ -14,7 +15,7 @@ export interface ListRowContentProps {
   /** The line limit of `title` and of `subtitle`, doubled at large text sizes. 0 is no limit. */
   maxLines?: number;
   leading?: ReactNode;
-  /** Secondary text at the end of the row, such as the value of a setting. */
+  /** The value of a setting. It ends the row, or follows the title at large text sizes. */
   value?: string;
   trailing?: ReactNode;
 }
@@ -29,8 +30,8 @@ export function ListRowContent({
   value,
   trailing,
 }: ListRowContentProps) {
-  const {fontScale} = useWindowDimensions();
-  const numberOfLines = fontScale > COMPACT_MAX_FONT_SCALE ? maxLines * 2 : maxLines;
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isLargeText ? maxLines * 2 : maxLines;
 
   return (
     <View style={styles.row}>
@@ -44,8 +45,9 @@ export function ListRowContent({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isLargeText ? <AppText tone="neutral">{value}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText tone="neutral" numberOfLines={numberOfLines} style={styles.value}>
           {value}
         </AppText>

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   gapOffset: {marginVertical: -SPACING.md},
-  title: {flex: 1, paddingTop: SPACING.xs},
+  title: {flex: 1, paddingTop: SPACING.md, paddingBottom: SPACING.sm},
   action: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,

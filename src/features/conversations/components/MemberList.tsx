@@ -72,6 +72,7 @@ export function MemberList({conversation, onRefresh}: MemberListProps) {
             <RowGroup>
               <ListRow
                 title="Search this conversation"
+                maxLines={2}
                 leading={<IconTile icon={Search} />}
                 hasChevron
                 onPress={() => navigation.navigate('ConversationSearch', {conversationId})}

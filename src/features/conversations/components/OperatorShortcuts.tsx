@@ -5,6 +5,7 @@ import {Card} from '@shared/components/Card';
 import {ListRow} from '@shared/components/ListRow';
 import {OPACITY, SPACING} from '@shared/constants/theme';
 import {useAppSelector} from '@shared/hooks/useAppStore';
+import {useIsLargeText} from '@shared/hooks/useIsLargeText';
 
 import {useOpenDirectMessage} from '../hooks/useOpenDirectMessage';
 import {selectAvailableOperators} from '../state/directorySlice';
@@ -13,6 +14,7 @@ import {MemberAvatar} from './MemberAvatar';
 export function OperatorShortcuts() {
   const operators = useAppSelector(selectAvailableOperators);
   const {openDirectMessage, isOpening} = useOpenDirectMessage();
+  const minWidth = useIsLargeText() ? '49%' : '24%';
 
   if (operators.length === 0) {
     return null;
@@ -42,7 +44,11 @@ export function OperatorShortcuts() {
           aria-label={`Message the ${name} operator`}
           disabled={isOpening}
           onPress={() => openDirectMessage([id])}
-          style={({pressed}) => [styles.shortcut, (pressed || isOpening) && styles.pressed]}>
+          style={({pressed}) => [
+            styles.shortcut,
+            {minWidth},
+            (pressed || isOpening) && styles.pressed,
+          ]}>
           <MemberAvatar memberId={id} size={44} />
           <AppText variant="pill" style={styles.name}>
             {name}
@@ -63,7 +69,6 @@ const styles = StyleSheet.create({
   },
   rowCard: {marginBottom: SPACING.md, padding: 0, overflow: 'hidden'},
   shortcut: {
-    minWidth: '24%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@shared/components/AppText';
 import {RowPressable} from '@shared/components/RowPressable';
-import {MIN_TOUCH_TARGET, SPACING} from '@shared/constants/theme';
+import {COMPACT_MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -33,8 +33,12 @@ export function LoadStatusBar({loadId}: LoadStatusBarProps) {
         accessibilityHint="Opens the load"
         onPress={() => navigation.navigate('LoadDetail', {loadId})}>
         <View style={styles.row}>
-          <LoadStatusPills load={{...load, atRisk: load.atRisk && load.status !== 'stuck'}} />
-          <AppText variant="caption" numberOfLines={1} style={styles.description}>
+          <LoadStatusPills load={load} isCompact />
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.description}>
             {describeLoad(load)}
           </AppText>
           <ChevronRight size={18} color={colors.secondaryText} />

@@ -20,13 +20,18 @@ export const LOAD_STATUS_PILLS: Record<LoadStatus, {label: string; tone: Tone; i
 
 interface LoadStatusPillsProps {
   load: Pick<Load, 'status' | 'atRisk'>;
+  /** Shows only the most urgent pill. */
+  isCompact?: boolean;
 }
 
-export function LoadStatusPills({load}: LoadStatusPillsProps) {
+export function LoadStatusPills({load, isCompact}: LoadStatusPillsProps) {
+  const showsRisk = load.atRisk && !(isCompact && load.status === 'stuck');
+  const showsStatus = !(isCompact && showsRisk);
+
   return (
     <View style={styles.pills}>
-      {load.atRisk && <StatusPill label="At risk" tone="warning" icon={TriangleAlert} />}
-      <StatusPill {...LOAD_STATUS_PILLS[load.status]} />
+      {showsRisk && <StatusPill label="At risk" tone="warning" icon={TriangleAlert} />}
+      {showsStatus && <StatusPill {...LOAD_STATUS_PILLS[load.status]} />}
     </View>
   );
 }

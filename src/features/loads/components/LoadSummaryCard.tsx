@@ -8,6 +8,7 @@ import {AppText} from '@shared/components/AppText';
 import {Card} from '@shared/components/Card';
 import {IconButton} from '@shared/components/IconButton';
 import {SPACING, type Tone} from '@shared/constants/theme';
+import {useIsLargeText} from '@shared/hooks/useIsLargeText';
 import {useToast} from '@shared/hooks/useToast';
 import {formatContainerNumber, formatLane} from '@shared/utils/freight';
 import {formatDay, formatDayAndTime} from '@shared/utils/time';
@@ -51,6 +52,7 @@ interface LoadSummaryCardProps {
 export function LoadSummaryCard({load, now}: LoadSummaryCardProps) {
   const {clipboard} = useDeviceServices();
   const showToast = useToast();
+  const fieldWidth = useIsLargeText() ? '100%' : '50%';
   const fields = listFields(load, now, getOrgToday(useCurrentOrg().timeZone, now));
 
   function copyContainerNumber() {
@@ -81,7 +83,7 @@ export function LoadSummaryCard({load, now}: LoadSummaryCardProps) {
       </View>
       <View style={styles.fields}>
         {fields.map(({label, value, tone}) => (
-          <View key={label} accessible style={styles.field}>
+          <View key={label} accessible style={[styles.field, {width: fieldWidth}]}>
             <AppText variant="caption" tone="neutral">
               {label}
             </AppText>
@@ -102,5 +104,5 @@ const styles = StyleSheet.create({
   containerRow: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md},
   containerNumber: {flex: 1, fontSize: 24},
   fields: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md},
-  field: {width: '50%', gap: 1, paddingRight: SPACING.xs},
+  field: {gap: 1, paddingRight: SPACING.xs},
 });

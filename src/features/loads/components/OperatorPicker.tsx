@@ -4,6 +4,7 @@ import {MemberAvatar, type OperatorMember} from '@features/conversations';
 import {AppText} from '@shared/components/AppText';
 import {OPACITY, RADIUS, SPACING} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
+import {useIsLargeText} from '@shared/hooks/useIsLargeText';
 
 interface OperatorPickerProps {
   operators: OperatorMember[];
@@ -13,6 +14,7 @@ interface OperatorPickerProps {
 
 export function OperatorPicker({operators, selectedId, onSelect}: OperatorPickerProps) {
   const styles = useStyles();
+  const minWidth = useIsLargeText() ? '49%' : '24%';
 
   return (
     <View role="radiogroup" aria-label="Operator" style={styles.row}>
@@ -26,6 +28,7 @@ export function OperatorPicker({operators, selectedId, onSelect}: OperatorPicker
             onPress={() => onSelect(operator)}
             style={({pressed}) => [
               styles.option,
+              {minWidth},
               isSelected && styles.selected,
               pressed && styles.pressed,
             ]}>
@@ -44,7 +47,6 @@ const useStyles = createStylesHook(({tones}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap'},
   option: {
     flexGrow: 1,
-    minWidth: '24%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -13,6 +13,12 @@ export interface PostedActionRowProps {
   variant: 'history' | 'approval';
 }
 
+/** Drops a trailing "to DR-1012" or "for DR-1012", because the row or its screen names the load. */
+function getRowTitle({summary, loadReference}: PostedAction): string {
+  const match = /^(.+) (?:to|for) (\S+)$/.exec(summary);
+  return match && match[2] === loadReference ? match[1] : summary;
+}
+
 /** An operator action outside its conversation. It opens the action's card. */
 export function PostedActionRow({action, variant}: PostedActionRowProps) {
   const openMessage = useOpenMessage();
@@ -26,7 +32,7 @@ export function PostedActionRow({action, variant}: PostedActionRowProps) {
 
   return (
     <ListRow
-      title={action.summary}
+      title={getRowTitle(action)}
       subtitle={[operatorName, ...details].filter(Boolean).join(' · ')}
       maxLines={2}
       leading={<MemberAvatar memberId={action.operatorId} />}

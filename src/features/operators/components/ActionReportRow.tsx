@@ -6,6 +6,7 @@ import {AppText} from '@shared/components/AppText';
 import {RowPressable} from '@shared/components/RowPressable';
 import {CARD_PADDING} from '@shared/constants/layout';
 import {MIN_TOUCH_TARGET, SPACING} from '@shared/constants/theme';
+import {useIsLargeText} from '@shared/hooks/useIsLargeText';
 import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 
 interface ActionReportRowProps {
@@ -17,6 +18,7 @@ interface ActionReportRowProps {
 export function ActionReportRow({columns, row}: ActionReportRowProps) {
   const navigation = useNavigation();
   const openMessage = useOpenMessage();
+  const isStacked = useIsLargeText();
   const {cells, detail, loadId, message} = row;
   const isPressable = message !== null || loadId !== null;
   const titledCells = cells.map((cell, index) => cell && `${columns[index].title}: ${cell}`);
@@ -33,11 +35,13 @@ export function ActionReportRow({columns, row}: ActionReportRowProps) {
 
   const content = (
     <View style={[styles.row, isPressable && styles.pressableRow]}>
-      <View style={styles.cells}>
+      <View style={!isStacked && styles.cells}>
         <AppText tone={isPressable ? 'info' : undefined} style={styles.firstCell}>
           {cells[0]}
         </AppText>
-        {cells.length > 1 && <AppText style={styles.lastCell}>{cells.at(-1)}</AppText>}
+        {cells.length > 1 && (
+          <AppText style={!isStacked && styles.lastCell}>{cells.at(-1)}</AppText>
+        )}
       </View>
       {caption !== '' && (
         <AppText variant="caption" tone="neutral">
@@ -61,7 +65,7 @@ export function ActionReportRow({columns, row}: ActionReportRowProps) {
 const styles = StyleSheet.create({
   row: {justifyContent: 'center', paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.sm},
   pressableRow: {minHeight: MIN_TOUCH_TARGET},
-  cells: {flexDirection: 'row', gap: SPACING.md},
-  firstCell: {flex: 1, fontWeight: '500'},
+  cells: {flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md},
+  firstCell: {flexShrink: 1, fontWeight: '500'},
   lastCell: {maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums']},
 });

@@ -49,10 +49,12 @@ function selectPlaceholder(state: RootState, conversation: Conversation | undefi
 export function MessageComposer({destination, conversation}: MessageComposerProps) {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => selectDraft(state, destination));
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_WINDOW_WIDTH;
   const placeholder = useAppSelector(state =>
     selectPlaceholder(state, isWide ? conversation : undefined),
   );
+  const replyPlaceholder = isWide ? 'Reply in thread' : 'Reply';
   const {isPreparing, openAttachMenu, changeKind, removeAttachment, setLoadId} =
     useDraftAttachments(destination);
   const [isPickingLoad, setIsPickingLoad] = useState(false);
@@ -87,7 +89,7 @@ export function MessageComposer({destination, conversation}: MessageComposerProp
       mode="send"
       conversation={conversation}
       draft={draft}
-      placeholder={destination.parentId ? 'Reply in thread' : placeholder}
+      placeholder={destination.parentId ? replyPlaceholder : placeholder}
       isBusy={isPreparing}
       leadingAction={
         <IconButton

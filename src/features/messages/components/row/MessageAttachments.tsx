@@ -1,6 +1,6 @@
 import type {FileRecord, Message} from '@core/api/generated';
 import {FileCard, UnsentFileCard} from '@features/files';
-import {LoadLink, LoadSuggestion, selectTargetLoadId, useLoad} from '@features/loads';
+import {LoadLink, LoadSuggestion, selectLoad, selectTargetLoadId, useLoad} from '@features/loads';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import type {RootState} from '@store/types';
 
@@ -10,9 +10,14 @@ import {isStoredMessage} from '../../services/listRows';
 import {selectMessage} from '../../state/selectors';
 import type {ListEntry} from '../../types';
 
-/** Returns the entry's load, unless its channel or its thread's parent already shows that load. */
+/** Returns the entry's load, unless its channel, its thread or an operator's text shows it. */
 function selectShownLoadId(state: RootState, entry: ListEntry): string | null {
   if (!entry.loadId || (isStoredMessage(entry) && entry.deleted)) {
+    return null;
+  }
+  const reference = selectLoad(state, entry.loadId)?.reference;
+  const isFromOperator = isStoredMessage(entry) && entry.authorKind === 'operator';
+  if (isFromOperator && reference && entry.body.includes(reference)) {
     return null;
   }
   const target = isStoredMessage(entry) ? {conversationId: entry.conversationId} : entry.target;
