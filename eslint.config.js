@@ -86,6 +86,7 @@ function restrictFeatureImports(feature, layerIndex) {
 
 module.exports = [
   {ignores: ['android', 'ios', 'server', 'dist', '.data', 'playwright-report', 'test-results']},
+  {ignores: ['src/core/api/generated.ts', 'src/core/api/schema.ts']},
   ...reactNativeConfig,
   {files: ['**/*.ts', '**/*.tsx'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
   restrictImports('src', [DEVICE_LIBRARY_IMPORTS]),

@@ -1,3 +1,4 @@
+import type {APIRequestContext, Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 
 import {getNotification, openAlerts, sendCustomerReply} from './support/alertActions';
@@ -6,7 +7,7 @@ import {expect, test} from './support/fixtures';
 import {chooseMessageOption, getMessageRow, openConversation} from './support/messagingActions';
 import {readStackUrls} from './support/stackUrls';
 
-async function setNotifyLevel(page, level) {
+async function setNotifyLevel(page: Page, level: string) {
   await openConversation(page, 'dispatch');
   await page.getByRole('button', {name: /^Notification settings/}).click();
   const response = page.waitForResponse(/notify-pref/);
@@ -16,7 +17,7 @@ async function setNotifyLevel(page, level) {
   await page.getByRole('button', {name: 'Back'}).click();
 }
 
-async function readSentMail(request) {
+async function readSentMail(request: APIRequestContext) {
   return (await request.get(`${readStackUrls().platform}/mail`)).text();
 }
 

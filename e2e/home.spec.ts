@@ -1,8 +1,10 @@
+import type {Page} from '@playwright/test';
+
 import {openAlerts} from './support/alertActions';
 import {disconnectNetwork, waitForStoredText} from './support/appActions';
 import {expect, test} from './support/fixtures';
 
-function getLoadCards(page) {
+function getLoadCards(page: Page) {
   return page.getByRole('button', {name: /^DR-\d+ /});
 }
 
@@ -63,7 +65,9 @@ test('Home and Alerts are readable after an offline restart', async ({
   const page = await openApp(org.dispatcher);
   await waitForStoredText(page, 'home', 'credit hold');
   await waitForStoredText(page, 'alerts', 'credit hold');
-  await page.waitForFunction(() => /fetchedAt":"\d/.test(sessionStorage.getItem('persist:loads')));
+  await page.waitForFunction(() =>
+    /fetchedAt":"\d/.test(sessionStorage.getItem('persist:loads') ?? ''),
+  );
 
   await disconnectNetwork(page);
   await page.reload();

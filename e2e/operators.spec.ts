@@ -1,10 +1,12 @@
+import type {Page} from '@playwright/test';
+
 import {clickButton} from './support/conversationActions';
 import {buildPdf, chooseFiles, createLoadChannel, getCard, openLoad} from './support/fileActions';
 import {expect, test} from './support/fixtures';
 import {getMessageRow, sendText} from './support/messagingActions';
 import {readStackUrls} from './support/stackUrls';
 
-async function openLoadChannel(page) {
+async function openLoadChannel(page: Page) {
   await openLoad(page, 'DR-1001');
   await getCard(page, 'Load channel').click();
 }

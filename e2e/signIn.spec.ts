@@ -5,7 +5,6 @@ import type {Page} from '@playwright/test';
 import {
   disconnectNetwork,
   reconnectNetwork,
-  signIn,
   signOut,
   submitSignInForm,
   waitForOfflineBanner,

@@ -4,7 +4,7 @@ import type {ApiError} from '@core/api/ApiError';
 import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {coalesceSync} from '@core/api/coalesceSync';
 import {getErrorCode} from '@core/api/errorMessages';
-import {api, type Load, type LoadPage} from '@core/api/generated';
+import {api, type Load} from '@core/api/generated';
 import {fetchAllPages} from '@core/api/paging';
 import {selectIsSignedIn} from '@features/auth';
 import type {AppThunk} from '@store/types';
