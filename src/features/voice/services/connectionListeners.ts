@@ -12,6 +12,7 @@ export const HEARTBEAT_TIMEOUT_MS = 11_000;
 const RECONNECT_INTERVAL_MS = 3_000;
 const RECONNECT_ATTEMPT_COUNT = Math.floor(HEARTBEAT_TIMEOUT_MS / RECONNECT_INTERVAL_MS);
 
+const eventRefused = getServerEventAction('event:error');
 const heartbeatReceived = getServerEventAction('voice:heartbeat');
 
 export function registerConnectionListeners(startListening: StartListening): void {
@@ -21,7 +22,7 @@ export function registerConnectionListeners(startListening: StartListening): voi
   });
 
   startListening({
-    actionCreator: getServerEventAction('event:error'),
+    actionCreator: eventRefused,
     effect: ({payload}, {dispatch}) => {
       // After it refuses a repeated `voice:start`, the server still runs the session.
       if (payload.event === 'voice:start') {
