@@ -1,8 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeChannel} from '@dev/testing/createFakeChannel';
+import {pressButton} from '@dev/testing/pressControl';
 
-import {flushListLayout, getComposer, pressButton, renderConversation} from './renderConversation';
+import {flushListLayout, getComposer, renderConversation} from './renderConversation';
 
 test.each([
   ['an empty body', '  \n', 'Type a message first.'],

@@ -1,8 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeChannel} from '@dev/testing/createFakeChannel';
+import {pressButton} from '@dev/testing/pressControl';
 
-import {pressButton, renderConversation} from './renderConversation';
+import {renderConversation} from './renderConversation';
 
 const EMAIL = {
   state: 'received',

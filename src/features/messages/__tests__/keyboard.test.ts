@@ -3,8 +3,9 @@ import {ScrollView, TextInput} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 
 import {createFakeChannel} from '@dev/testing/createFakeChannel';
+import {pressButton} from '@dev/testing/pressControl';
 
-import {flushListLayout, getComposer, pressButton, renderConversation} from './renderConversation';
+import {flushListLayout, getComposer, renderConversation} from './renderConversation';
 
 async function renderList() {
   await renderConversation(createFakeChannel());

@@ -3,8 +3,9 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildOperator, buildPage} from '@dev/testing/builders';
 import {createFakeChannel} from '@dev/testing/createFakeChannel';
 import {buildOperatorAction, buildPostedAction} from '@dev/testing/operatorBuilders';
+import {pressButton} from '@dev/testing/pressControl';
 
-import {flushListLayout, getComposer, pressButton, renderConversation} from './renderConversation';
+import {flushListLayout, getComposer, renderConversation} from './renderConversation';
 
 const REQUEST = {authorId: 'maria', body: '@Billing send invoice', mentionIds: ['billing']};
 const REPLY = {authorId: 'billing', authorKind: 'operator', body: 'Which load?'};

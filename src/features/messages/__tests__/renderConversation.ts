@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {waitForState} from '@dev/testing/createTestStore';
 import {renderScreen} from '@dev/testing/renderWithProviders';
@@ -33,8 +33,4 @@ export async function renderConversation(channel, params = {}) {
 
 export function getComposer() {
   return screen.getByLabelText('Message');
-}
-
-export function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }
