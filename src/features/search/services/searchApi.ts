@@ -1,11 +1,12 @@
 import {getErrorCode} from '@core/api/errorMessages';
 import {api, type SearchPage, type SearchRecordsApiArg} from '@core/api/generated';
+import {CURSOR_PAGING} from '@core/api/paging';
 
 /** The paged form of `searchRecords`: the generator writes no infinite queries. */
 export const {useSearchRecordPagesInfiniteQuery} = api.injectEndpoints({
   endpoints: build => ({
     searchRecordPages: build.infiniteQuery<SearchPage, SearchRecordsApiArg, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({queryArg, pageParam}) => ({
         url: '/search',
         params: {...queryArg, cursor: pageParam ?? undefined},
