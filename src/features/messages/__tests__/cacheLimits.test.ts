@@ -65,7 +65,7 @@ test.each([
   'one cached reply of $replyCount gives the thread the range $expectedRange',
   ({replyCount, expectedRange}) => {
     const cache = buildCache([
-      buildMessage({replyCount}),
+      buildMessage({replyCount, revision: 3}),
       buildMessage({sequence: 2, parentId: 'message-1'}),
     ]);
 
