@@ -9,6 +9,7 @@ from outgate.conversations.models import Conversation, Visibility
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.models import FileRecord
+from outgate.messages.access import LAZY_COLLECTIONS
 from outgate.messages.models import Message
 
 
@@ -26,7 +27,8 @@ def get_readable_file(reader: Reader, file_id: UUID) -> FileRecord:
 
 
 def find_file_message(file_id: UUID) -> Message | None:
-    return db.session.scalar(select(Message).join(Message.files).where(FileRecord.id == file_id))
+    statement = select(Message).join(Message.files).where(FileRecord.id == file_id)
+    return db.session.scalar(statement.options(*LAZY_COLLECTIONS))
 
 
 def find_shared_message(file: FileRecord) -> Message | None:

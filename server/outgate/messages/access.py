@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import lazyload
 
 from outgate.conversations.access import (
     Reader,
@@ -14,10 +15,14 @@ from outgate.conversations.access import (
 from outgate.conversations.models import Conversation
 from outgate.errors import NotFoundError
 from outgate.extensions import db
-from outgate.messages.models import Message
+from outgate.messages.models import MESSAGE_COLLECTIONS, Message
+
+# For a lookup whose caller reads only columns, or calls `lock_message`, which loads everything.
+LAZY_COLLECTIONS = [lazyload(collection) for collection in MESSAGE_COLLECTIONS]
 
 _SELECT_READABLE_MESSAGE = (
     select(Message)
+    .options(*LAZY_COLLECTIONS)
     .join(Conversation)
     .where(Message.id == bindparam("message_id"), is_readable_by(ReaderParameters))
 )

@@ -9,7 +9,7 @@ from outgate.conversations.access import Reader, get_readable_conversation
 from outgate.conversations.models import Conversation
 from outgate.extensions import db
 from outgate.messages.access import get_readable_message
-from outgate.messages.models import Message
+from outgate.messages.models import MESSAGE_COLLECTIONS, Message
 from outgate.messages.schemas import (
     MessageChangesQuery,
     MessageChangesSchema,
@@ -17,9 +17,6 @@ from outgate.messages.schemas import (
     MessagePageSchema,
     MessageSchema,
 )
-
-# By default, each of these takes one statement for every 500 messages.
-MESSAGE_COLLECTIONS = (Message.files, Message.operator_actions, Message.reactions)
 
 
 def list_messages(
@@ -43,6 +40,7 @@ def list_changes(
     messages = db.session.scalars(
         select(Message)
         .where(Message.conversation_id == conversation.id, Message.revision > query.after_revision)
+        # By default, each collection takes one statement for every 500 messages.
         .options(*(selectinload(item, chunksize=query.row_limit) for item in MESSAGE_COLLECTIONS))
         .order_by(Message.revision)
         .limit(query.row_limit)
