@@ -4,7 +4,6 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import or_, select
-from sqlalchemy.orm import lazyload
 
 from outgate.alerts.candidates import list_candidates
 from outgate.alerts.customer_emails import list_email_requester_ids
@@ -15,14 +14,12 @@ from outgate.alerts.notices import build_message_notice
 from outgate.alerts.rules import AlertEvent, Candidate, select_recipients
 from outgate.conversations.models import Conversation
 from outgate.extensions import db
+from outgate.messages.access import LAZY_COLLECTIONS
 from outgate.messages.models import AuthorKind, Message
-
-UNUSED_COLLECTIONS = [Message.files, Message.operator_actions, Message.reactions]
 
 
 def notify_message(message_id: UUID) -> None:
-    options = [lazyload(collection) for collection in UNUSED_COLLECTIONS]
-    message = db.session.get_one(Message, message_id, options=options)
+    message = db.session.get_one(Message, message_id, options=LAZY_COLLECTIONS)
     if message.deleted:
         return
     conversation = db.session.get_one(Conversation, message.conversation_id)
