@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {holdRequests} from '../support/apiRoutes';
+import {disableRequestTimeout, holdRequests} from '../support/apiRoutes';
 import {disconnectNetwork, reconnectNetwork, submitSignInForm} from '../support/appActions';
 import {captureScene, expect, test} from '../support/sceneFixtures';
 
@@ -42,10 +42,12 @@ test('signed out, then a slow and an unreachable server', async ({
   await reconnectNetwork(page);
   await holdRequests(page, '/auth/login');
   await submitSignInForm(page, org.dispatcher);
-  await captureScene(page, 'sign-in-busy');
-
   await page.getByText('taking too long').waitFor();
   await captureScene(page, 'sign-in-slow');
+
+  await disableRequestTimeout(page);
+  await submitSignInForm(page, org.dispatcher);
+  await captureScene(page, 'sign-in-busy');
 });
 
 test('settings', async ({org, openApp}) => {

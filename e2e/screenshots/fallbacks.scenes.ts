@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {openAlerts} from '../support/alertActions';
-import {holdRequests, rewriteListItems} from '../support/apiRoutes';
+import {disableRequestTimeout, holdRequests, rewriteListItems} from '../support/apiRoutes';
 import {disconnectNetwork, signIn} from '../support/appActions';
 import {clickButton, openConversationsTab} from '../support/conversationActions';
 import {getCard, openLoad} from '../support/fileActions';
@@ -32,6 +32,7 @@ for (const {name, pathSuffix, openScreen} of FETCHING_SCREENS) {
   test(`${name} while loading and after a failure`, async ({openApp, consoleMonitor}) => {
     consoleMonitor.allowHttpStatus(500);
     const page = await openApp();
+    await disableRequestTimeout(page);
     const failRequests = await holdRequests(page, pathSuffix);
     await signIn(page, getDemoLogin('dispatcher'));
     await openScreen(page);

@@ -1,9 +1,22 @@
 import type {Page} from '@playwright/test';
 
+import {REQUEST_TIMEOUT_MS} from '@core/api/createHttpClient';
+
 import {readStackUrls} from './stackUrls';
 
 function matchApiPath(pathSuffix: string): (url: URL) => boolean {
   return url => url.origin === readStackUrls().api && url.pathname.endsWith(pathSuffix);
+}
+
+/** Keeps a loading state on screen for as long as its capture takes. */
+export async function disableRequestTimeout(page: Page): Promise<void> {
+  await page.evaluate(timeoutMs => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs?: number, ...args: unknown[]) =>
+        delayMs === timeoutMs ? 0 : startTimer(handler, delayMs, ...args),
+    });
+  }, REQUEST_TIMEOUT_MS);
 }
 
 /** Leaves matching requests unanswered. The returned function fails them and all later ones. */

@@ -30,7 +30,11 @@ export function ConversationsScreen() {
     return (
       <ScrollScreen header={banner}>
         {error ? (
-          <ErrorNotice message={getErrorMessage(error)} onRetry={refresh} />
+          <ErrorNotice
+            title="Couldn’t load conversations"
+            message={getErrorMessage(error)}
+            onRetry={refresh}
+          />
         ) : (
           <ListSkeleton />
         )}

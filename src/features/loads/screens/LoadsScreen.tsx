@@ -37,7 +37,11 @@ export function LoadsScreen({navigation, route}: TabScreenProps<'Loads'>) {
     return (
       <ScrollScreen header={banner}>
         {error ? (
-          <ErrorNotice message={getErrorMessage(error)} onRetry={refreshLoads} />
+          <ErrorNotice
+            title="Couldn’t get your loads"
+            message={getErrorMessage(error)}
+            onRetry={refreshLoads}
+          />
         ) : (
           <LoadCardSkeleton cardCount={4} />
         )}

@@ -71,6 +71,7 @@ export function ResultList({form, results}: ResultListProps) {
     <FlatList
       ref={listRef}
       testID="search-results"
+      tabIndex={0}
       data={items}
       keyExtractor={result => result.id}
       renderItem={({item}) => <ResultCard result={item} onPress={() => handlePress(item)} />}

@@ -56,6 +56,7 @@ export function MessageList({rows, list, scroll, anchorId, introduction}: Messag
       <FlashList
         ref={scroll.listRef}
         testID="message-list"
+        tabIndex={0}
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
