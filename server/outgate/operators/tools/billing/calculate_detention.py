@@ -51,7 +51,7 @@ def measure_detention(
     detention = rules.calculate_detention(terms, appointment_at, arrived_at, departed_at)
     start_label = "Arrived" if arrived_at >= appointment_at else "Appointment"
     start_time = format_time(max(arrived_at, appointment_at), context.zone)
-    detail = f"{start_label} {start_time}, left {format_time(departed_at, context.zone)}"
+    detail = f"{start_label} {start_time}\nLeft {format_time(departed_at, context.zone)}"
     return detention, build_step(f"Waited {format_duration(detention.waiting_minutes)}", detail)
 
 
