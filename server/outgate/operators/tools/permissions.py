@@ -23,6 +23,8 @@ def find_refusal(context: ToolContext, tool: ToolName) -> str | None:
         return f"The account of {context.asker.display_name} is no longer active."
     if is_money_tool(tool) and context.asker.role == Role.DRIVER:
         return "Billing, payables and collections are for office staff. Ask your dispatcher."
+    if tool == ToolName.SEND_CUSTOMER_UPDATE and context.asker.role == Role.DRIVER:
+        return "Only office staff can email a customer. Ask your dispatcher."
     if tool in ORG_WIDE_REPORTS and context.conversation.is_public:
         return (
             f"Everyone at {context.asker.org.name} can read this channel. "

@@ -21,10 +21,18 @@ def test_drivers_money_request_is_refused(open_conversation, channel, driver, te
     assert "office staff" in reply["body"]
 
 
-def test_driver_is_offered_no_money_chip(open_conversation, channel, driver):
+def test_driver_cannot_email_a_customer(open_conversation, channel, driver):
+    driver_channel = open_conversation(driver, channel.conversation)
+
+    action = driver_channel.request_action("@command send a customer update")
+
+    assert "office staff" in action["failureReason"]
+
+
+def test_driver_is_offered_no_chip_that_would_be_refused(open_conversation, channel, driver):
     reply = open_conversation(driver, channel.conversation).request_reply("@command load status")
 
-    assert [chip["label"] for chip in reply["suggestions"]] == ["Send a customer update"]
+    assert reply["suggestions"] == []
 
 
 def test_role_is_checked_again_at_approval(mock_platform, org, channel, user):
