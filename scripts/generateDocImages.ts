@@ -4,8 +4,9 @@ import sharp from 'sharp';
 const SCREEN_WIDTH = 520;
 const SCREEN_HEIGHT = 1125;
 const CORNER_RADIUS = 44;
-/** Stands for the status bar and the home bar, so that the corners cut off no content. */
-const SAFE_AREA_HEIGHT = 20;
+/** Extends the header upward, so that the corners cut off none of it. */
+const TOP_INSET = 20;
+const PHONE_HEIGHT = SCREEN_HEIGHT + TOP_INSET;
 const GAP = 32;
 const BACKGROUND_COLOR = '#DCE1EA';
 
@@ -18,7 +19,7 @@ const SCENES_BY_IMAGE = {
     'dark-390/voice-live',
   ],
   search: [
-    'light-390/search-start',
+    'light-390/search-loads',
     'light-390/search-files',
     'light-390/search-typo',
     'dark-390/search-filters',
@@ -26,12 +27,12 @@ const SCENES_BY_IMAGE = {
 };
 
 function renderPhone(scene: string): Promise<Buffer> {
-  const maskSvg = `<svg width="${SCREEN_WIDTH}" height="${SCREEN_HEIGHT + 2 * SAFE_AREA_HEIGHT}">
+  const maskSvg = `<svg width="${SCREEN_WIDTH}" height="${PHONE_HEIGHT}">
     <rect width="100%" height="100%" rx="${CORNER_RADIUS}"/>
   </svg>`;
   return sharp(`screenshots/${scene}.png`)
     .resize(SCREEN_WIDTH, SCREEN_HEIGHT)
-    .extend({top: SAFE_AREA_HEIGHT, bottom: SAFE_AREA_HEIGHT, extendWith: 'copy'})
+    .extend({top: TOP_INSET, extendWith: 'copy'})
     .composite([{input: Buffer.from(maskSvg), blend: 'dest-in'}])
     .toBuffer();
 }
@@ -39,7 +40,7 @@ function renderPhone(scene: string): Promise<Buffer> {
 async function writeImage(name: string, scenes: string[]): Promise<void> {
   const phones = await Promise.all(scenes.map(renderPhone));
   const width = phones.length * (SCREEN_WIDTH + GAP) + GAP;
-  const height = SCREEN_HEIGHT + 2 * (SAFE_AREA_HEIGHT + GAP);
+  const height = PHONE_HEIGHT + 2 * GAP;
   await sharp({create: {width, height, channels: 3, background: BACKGROUND_COLOR}})
     .composite(
       phones.map((input, index) => ({input, top: GAP, left: GAP + index * (SCREEN_WIDTH + GAP)})),

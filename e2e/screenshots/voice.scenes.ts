@@ -37,6 +37,7 @@ test('voice connecting', async ({org, openApp}) => {
 
 test('voice live', async ({org, openApp}) => {
   setSpeech("what's stuck", 'where is load ten twenty three');
+  await org.updateLoad('L2', {driverId: org.driver.id});
   const page = await openApp(org.dispatcher);
   await startVoice(page);
   await expect(getTranscript(page)).toContainText('Where');
