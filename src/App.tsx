@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import type {DeviceServices} from '@core/device/DeviceServices';
 import {AppNavigation} from '@navigation/AppNavigation';
 import {StorageFailureScreen} from '@navigation/StorageFailureScreen';
+import {StorageWriteWarning} from '@navigation/StorageWriteWarning';
 import {createStore, type Transport} from '@store/createStore';
 import {flushOnAppStateChange} from '@store/flushOnAppStateChange';
 import {subscribeToDeviceEvents} from '@store/subscribeToDeviceEvents';
@@ -17,7 +18,7 @@ interface AppProps {
 }
 
 export function App({services, transport}: AppProps) {
-  const {hasFailedRead, wrapStorage, recover} = useStorageRecovery();
+  const {hasFailedRead, hasFailedWrite, wrapStorage, recover} = useStorageRecovery();
   const [{store, persistor}] = useState(() => {
     const storage = wrapStorage(services.storage);
     const secureStorage = wrapStorage(services.secureStorage);
@@ -32,6 +33,7 @@ export function App({services, transport}: AppProps) {
       <AppNavigation
         fallback={hasFailedRead ? <StorageFailureScreen onRecover={recover} /> : null}
       />
+      {hasFailedWrite && <StorageWriteWarning />}
     </AppProviders>
   );
 }

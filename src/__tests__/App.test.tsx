@@ -51,3 +51,13 @@ describe.each(['storage', 'secureStorage'])('when reads from %s fail', storageNa
     expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
   });
 });
+
+test('warns when a storage write fails', async () => {
+  const {persistor, services} = await createTestStore();
+  await persistor.flush();
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
+
+  render(<App services={services} transport={createFakeTransport()} />);
+
+  expect(await screen.findByText('Can’t save on this phone')).toBeOnTheScreen();
+});

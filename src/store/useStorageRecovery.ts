@@ -9,9 +9,11 @@ type ResumeRead = (action: RecoveryAction) => void;
 /**
  * Suspends each failed storage read until `recover` is called. If the read rejected instead,
  * redux-persist would overwrite the unread entry with its slice's initial state.
+ * A failed write only sets `hasFailedWrite`, because the slice's next change writes it again.
  */
 export function useStorageRecovery() {
   const [suspendedReads, setSuspendedReads] = useState<ResumeRead[]>([]);
+  const [hasFailedWrite, setHasFailedWrite] = useState(false);
 
   function waitForRecovery(): Promise<RecoveryAction> {
     return new Promise(resolve => setSuspendedReads(reads => [...reads, resolve]));
@@ -25,7 +27,12 @@ export function useStorageRecovery() {
         return (await waitForRecovery()) === 'retry' ? getItem(key) : null;
       }
     }
-    return {...storage, getItem};
+
+    function setItem(key: string, value: string): Promise<void> {
+      return storage.setItem(key, value).catch(() => setHasFailedWrite(true));
+    }
+
+    return {...storage, getItem, setItem};
   }
 
   function recover(action: RecoveryAction): void {
@@ -33,5 +40,5 @@ export function useStorageRecovery() {
     suspendedReads.forEach(resumeRead => resumeRead(action));
   }
 
-  return {hasFailedRead: suspendedReads.length > 0, wrapStorage, recover};
+  return {hasFailedRead: suspendedReads.length > 0, hasFailedWrite, wrapStorage, recover};
 }

@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import type {Conversation, Role} from '@core/api/generated';
 import {buildConversation, buildPage, buildSession, buildUser} from '@dev/testing/builders';
 import {createErrorResponse} from '@dev/testing/createFakeTransport';
+import {pressButton} from '@dev/testing/pressControl';
 import {renderScreen} from '@dev/testing/renderWithProviders';
 import {draftChanged, queueMessage} from '@features/outbox';
 
@@ -137,4 +138,21 @@ test('Retry loads the list after a failed first load', async () => {
   await pressControl('button', 'Retry');
 
   expect(await screen.findByText('dispatch')).toBeOnTheScreen();
+});
+
+test('opens a failed message of a conversation that the user can no longer read', async () => {
+  const {store, transport} = await renderList([DM]);
+  transport.setHandler('GET /conversations/dispatch', () => createErrorResponse(404, 'not_found'));
+  await act(async () =>
+    store.dispatch(queueMessage(DESTINATION, {body: 'Seal 88213', mentionIds: []})),
+  );
+  const [{clientId}] = transport.listClientEvents('message:send');
+  const error = {code: 'not_found', message: ''};
+  await act(async () =>
+    transport.emitServerEvent('message:ack', {event: 'message:send', clientId, error}),
+  );
+
+  await pressButton('Review');
+
+  expect(await screen.findByText('Seal 88213')).toBeOnTheScreen();
 });

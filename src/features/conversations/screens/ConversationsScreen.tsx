@@ -15,6 +15,7 @@ import {SectionedCardList} from '@shared/components/SectionedCardList';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 
 import {ConversationRow} from '../components/ConversationRow';
+import {FailedSendBanner} from '../components/FailedSendBanner';
 import {NewConversationButton} from '../components/NewConversationButton';
 import {NoConversationsNotice} from '../components/NoConversationsNotice';
 import {OperatorShortcuts} from '../components/OperatorShortcuts';
@@ -24,7 +25,12 @@ export function ConversationsScreen() {
   const {conversations, hasConversations, isLoaded, error, filter, setFilter, refresh} =
     useConversationList();
   const now = useCurrentTime();
-  const banner = <OfflineBanner message="Showing saved conversations." />;
+  const banner = (
+    <>
+      <OfflineBanner message="Showing saved conversations." />
+      <FailedSendBanner />
+    </>
+  );
 
   if (!isLoaded && !hasConversations) {
     return (
