@@ -39,6 +39,7 @@ test('upload a POD, ask for the invoice, approve: the email has both attachments
   await openLoadChannel(page);
   await clickButton(page, 'Attach');
   await chooseFiles(page, 'Choose a document', await buildPdf(podName));
+  await expect(getCard(page, `Remove ${podName}`)).toBeVisible();
   await clickButton(page, 'Send');
   await expect(getCard(page, podName)).toContainText('on DR-1001');
   await clickButton(page, 'Back');

@@ -50,6 +50,15 @@ test("a load's draft joins the draft of its resolved channel", async () => {
   expect(getDraftText(store, CHANNEL)).toBe('earlier\nlater');
 });
 
+test('a draft saved for a load after its channel was resolved reaches the channel', async () => {
+  const {store} = await createTestStore();
+  store.dispatch(loadChannelResolved({loadId: 'L1', conversationId: 'dispatch'}));
+
+  saveDraft(store, {target: {loadId: 'L1'}, parentId: null}, 'POD attached');
+
+  expect(getDraftText(store, CHANNEL)).toBe('POD attached');
+});
+
 test('a draft too large for storage does not displace the others', async () => {
   const {store, persistor, services} = await createTestStore();
   saveDraft(store, CHANNEL, 'short');

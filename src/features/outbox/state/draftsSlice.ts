@@ -13,11 +13,18 @@ type DraftsByKey = Record<string, Draft>;
 interface DraftsState {
   ownerId: string | null;
   draftsByKey: DraftsByKey;
+  /** A file picker that opened before a load's channel was resolved still targets the load. */
+  channelIdsByLoadKey: Record<string, string | undefined>;
 }
 
 export const EMPTY_DRAFT: Draft = {text: '', mentions: []};
 
-const initialState: DraftsState = {ownerId: null, draftsByKey: {}};
+const initialState: DraftsState = {ownerId: null, draftsByKey: {}, channelIdsByLoadKey: {}};
+
+function getDraftKey(state: DraftsState, destination: Destination): string {
+  const key = getDestinationKey(destination);
+  return state.channelIdsByLoadKey[key] ?? key;
+}
 
 /** Keeps the newest drafts that fit in one storage entry. */
 function limitDrafts(draftsByKey: DraftsByKey): DraftsByKey {
@@ -44,7 +51,7 @@ const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftChanged(state, {payload}: PayloadAction<{destination: Destination; draft: Draft}>) {
-      const key = getDestinationKey(payload.destination);
+      const key = getDraftKey(state, payload.destination);
       const {text, loadId, attachments} = payload.draft;
       if (text || loadId || attachments?.length) {
         state.draftsByKey[key] = payload.draft;
@@ -55,8 +62,10 @@ const draftsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(loadChannelResolved, ({draftsByKey}, {payload: {loadId, conversationId}}) => {
+      .addCase(loadChannelResolved, (state, {payload: {loadId, conversationId}}) => {
+        const {draftsByKey, channelIdsByLoadKey} = state;
         const loadKey = getTargetKey({loadId});
+        channelIdsByLoadKey[loadKey] = conversationId;
         if (draftsByKey[loadKey]) {
           const drafts = [draftsByKey[conversationId], draftsByKey[loadKey]].filter(Boolean);
           draftsByKey[conversationId] = {
@@ -79,7 +88,7 @@ const draftsSlice = createSlice({
       ),
   selectors: {
     selectDraft: (state, destination: Destination): Draft =>
-      state.draftsByKey[getDestinationKey(destination)] ?? EMPTY_DRAFT,
+      state.draftsByKey[getDraftKey(state, destination)] ?? EMPTY_DRAFT,
     selectDraftsByKey: state => state.draftsByKey,
     /** A draft that has only files is represented by its first file's name. */
     selectDraftText(state, conversationId: string): string {
