@@ -124,6 +124,7 @@ test('an offline sign-out revokes the token on reconnection', async ({
   // A revocation retry can overlap the request that succeeds.
   consoleMonitor.allowHttpStatus(401);
   const page = await openApp(org.driver);
+  await page.getByRole('tab', {name: 'Conversations'}).click();
   await disconnectNetwork(page);
   await waitForOfflineBanner(page);
   await signOut(page);

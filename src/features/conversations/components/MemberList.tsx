@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {createSelector} from '@reduxjs/toolkit';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Search from 'lucide-react-native/icons/search';
@@ -75,7 +75,9 @@ export function MemberList({conversation, onRefresh}: MemberListProps) {
                 maxLines={2}
                 leading={<IconTile icon={Search} />}
                 hasChevron
-                onPress={() => navigation.navigate('ConversationSearch', {conversationId})}
+                onPress={() =>
+                  navigation.dispatch(StackActions.replace('ConversationSearch', {conversationId}))
+                }
               />
               <ListRow
                 title="Files"
