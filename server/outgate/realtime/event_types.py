@@ -28,6 +28,7 @@ class ClientEventsSchema(BaseModel):
     voice_start: voice.VoiceStartRequest = Field(alias="voice:start")
     voice_audio: voice.VoiceAudioRequest = Field(alias="voice:audio")
     voice_mute: voice.VoiceMuteRequest = Field(alias="voice:mute")
+    voice_heartbeat: voice.VoiceRequest = Field(alias="voice:heartbeat")
     voice_end: voice.VoiceEndRequest = Field(alias="voice:end")
 
 

@@ -9,6 +9,7 @@ from outgate.voice.schemas import (
     VoiceAudioRequest,
     VoiceEndRequest,
     VoiceMuteRequest,
+    VoiceRequest,
     VoiceStartRequest,
 )
 from outgate.voice.stream import VoiceStream
@@ -35,6 +36,11 @@ def add_audio(connection: Connection, request: VoiceAudioRequest) -> None:
 @register_event_handler("voice:mute", VoiceMuteRequest)
 def set_muted(connection: Connection, request: VoiceMuteRequest) -> None:
     _get_stream(connection, request.session_id).set_muted(request.muted)
+
+
+@register_event_handler("voice:heartbeat", VoiceRequest)
+def confirm_heartbeat(connection: Connection, request: VoiceRequest) -> None:
+    _get_stream(connection, request.session_id).confirm_heartbeat()
 
 
 @register_event_handler("voice:end", VoiceEndRequest)

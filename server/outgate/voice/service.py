@@ -1,6 +1,6 @@
 """The stored state of voice sessions. Except for a heartbeat, a change locks the conversation."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import select, update
@@ -76,14 +76,16 @@ def post_utterance(user: Identity, session: VoiceSession, text: str) -> None:
         append_entry(session, send_user_message(user, request))
 
 
-def record_heartbeat(connection: Connection, session_id: str) -> VoiceSession | None:
+def record_heartbeat(
+    connection: Connection, session_id: str, last_activity_at: datetime
+) -> VoiceSession | None:
     """Return None if the session has ended or has resumed on another socket."""
     return db.session.scalar(
         update(VoiceSession)
         .filter_by(
             user_id=connection.user.id, id=session_id, socket_id=connection.socket_id, ended_at=None
         )
-        .values(last_activity_at=get_utc_now())
+        .values(last_activity_at=last_activity_at)
         .returning(VoiceSession)
     )
 

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Callable
+from datetime import datetime
 
 from flask import Flask
 
@@ -35,6 +36,7 @@ class VoiceStream:
         self._is_ready = False
         self._is_muted = False
         self._is_closing = False
+        self._heartbeat_confirmed_at: datetime | None = None
         # Ends the session once the recognizer has closed. None leaves it open for a resume.
         self._end_reason: VoiceEndReason | None = VoiceEndReason.RECOGNIZER_FAILED
         self._recognizer = create_recognizer(
@@ -60,12 +62,17 @@ class VoiceStream:
             self._end_reason = end_reason
             self._recognizer.close()
 
+    def confirm_heartbeat(self) -> None:
+        """The app's answers reveal a connection that dropped without closing its socket."""
+        self._heartbeat_confirmed_at = get_utc_now()
+
     def send_heartbeat(self) -> None:
         """Keep the session alive, and apply the changes that other processes made to it."""
         if self.connection.socket_id not in connections_by_socket_id:
             self.close(None)
             return
-        session = service.record_heartbeat(self.connection, self._session_id)
+        last_activity_at = self._heartbeat_confirmed_at or get_utc_now()
+        session = service.record_heartbeat(self.connection, self._session_id, last_activity_at)
         if session is None:
             # Until READY, the transaction that opened the session may be uncommitted.
             if self._is_ready:

@@ -111,6 +111,7 @@ EVENT_RULES = {
     "thread:reply": Rule(MEMBER_EVENT, MESSAGE | {"parentId": "$message_id"}),
     "voice:audio": Rule(OWNER_EVENT, VOICE_SESSION | {"pcmBase64": "AAA="}),
     "voice:end": Rule(OWNER_EVENT, VOICE_SESSION),
+    "voice:heartbeat": Rule(OWNER_EVENT, VOICE_SESSION),
     "voice:mute": Rule(OWNER_EVENT, VOICE_SESSION | {"muted": True}),
     "voice:start": Rule(OWNER_EVENT, VOICE_SESSION | {"conversationId": "$assistant_dm_id"}),
 }

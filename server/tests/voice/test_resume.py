@@ -122,3 +122,13 @@ def test_session_ends_from_a_socket_without_its_stream(voice, user, connect_sock
     VoiceClient(connect_socket(user), voice.conversation, voice.session_id).emit_event("voice:end")
 
     assert voice.get_outcome() == ("ended", "user_request")
+
+
+def test_session_fails_when_an_open_socket_stops_answering(voice, time_machine):
+    voice.emit_event("voice:heartbeat")
+    time_machine.shift(timedelta(seconds=12))
+    send_heartbeats()
+
+    run_timeout_task()
+
+    assert voice.get_outcome() == ("failed", "connection_lost")

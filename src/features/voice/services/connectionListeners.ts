@@ -33,7 +33,8 @@ export function registerConnectionListeners(startListening: StartListening): voi
 
   startListening({
     actionCreator: heartbeatReceived,
-    effect: ({payload}, {dispatch, getState}) => {
+    effect: ({payload}, {dispatch, extra, getState}) => {
+      extra.realtime.emitEvent('voice:heartbeat', {sessionId: payload.sessionId});
       // State and transcript events travel through Redis, which can lose them.
       const {entries, isRecognizerReady} = getState().voice;
       if (payload.entryCount > entries.length || payload.isReady !== isRecognizerReady) {
