@@ -12,10 +12,21 @@ QUESTION_WORDS = {"what", "whats", "when", "where", "wheres", "which", "who"}
 PREPOSITIONS = {"about", "at", "by", "for", "from", "in", "of", "on", "to", "with"}
 OPTIONAL_FIRST_WORDS = FILLER_WORDS | QUESTION_WORDS
 OPTIONAL_INNER_WORDS = OPTIONAL_FIRST_WORDS | PREPOSITIONS | {"and", "going", "number"}
+# Words that say what the user is looking for, which its record rarely contains.
 TYPE_NAMES = {
     SearchType.MESSAGES: {"message", "messages"},
-    SearchType.FILES: {"file", "files", "doc", "docs", "document", "documents", "paperwork"},
-    SearchType.LOADS: {"load", "loads", "box", "boxes", "container", "containers"},
+    SearchType.FILES: {
+        "file",
+        "files",
+        "doc",
+        "docs",
+        "document",
+        "documents",
+        "paperwork",
+        "photo",
+        "picture",
+    },
+    SearchType.LOADS: {"load", "loads", "box", "boxes", "container", "containers", "status", "eta"},
     SearchType.ACTIONS: {"action", "actions"},
 }
 
