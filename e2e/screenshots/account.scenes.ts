@@ -86,3 +86,19 @@ test('unreadable storage', async ({openApp}) => {
   await expect(page.getByText('Can’t open your saved data')).toBeVisible();
   await captureScene(page, 'storage-failure');
 });
+
+test('unwritable storage', async ({org, openApp}) => {
+  const page = await openApp(org.driver);
+  await page.addInitScript(() => {
+    const {setItem} = Storage.prototype;
+    Storage.prototype.setItem = (key, value) => {
+      if (key.startsWith('persist:')) {
+        throw new Error(`Simulated write failure for key=${key}`);
+      }
+      setItem.call(sessionStorage, key, value);
+    };
+  });
+  await page.reload();
+  await expect(page.getByText('Can’t save on this phone')).toBeVisible();
+  await captureScene(page, 'storage-write-failure');
+});

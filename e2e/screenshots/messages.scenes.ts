@@ -71,6 +71,10 @@ test('empty, offline and archived conversation', async ({org, connectUser, openA
   await reconnectNetwork(page);
   await expect(getMessageRow(page, 'Not sent')).toBeVisible();
   await captureScene(page, 'conversation-archived');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await expect(page.getByText('1 message didn’t send.')).toBeVisible();
+  await captureScene(page, 'conversations-failed-send');
 });
 
 test('long names and a message of the maximum length', async ({org, connectUser, openApp}) => {

@@ -102,3 +102,16 @@ export const OPACITY = {pressed: 0.7, disabled: 0.45} as const;
 
 /** `maxFontSizeMultiplier` for text in a bar or badge whose size cannot follow the text size. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
+
+/** Each color has a contrast ratio of at least 4.5:1 with white. */
+export const AVATAR_COLORS = [
+  '#0F766E',
+  '#BE185D',
+  '#B45309',
+  '#4338CA',
+  '#0369A1',
+  '#4D7C0F',
+  '#A21CAF',
+  '#C2410C',
+  '#475569',
+];

@@ -1,4 +1,5 @@
-import {AVATAR_COLORS, getAvatarColor} from '../avatarColor';
+import {AVATAR_COLORS} from '../../constants/theme';
+import {getAvatarColor} from '../avatarColor';
 
 /** The WCAG 2 relative luminance of a `#RRGGBB` color. */
 function getLuminance(color: string) {
