@@ -132,7 +132,7 @@ test('Retry loads the list after a failed first load', async () => {
   const transport = createConversationServer([buildConversation()]);
   transport.setHandler('GET /conversations', () => createErrorResponse(500, 'internal_error'));
   await renderScreen('Tabs', {screen: 'Conversations'}, {transport});
-  await screen.findByText('That didn’t load');
+  await screen.findByText('Couldn’t load conversations');
   transport.setHandler('GET /conversations', () => buildPage([buildConversation()]));
 
   await pressControl('button', 'Retry');
