@@ -1,4 +1,4 @@
-import {AppRegistry} from 'react-native';
+import {AppRegistry, InteractionManager} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 
 import {name as appName} from '../../app.json';
@@ -9,6 +9,9 @@ import {labelSheetDialogs} from './labelSheetDialogs';
 // Hides inactive tabs as on a phone; otherwise their controls stay focusable.
 enableScreens();
 labelSheetDialogs();
+
+// Without a deadline, FlatList renders more rows only in an idle callback, which can starve.
+InteractionManager.setDeadline(50);
 
 const services = createPreviewServices();
 

@@ -24,7 +24,12 @@ export function Skeleton({label = 'Loading', style, children}: SkeletonProps) {
       return;
     }
     const animation = Animated.loop(
-      Animated.timing(phase, {toValue: 1, duration: PULSE_DURATION_MS, useNativeDriver: true}),
+      Animated.timing(phase, {
+        toValue: 1,
+        duration: PULSE_DURATION_MS,
+        isInteraction: false,
+        useNativeDriver: true,
+      }),
     );
     animation.start();
     return () => animation.stop();

@@ -21,6 +21,7 @@ export function useSpringValue(toValue: number): Animated.Value {
         toValue,
         speed: 18,
         bounciness: 5,
+        isInteraction: false,
         useNativeDriver: true,
       }).start();
     }
