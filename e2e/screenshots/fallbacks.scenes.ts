@@ -26,7 +26,24 @@ const FETCHING_SCREENS: FetchingScreen[] = [
   {name: 'loads', pathSuffix: '/loads', openScreen: page => selectTab(page, 'Loads')},
   {name: 'search', pathSuffix: '/search', openScreen: page => searchText(page, 'chassis')},
   {name: 'alerts', pathSuffix: '/alerts', openScreen: openAlerts},
+  {name: 'load-detail', pathSuffix: '/loads/L1001', openScreen: page => openLoad(page, 'DR-1001')},
+  {name: 'conversation-files', pathSuffix: '/files', openScreen: openConversationFiles},
 ];
+
+async function openConversationFiles(page: Page) {
+  await openConversation(page, 'dispatch');
+  await clickButton(page, 'Members');
+  await clickButton(page, 'Files');
+}
+
+async function captureLoadingAndError(page: Page, name: string, failRequests: () => void) {
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScene(page, `${name}-loading`);
+
+  failRequests();
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await captureScene(page, `${name}-error`);
+}
 
 for (const {name, pathSuffix, openScreen} of FETCHING_SCREENS) {
   test(`${name} while loading and after a failure`, async ({openApp, consoleMonitor}) => {
@@ -36,14 +53,22 @@ for (const {name, pathSuffix, openScreen} of FETCHING_SCREENS) {
     const failRequests = await holdRequests(page, pathSuffix);
     await signIn(page, getDemoLogin('dispatcher'));
     await openScreen(page);
-    await expect(page.getByRole('progressbar').first()).toBeVisible();
-    await captureScene(page, `${name}-loading`);
-
-    failRequests();
-    await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
-    await captureScene(page, `${name}-error`);
+    await captureLoadingAndError(page, name, failRequests);
   });
 }
+
+test('browse-channels while loading and after a failure', async ({openApp, consoleMonitor}) => {
+  consoleMonitor.allowHttpStatus(500);
+  const page = await openApp();
+  await disableRequestTimeout(page);
+  await signIn(page, getDemoLogin('dispatcher'));
+  await openConversationsTab(page);
+  await clickButton(page, 'New conversation');
+  // The conversation list uses the same path, so it must load first.
+  const failRequests = await holdRequests(page, '/conversations');
+  await page.getByRole('button', {name: 'Browse channels'}).click();
+  await captureLoadingAndError(page, 'browse-channels', failRequests);
+});
 
 test('content that is not saved on the phone', async ({openApp}) => {
   const page = await openApp(getDemoLogin('dispatcher'));
