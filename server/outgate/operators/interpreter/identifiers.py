@@ -9,7 +9,7 @@ from outgate.operators.interpreter.entities import (
     Mention,
     compact_identifier,
 )
-from outgate.operators.interpreter.spoken_numbers import find_spoken_numbers
+from outgate.spoken_numbers import find_spoken_numbers
 
 MAX_WINDOW_WORDS = 4
 MIN_CONTAINER_SUFFIX_LENGTH = 4

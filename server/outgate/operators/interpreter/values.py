@@ -6,13 +6,8 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from outgate.operators.interpreter.entities import EntityKind, Mention
+from outgate.spoken_numbers import NUMBER_WORDS, TENS, UNITS
 
-UNITS = "zero one two three four five six seven eight nine"
-TEENS = "ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen"
-TENS = "twenty thirty forty fifty sixty seventy eighty ninety"
-NUMBER_WORDS = dict(
-    zip(f"{UNITS} {TEENS} {TENS}".split(), [*range(20), *range(20, 100, 10)], strict=True)
-)
 COUNT_WORDS = {
     **{
         f"{tens} {unit}": NUMBER_WORDS[tens] + NUMBER_WORDS[unit]

@@ -3,10 +3,9 @@
 import re
 from itertools import product
 
-from outgate.operators.interpreter.values import NUMBER_WORDS
+from outgate.spoken_numbers import WORDS_BY_NUMBER
 from outgate.text import fold_text
 
-WORDS_BY_NUMBER = {number: word for word, number in NUMBER_WORDS.items()}
 MAX_CARDINAL_DIGITS = 5
 
 

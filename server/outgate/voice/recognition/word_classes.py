@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 
 from outgate.operators.interpreter.entities import IdentifierIndex
-from outgate.operators.interpreter.values import NUMBER_WORDS
+from outgate.spoken_numbers import NUMBER_WORDS
 from outgate.text import fold_text
 from outgate.voice.recognition.interface import Vocabulary
 from outgate.voice.recognition.spoken_forms import (

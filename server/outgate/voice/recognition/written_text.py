@@ -3,7 +3,7 @@
 import re
 
 from outgate.operators.interpreter.entities import IdentifierIndex
-from outgate.operators.interpreter.spoken_numbers import find_spoken_numbers
+from outgate.spoken_numbers import find_spoken_numbers
 from outgate.voice.recognition.word_classes import format_load_number
 
 MIN_IDENTIFIER_DIGITS = 3

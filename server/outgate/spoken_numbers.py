@@ -1,10 +1,15 @@
-"""Finds identifiers that are dictated as words: "ten oh four", "one thousand four"."""
+"""Reads numbers that are dictated as words: "ten oh four", "one thousand four"."""
 
 import re
 from collections.abc import Iterator
 
-from outgate.operators.interpreter.values import NUMBER_WORDS
-
+UNITS = "zero one two three four five six seven eight nine"
+TEENS = "ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen"
+TENS = "twenty thirty forty fifty sixty seventy eighty ninety"
+NUMBER_WORDS = dict(
+    zip(f"{UNITS} {TEENS} {TENS}".split(), [*range(20), *range(20, 100, 10)], strict=True)
+)
+WORDS_BY_NUMBER = {number: word for word, number in NUMBER_WORDS.items()}
 DIGIT_WORDS = NUMBER_WORDS | {"oh": 0, "o": 0}
 SCALE_WORDS = {"hundred": 100, "thousand": 1000}
 
@@ -19,9 +24,13 @@ SPOKEN_NUMBER = re.compile(
 def find_spoken_numbers(text: str) -> Iterator[tuple[str, int, int]]:
     """Yield the digits and the span of each number, with any spelled prefix such as "d r"."""
     for match in SPOKEN_NUMBER.finditer(text):
-        words = re.split("[ -]", match["words"].lower())
-        is_cardinal = not SCALE_WORDS.keys().isdisjoint(words)
-        yield (_parse_cardinal(words) if is_cardinal else _parse_digit_groups(words)), *match.span()
+        yield parse_number_words(re.split("[ -]", match["words"].lower())), *match.span()
+
+
+def parse_number_words(words: list[str]) -> str:
+    """Return the digits of a cardinal ("two hundred five") or of digit groups ("two oh five")."""
+    is_cardinal = not SCALE_WORDS.keys().isdisjoint(words)
+    return _parse_cardinal(words) if is_cardinal else _parse_digit_groups(words)
 
 
 def _parse_cardinal(words: list[str]) -> str:
