@@ -47,7 +47,8 @@ def send_variant(file_id: UUID, variant: Variant, token: str) -> Response:
         response = send_file(path, mimetype=JPEG_MIME, download_name=f"{file.name}.jpg")
     else:
         raise NotFoundError(f"file_id={file_id} has no variant={variant}")
-    response.cache_control.private = True
+    # With send_file's `no-cache`, iOS keeps a copy in its HTTP cache after sign-out.
+    response.headers["Cache-Control"] = "no-store"
     response.headers["X-Content-Type-Options"] = "nosniff"
     return response
 

@@ -29,6 +29,12 @@ def test_download_supports_a_byte_range(client, upload_file, get_file):
     assert response.data == b"PDF"
 
 
+def test_download_forbids_http_caching(client, upload_file, get_file):
+    response = client.get(get_file(upload_file().json)["url"])
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 def test_file_names_its_conversation_and_thread(send_file, get_file, channel, user):
     parent = create_message(channel, user)
 

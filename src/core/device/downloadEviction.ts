@@ -1,4 +1,7 @@
 export const MAX_DOWNLOAD_CACHE_BYTES = 250 * 1024 * 1024;
+/** Bounds the directory listing after each download, and the space taken from opened files. */
+export const MAX_THUMBNAIL_COUNT = 300;
+export const THUMBNAIL_KEY_SUFFIX = '.thumbnail.jpg';
 
 export interface DownloadEntry {
   key: string;
@@ -6,17 +9,20 @@ export interface DownloadEntry {
   downloadedAtMs: number;
 }
 
-/** Returns the keys of the oldest entries that exceed `MAX_DOWNLOAD_CACHE_BYTES`. */
+/** Returns the keys of the oldest entries over `MAX_DOWNLOAD_CACHE_BYTES` or `MAX_THUMBNAIL_COUNT`. */
 export function selectKeysToEvict(entries: DownloadEntry[]): string[] {
   const newestFirst = [...entries].sort((a, b) => b.downloadedAtMs - a.downloadedAtMs);
-  const keysToEvict: string[] = [];
+  const thumbnailKeys = newestFirst
+    .map(({key}) => key)
+    .filter(key => key.endsWith(THUMBNAIL_KEY_SUFFIX));
+  const keysToEvict = new Set(thumbnailKeys.slice(MAX_THUMBNAIL_COUNT));
   let totalBytes = 0;
 
   for (const entry of newestFirst) {
     totalBytes += entry.sizeBytes;
     if (totalBytes > MAX_DOWNLOAD_CACHE_BYTES) {
-      keysToEvict.push(entry.key);
+      keysToEvict.add(entry.key);
     }
   }
-  return keysToEvict;
+  return [...keysToEvict];
 }

@@ -1,4 +1,8 @@
-import {MAX_DOWNLOAD_CACHE_BYTES, selectKeysToEvict} from '../downloadEviction';
+import {
+  MAX_DOWNLOAD_CACHE_BYTES,
+  MAX_THUMBNAIL_COUNT,
+  selectKeysToEvict,
+} from '../downloadEviction';
 
 function buildHalfCacheEntry(key, downloadedAtMs) {
   return {key, downloadedAtMs, sizeBytes: MAX_DOWNLOAD_CACHE_BYTES / 2};
@@ -16,4 +20,15 @@ test('a cache over its limit evicts the oldest entry', () => {
   ];
 
   expect(selectKeysToEvict(entries)).toEqual(['oldest']);
+});
+
+test('thumbnails over their own limit evict the oldest thumbnail and no opened file', () => {
+  const thumbnails = Array.from({length: MAX_THUMBNAIL_COUNT + 1}, (_value, index) => ({
+    key: `${index}.thumbnail.jpg`,
+    downloadedAtMs: index + 1,
+    sizeBytes: 1,
+  }));
+  const openedFile = {key: 'file.pdf', downloadedAtMs: 0, sizeBytes: 1};
+
+  expect(selectKeysToEvict([openedFile, ...thumbnails])).toEqual(['0.thumbnail.jpg']);
 });

@@ -1,32 +1,20 @@
-import {useCallback, useEffect, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 
 import type {FileRecord} from '@core/api/generated';
-import {selectIsConnected} from '@core/realtime/connectionSlice';
-import {useAppSelector} from '@shared/hooks/useAppStore';
 
-import {useThumbnailUrl} from '../hooks/useThumbnailUrl';
+import {useGetThumbnailUriQuery} from '../services/thumbnails';
 
 interface ThumbnailProps {
   file: Pick<FileRecord, 'id' | 'previewState'>;
 }
 
-/** Covers its parent. After a failed request, it tries again when the connection changes. */
+/** Covers its parent. After a failed download, it tries again on reconnect. */
 export function Thumbnail({file}: ThumbnailProps) {
-  const uri = useThumbnailUrl(file);
-  const isConnected = useAppSelector(selectIsConnected);
-  const [hasFailed, setHasFailed] = useState(false);
-  const handleError = useCallback(() => setHasFailed(true), []);
+  const {currentData: uri} = useGetThumbnailUriQuery(file.id, {
+    skip: file.previewState !== 'ready',
+  });
 
-  useEffect(() => setHasFailed(false), [isConnected, uri]);
-
-  return uri && !hasFailed ? (
-    <Image
-      testID="thumbnail"
-      aria-hidden
-      source={{uri}}
-      onError={handleError}
-      style={StyleSheet.absoluteFill}
-    />
+  return uri ? (
+    <Image testID="thumbnail" aria-hidden source={{uri}} style={StyleSheet.absoluteFill} />
   ) : null;
 }
