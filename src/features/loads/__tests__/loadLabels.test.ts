@@ -16,6 +16,12 @@ test.each([
   expect(getTiming({lastFreeDay: '2027-01-08'}, timeZone)).toEqual(expectedTiming);
 });
 
+test("a time zone that the phone lacks gives the phone's own date", () => {
+  const expectedMidnight = new Date(NOW).setHours(0, 0, 0, 0);
+
+  expect(getOrgToday('America/Not_On_This_Phone', NOW)).toBe(expectedMidnight);
+});
+
 test('the last free day no longer applies after the out-gate', () => {
   const timing = getTiming({lastFreeDay: '2027-01-07', outGateAt: '2027-01-06T12:00:00Z'});
 

@@ -35,9 +35,14 @@ export function findNextDeadline(load: Load): Deadline | undefined {
  * Returns the device's midnight on the calendar date that `timeZone` has at `now`. Pass it as the
  * `now` of a formatter whose input is a calendar date.
  */
-export const getOrgToday = lruMemoize((timeZone: string, now: number): number =>
-  moment(new Date(now).toLocaleDateString('en-US', {timeZone}), 'M/D/YYYY').valueOf(),
-);
+export const getOrgToday = lruMemoize((timeZone: string, now: number): number => {
+  try {
+    return moment(new Date(now).toLocaleDateString('en-US', {timeZone}), 'M/D/YYYY').valueOf();
+  } catch {
+    // An older phone lacks newer zones, such as America/Ciudad_Juarez, so its own date is used.
+    return moment(now).startOf('day').valueOf();
+  }
+});
 
 /** Returns undefined for a deadline that has been met or is more than a day away. */
 export function getDeadlineTone(
