@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
-import {buildLoadIndex, findLoadIdentifiers} from '../services/identifiers';
+import {buildLoad} from '@dev/testing/builders';
 
-const INDEX = buildLoadIndex({dr1001: 'L1', msku1234565: 'L1', 12: 'L2'});
+import {buildLoadIndex, findLoadByKey, findLoadIdentifiers} from '../services/identifiers';
+
+const INDEX = buildLoadIndex([
+  buildLoad({reference: 'DR-1001', container: 'MSKU1234565'}),
+  buildLoad({reference: '12', container: 'JBHU 270114'}),
+]);
 
 function listIdentifiers(text) {
   return findLoadIdentifiers(text, INDEX).map(({start, end}) => text.slice(start, end));
@@ -51,4 +56,16 @@ test('ranges are ordered and never overlap', () => {
     }),
     {seed: 1},
   );
+});
+
+test('a cached container without a check digit is recognized', () => {
+  expect(listIdentifiers('Hooked to jbhu 270114')).toEqual(['jbhu 270114']);
+});
+
+test('a reused container resolves to its open load', () => {
+  const loads = ['delivered', 'moving', 'cancelled'].map(status =>
+    buildLoad({status, container: 'MSKU1234565'}),
+  );
+
+  expect(findLoadByKey(loads, 'msku1234565').status).toBe('moving');
 });

@@ -8,6 +8,7 @@ import {
   selectAreLoadsFetched,
   selectLoad,
   selectLoadDetail,
+  selectLoadIndex,
   selectLoadsByFilter,
   syncLoads,
 } from '..';
@@ -111,6 +112,15 @@ describe('sync', () => {
     transport.emitServerEvent('load:update', buildLoad({id: 'L3', lastFreeDay: '2027-01-10'}));
 
     expect(listIds('all')).toEqual(['L1', 'L3', 'L2']);
+  });
+
+  test('a delivery keeps the identifier index, so that no message renders again', async () => {
+    const {store, transport} = await createSyncedStore([buildLoad()]);
+    const expectedIndex = selectLoadIndex(store.getState());
+
+    transport.emitServerEvent('load:update', buildLoad({status: 'delivered'}));
+
+    expect(selectLoadIndex(store.getState())).toBe(expectedIndex);
   });
 
   test('the later of two overlapping syncs decides the list', async () => {

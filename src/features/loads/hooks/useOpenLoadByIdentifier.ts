@@ -7,22 +7,21 @@ import {useAppDispatch} from '@shared/hooks/useAppStore';
 import {useToast} from '@shared/hooks/useToast';
 import type {AppThunk} from '@store/types';
 
-import {buildMatchKey} from '../services/identifiers';
-import {selectLoadIndex} from '../state/loadIndexSelector';
+import {buildMatchKey, findLoadByKey} from '../services/identifiers';
+import {selectSortedLoads} from '../state/loadsSlice';
 
 function findLoadId(identifier: string): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
     const key = buildMatchKey(identifier);
-    const cachedId = selectLoadIndex(getState()).loadIdsByKey.get(key);
-    if (cachedId) {
-      return cachedId;
+    const cachedLoad = findLoadByKey(selectSortedLoads(getState()), key);
+    if (cachedLoad) {
+      return cachedLoad.id;
     }
     // The server lists an exact match first.
     const {items} = await dispatch(
       api.endpoints.listLoads.initiate({text: key, limit: 1}, UNCACHED_QUERY),
     ).unwrap();
-    return items.find(load => [load.reference, load.container].map(buildMatchKey).includes(key))
-      ?.id;
+    return findLoadByKey(items, key)?.id;
   };
 }
 

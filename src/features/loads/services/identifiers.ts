@@ -4,16 +4,20 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Load} from '@core/api/generated';
 import {foldText} from '@shared/utils/text';
 
+import {isOpen} from './deadlines';
+
 const WORD = /[\p{L}\p{N}]+/gu;
 const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
 const WORD_SEPARATOR = /^[ \u00a0\u2010-\u2015_.#/-]{1,3}$/;
 const CONTAINER_KEY = /^[a-z]{3}u\d{7}$/;
+const PREFIXED_NUMBER_KEY = /^[a-z]+\d+$/;
 const MAX_WORD_COUNT = 4;
 /** A shorter reference would match ordinary words and numbers. */
 const MIN_KEY_LENGTH = 4;
 
 export interface LoadIndex {
-  loadIdsByKey: Map<string, string>;
+  /** The match keys of references, and of containers that `CONTAINER_KEY` does not match. */
+  keys: Set<string>;
   /** Recognizes the references of loads that are too old to be cached. */
   referenceFormats: Set<string>;
 }
@@ -39,15 +43,37 @@ function getFormat(key: string): string {
   return key.replace(/\d/g, '0');
 }
 
-export function buildLoadIndex(loadIdsByKey: Record<string, string>): LoadIndex {
-  const prefixedKeys = Object.keys(loadIdsByKey).filter(key => /^[a-z]+\d+$/.test(key));
-  return {
-    loadIdsByKey: new Map(Object.entries(loadIdsByKey)),
-    referenceFormats: new Set(prefixedKeys.map(getFormat)),
-  };
+const getIndexEntry = weakMapMemoize((load: Load) => {
+  const reference = buildMatchKey(load.reference);
+  const format = PREFIXED_NUMBER_KEY.test(reference) ? getFormat(reference) : null;
+  return {reference, container: buildMatchKey(load.container), format};
+});
+
+export function buildLoadIndex(loads: Iterable<Load>): LoadIndex {
+  const loadIndex: LoadIndex = {keys: new Set(), referenceFormats: new Set()};
+  for (const load of loads) {
+    const {reference, container, format} = getIndexEntry(load);
+    loadIndex.keys.add(reference);
+    if (!CONTAINER_KEY.test(container)) {
+      loadIndex.keys.add(container);
+    }
+    if (format) {
+      loadIndex.referenceFormats.add(format);
+    }
+  }
+  return loadIndex;
 }
 
-function isIdentifier(text: string, {loadIdsByKey, referenceFormats}: LoadIndex): boolean {
+/** A container is reused, so its open load is preferred to its closed ones. */
+export function findLoadByKey(loads: Load[], key: string): Load | undefined {
+  const matchingLoads = loads.filter(load => {
+    const {reference, container} = getIndexEntry(load);
+    return reference === key || container === key;
+  });
+  return matchingLoads.find(isOpen) ?? matchingLoads[0];
+}
+
+function isIdentifier(text: string, {keys, referenceFormats}: LoadIndex): boolean {
   if (!/\d/.test(text)) {
     return false;
   }
@@ -55,8 +81,7 @@ function isIdentifier(text: string, {loadIdsByKey, referenceFormats}: LoadIndex)
   // With a space, an unknown reference is more likely other text, such as "Terminal Dr 2400".
   const hasReferenceFormat = !/\s/.test(text) && referenceFormats.has(getFormat(key));
   return (
-    key.length >= MIN_KEY_LENGTH &&
-    (loadIdsByKey.has(key) || CONTAINER_KEY.test(key) || hasReferenceFormat)
+    key.length >= MIN_KEY_LENGTH && (keys.has(key) || CONTAINER_KEY.test(key) || hasReferenceFormat)
   );
 }
 

@@ -1,4 +1,4 @@
-import {createSelector, createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, current, freeze, type PayloadAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
 import type {ApiError} from '@core/api/ApiError';
@@ -48,7 +48,8 @@ function findLoad(state: LoadsState, loadId: string): Load | undefined {
 
 function storeLoad(state: LoadsState, load: Load): void {
   const otherLoads = current(state).items.filter(({id}) => id !== load.id);
-  state.items = insertLoad(otherLoads, load, state.userId);
+  // Immer skips a frozen array instead of visiting each of its loads.
+  state.items = freeze(insertLoad(otherLoads, load, state.userId));
 }
 
 const loadsSlice = createSlice({

@@ -49,16 +49,19 @@ export function selectNeedsMe(state: RootState, loadId: string): boolean {
 /** Every count of loads is the length of one of these lists. */
 export const selectLoadsByFilter = createSelector(
   [selectSortedLoads, selectNeedsMeIds],
-  (loads, needsMeIds): Record<LoadFilter, Load[]> => ({
-    all: loads,
-    atRisk: loads.filter(load => load.atRisk),
-    moving: loads.filter(load => load.status === 'moving'),
-    needsAttention: loads.filter(
+  (loads, needsMeIds): Record<LoadFilter, Load[]> => {
+    const needsAttention = loads.filter(
       load => load.status === 'stuck' || load.atRisk || needsMeIds.has(load.id),
-    ),
-    needsMe: loads.filter(load => needsMeIds.has(load.id)),
-    stuck: loads.filter(load => load.status === 'stuck'),
-  }),
+    );
+    return {
+      all: loads,
+      atRisk: needsAttention.filter(load => load.atRisk),
+      moving: loads.filter(load => load.status === 'moving'),
+      needsAttention,
+      needsMe: needsAttention.filter(load => needsMeIds.has(load.id)),
+      stuck: needsAttention.filter(load => load.status === 'stuck'),
+    };
+  },
 );
 
 /** The loads that the user drives, with recently closed ones last. */
