@@ -29,14 +29,14 @@ test('acceptance check 11: voice shows the spoken text and saves it after Mute a
   const page = await openApp(org.dispatcher);
   await openCommandDm(page, await connectUser(org.dispatcher));
   await startVoice(page);
-  await expect(getTranscript(page)).toContainText(/What's stuck\?.*DR-1004/s);
+  await expect(getTranscript(page)).toContainText(/What's stuck\?.*DR\u20111004/s);
 
   await clickButton(page, 'Mute');
   await expect(page.getByText(/^Muted/)).toBeVisible();
   await clickButton(page, 'End');
 
   await expect(
-    page.getByText(/^Voice transcript.*You: What's stuck\?.*Command: .*DR-1004/s).last(),
+    page.getByText(/^Voice transcript.*You: What's stuck\?.*Command: .*DR\u20111004/s).last(),
   ).toBeVisible();
 });
 

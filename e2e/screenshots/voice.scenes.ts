@@ -64,7 +64,7 @@ test('voice ended', async ({org, openApp}) => {
   setSpeech("what's stuck");
   const page = await openApp(org.dispatcher);
   await startVoice(page);
-  await expect(getTranscript(page)).toContainText('DR-1001');
+  await expect(getTranscript(page)).toContainText('DR\u20111001');
   await startVoice(await openApp(org.dispatcher));
   await expect(page.getByText(/another device/)).toBeVisible();
   await captureScene(page, 'voice-ended');

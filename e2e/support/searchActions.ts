@@ -22,7 +22,7 @@ export async function searchText(page: Page, text: string): Promise<void> {
 }
 
 export function getResult(page: Page, text: string): Locator {
-  return page.getByTestId('search-results').getByRole('button').filter({hasText: text});
+  return page.getByTestId('search-results').getByRole('button', {name: text});
 }
 
 /** A worker extracts a file's text after the upload. */

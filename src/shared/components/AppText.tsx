@@ -2,6 +2,7 @@ import {Text, type TextProps} from 'react-native';
 
 import {TYPOGRAPHY, type Tone} from '../constants/theme';
 import {useTheme} from '../hooks/useTheme';
+import {preventReferenceBreaks} from '../utils/lineBreaks';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -9,9 +10,24 @@ interface AppTextProps extends TextProps {
   tone?: Tone;
 }
 
+/** Keeps each reference in a string on one line. A screen reader gets the original string. */
+function getReferenceProps({children, numberOfLines, selectable}: TextProps): TextProps {
+  if (typeof children !== 'string' || numberOfLines === 1 || selectable) {
+    return {};
+  }
+  const displayText = preventReferenceBreaks(children);
+  return displayText === children ? {} : {children: displayText, accessibilityLabel: children};
+}
+
 export function AppText({variant = 'body', tone, style, ...textProps}: AppTextProps) {
   const {colors, tones} = useTheme();
   const color = tone ? tones[tone].foreground : colors.text;
 
-  return <Text {...textProps} style={[TYPOGRAPHY[variant], {color}, style]} />;
+  return (
+    <Text
+      {...textProps}
+      {...getReferenceProps(textProps)}
+      style={[TYPOGRAPHY[variant], {color}, style]}
+    />
+  );
 }

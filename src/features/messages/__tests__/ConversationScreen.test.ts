@@ -29,6 +29,19 @@ describe('message actions', () => {
     expect(accessibilityActions.map(action => action.label)).toEqual(expectedLabels);
   });
 
+  test('Copy and a screen reader get the typed text of references that cannot wrap', async () => {
+    const body = 'Sent INV-2041 for MSKU-1234565';
+    const channel = createFakeChannel();
+    channel.addMessage({body});
+    const {services} = await renderConversation(channel);
+    const bubble = screen.getByText('Sent INV\u20112041 for MSKU\u20111234565');
+
+    fireEvent(bubble, 'accessibilityAction', {nativeEvent: {actionName: 'Copy'}});
+
+    expect(bubble).toHaveAccessibleName(body);
+    expect(services.clipboard.copiedTexts).toEqual([body]);
+  });
+
   test('a long press opens the menu with haptic feedback', async () => {
     const channel = createFakeChannel();
     channel.addMessage();

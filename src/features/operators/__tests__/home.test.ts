@@ -46,7 +46,7 @@ test('a new proposal appears among the waiting approvals', async () => {
 
   act(() => transport.emitServerEvent('operator:reply', REPLY));
 
-  expect(await screen.findByText('Billing · DR-1001')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Billing · DR-1001')).toBeOnTheScreen();
 });
 
 test('a proposal that was decided on another device disappears', async () => {

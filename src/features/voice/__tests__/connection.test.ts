@@ -33,7 +33,7 @@ test('fails after a long drop and keeps the transcript on screen', async () => {
   await advanceTime(HEARTBEAT_TIMEOUT_MS);
 
   expect(screen.getByText('Failed')).toBeVisible();
-  expect(screen.getByText('Where is DR-1004?')).toBeVisible();
+  expect(screen.getByLabelText('Where is DR-1004?')).toBeVisible();
 });
 
 test('fails when heartbeats stop on a socket that still looks connected', async () => {

@@ -7,6 +7,7 @@ import {findLoadIdentifiers, selectLoadIndex, useOpenLoadByIdentifier} from '@fe
 import {createStylesHook} from '@shared/hooks/createStylesHook';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {useToast} from '@shared/hooks/useToast';
+import {preventLineBreaks, preventReferenceBreaks} from '@shared/utils/lineBreaks';
 
 import {splitBody, type BodySegment} from '../../services/bodySegments';
 
@@ -16,7 +17,7 @@ interface BodySpansProps {
   isOwn: boolean;
 }
 
-/** Renders a message's text, mentions and links inside an enclosing text element. */
+/** Renders a message's text, mentions and links inside a text element labelled with `body`. */
 export function BodySpans({body, mentionIds, isOwn}: BodySpansProps) {
   const styles = useStyles();
   const showToast = useToast();
@@ -38,7 +39,7 @@ export function BodySpans({body, mentionIds, isOwn}: BodySpansProps) {
   function renderSegment(segment: BodySegment, index: number) {
     switch (segment.kind) {
       case 'text':
-        return segment.text;
+        return preventReferenceBreaks(segment.text);
       case 'mention':
         return (
           <Text key={index} style={[styles.mention, !isOwn && styles.tinted]}>
@@ -51,11 +52,12 @@ export function BodySpans({body, mentionIds, isOwn}: BodySpansProps) {
           <Text
             key={index}
             role="link"
+            aria-label={segment.text}
             onPress={() =>
               segment.kind === 'link' ? openUrl(segment.url) : openLoad(segment.text)
             }
             style={[styles.link, !isOwn && styles.tinted]}>
-            {segment.text}
+            {segment.kind === 'load' ? preventLineBreaks(segment.text) : segment.text}
           </Text>
         );
     }

@@ -13,6 +13,7 @@ import {EscalationCard} from '../cards/EscalationCard';
 import {BodySpans} from './BodySpans';
 
 const SQUARED_CORNER_RADIUS = 6;
+const EDITED_SUFFIX = ' (edited)';
 
 interface MessageBubbleProps {
   entry: ListEntry;
@@ -40,11 +41,15 @@ export function MessageBubble({entry, isOwn}: MessageBubbleProps) {
   const email = isStoredMessage(entry) && entry.email;
   const isOnPrimary = isOwn && !entry.escalation && !email;
   const text = (
-    <AppText {...accessibilityProps} variant="message" style={isOnPrimary && styles.ownText}>
+    <AppText
+      {...accessibilityProps}
+      aria-label={isEdited ? entry.body + EDITED_SUFFIX : entry.body}
+      variant="message"
+      style={isOnPrimary && styles.ownText}>
       <BodySpans body={entry.body} mentionIds={entry.mentionIds} isOwn={isOnPrimary} />
       {isEdited && (
         <AppText variant="caption" tone="neutral" style={isOnPrimary && styles.ownText}>
-          {' (edited)'}
+          {EDITED_SUFFIX}
         </AppText>
       )}
     </AppText>

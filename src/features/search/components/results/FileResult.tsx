@@ -18,6 +18,7 @@ interface FileResultProps {
 export function FileResult({result, file}: FileResultProps) {
   const styles = useStyles();
   const {title, snippet, pageNumber} = result;
+  const pagePrefix = pageNumber ? `Page ${pageNumber} · ` : '';
 
   return (
     <>
@@ -29,10 +30,10 @@ export function FileResult({result, file}: FileResultProps) {
       />
       {snippet && (
         <View style={styles.snippet}>
-          <AppText variant="caption">
-            {pageNumber ? (
-              <AppText variant="caption" tone="neutral">{`Page ${pageNumber} · `}</AppText>
-            ) : null}
+          <AppText aria-label={pagePrefix + snippet.text} variant="caption">
+            <AppText variant="caption" tone="neutral">
+              {pagePrefix}
+            </AppText>
             <HighlightSpans content={snippet} />
           </AppText>
         </View>

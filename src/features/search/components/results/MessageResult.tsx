@@ -40,7 +40,7 @@ export function MessageResult({result, source}: MessageResultProps) {
         }
       />
       {snippet?.text ? (
-        <AppText numberOfLines={MAX_SNIPPET_LINES}>
+        <AppText aria-label={snippet.text} numberOfLines={MAX_SNIPPET_LINES}>
           <HighlightSpans content={snippet} />
         </AppText>
       ) : (

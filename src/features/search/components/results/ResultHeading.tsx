@@ -21,7 +21,7 @@ export function ResultHeading({leading, title, subtitle, trailing}: ResultHeadin
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" style={styles.texts}>
+          <AppText aria-label={title.text} variant="bodyStrong" style={styles.texts}>
             <HighlightSpans content={title} />
           </AppText>
           {trailing}
