@@ -9,13 +9,14 @@ from outgate.search.identifiers import (
     build_reference_lexeme,
     format_reference_lexeme,
 )
-from outgate.search.parser import Term
 from outgate.search.synonyms import (
     MAX_SYNONYM_WORD_COUNT,
     list_synonyms,
     list_trade_term_corrections,
 )
-from outgate.search.tokens import Token
+from outgate.search.terms import Term
+from outgate.search.time_formats import list_time_formats
+from outgate.search.tokens import Phrase, Token
 
 OWNER_CODE_LENGTH = 4
 NUMBER_LABELS = ["no", "number"]
@@ -62,14 +63,16 @@ def _list_term_patterns(term: Term) -> Clause:
     patterns = _list_spellings(term)
     if term.is_quoted:
         return patterns
-    first, *rest = term.tokens
-    rest_slots = tuple(_build_slot(token, term) for token in rest)
-    patterns += [_build_phrase(words) + rest_slots for words in list_synonyms([first.text])]
+    texts = [token.text for token in term.tokens]
+    phrases = list_time_formats([term.text])
+    # The first token can be a label, as in `inv20931`, and the last a unit, as in `3hrs`.
+    phrases += [(*synonym, *texts[1:]) for synonym in list_synonyms(texts[:1])]
+    phrases += [(*texts[:-1], *synonym) for synonym in list_synonyms(texts[-1:])]
     if term.word:
-        patterns += map(_build_phrase, _list_word_splits(term.word))
+        phrases += _list_word_splits(term.word)
     elif _get_reference_lexeme(term):
-        patterns += _list_reference_wordings(first.text, rest[0].text)
-    return patterns
+        patterns += _list_reference_wordings(*texts)
+    return [*patterns, *map(_build_phrase, phrases)]
 
 
 def _list_reference_wordings(letters: str, digits: str) -> Clause:
@@ -78,7 +81,7 @@ def _list_reference_wordings(letters: str, digits: str) -> Clause:
     if not synonyms:
         return [(Slot(format_reference_lexeme("load", digits), is_word=False),)]
     return [
-        (*_build_phrase([*words, label]), Slot(digits, is_word=False))
+        _build_phrase([*words, label, digits])
         for words in [(letters,), *synonyms]
         for label in NUMBER_LABELS
     ]
@@ -93,12 +96,14 @@ def _get_reference_lexeme(term: Term) -> str | None:
 
 
 def _list_spellings(term: Term) -> Clause:
-    """List the patterns that differ from the typed term only in spacing or a check digit."""
+    """List the patterns that differ from `term` only in spacing, dictation or a check digit."""
     if reference := _get_reference_lexeme(term):
         return [(Slot(reference, is_word=False),)]
     phrase = tuple(_build_slot(token, term) for token in term.tokens)
     last = term.tokens[-1]
     patterns = [phrase, *_join_tokens(term.tokens, allows_forms=not term.is_quoted)]
+    if term.dictated_tokens:
+        patterns.append(_build_phrase(token.text for token in term.dictated_tokens))
     if last.text.isdecimal() and len(last.text) == SERIAL_LENGTH + 1:
         serial = Slot(last.text[:SERIAL_LENGTH] + NO_CHECK_DIGIT, is_word=False)
         patterns.append((*phrase[:-1], serial))
@@ -118,8 +123,13 @@ def _list_span_patterns(terms: Sequence[Term], allows_prefix: bool) -> Clause:
         return []
     tokens = [token for term in terms for token in term.tokens]
     joined = _join_tokens(tokens, allows_forms=True) if len(terms) == 2 else []
-    synonyms = map(_build_phrase, list_synonyms([token.text for token in tokens]))
-    return [*(map(_allow_prefix, joined) if allows_prefix else joined), *synonyms]
+    phrases = [
+        *list_synonyms([token.text for token in tokens]),
+        *list_time_formats([term.text for term in terms]),
+    ]
+    if allows_prefix:
+        joined = list(map(_allow_prefix, joined))
+    return [*joined, *map(_build_phrase, phrases)]
 
 
 def _join_tokens(tokens: Sequence[Token], *, allows_forms: bool) -> Clause:
@@ -130,7 +140,7 @@ def _join_tokens(tokens: Sequence[Token], *, allows_forms: bool) -> Clause:
     return [(Slot(text, is_word=not tokens[0].is_number, allows_forms=allows_forms),)]
 
 
-def _list_word_splits(word: str) -> list[tuple[str, str]]:
+def _list_word_splits(word: str) -> list[Phrase]:
     """`prepull` finds `pre-pull` and `obrien` finds `O'Brien`; `along` does not find `a long`."""
     if len(word) not in COMPOUND_WORD_LENGTHS:
         return []
@@ -142,8 +152,8 @@ def _build_slot(token: Token, term: Term) -> Slot:
     return Slot(token.text, is_word=not token.is_number, allows_forms=not term.is_quoted)
 
 
-def _build_phrase(words: Iterable[str]) -> Pattern:
-    return tuple(map(Slot, words))
+def _build_phrase(texts: Iterable[str]) -> Pattern:
+    return tuple(Slot(text, is_word=not text[0].isdecimal()) for text in texts)
 
 
 def _allow_prefix(pattern: Pattern) -> Pattern:

@@ -6,8 +6,11 @@ from itertools import chain
 
 from outgate.search.lexemes import join_with_or, quote_lexeme
 from outgate.search.lexicon import Expansion, expand_slots
-from outgate.search.parser import ParsedQuery, Term
+from outgate.search.models import SearchType
+from outgate.search.optional_terms import list_required_indexes
+from outgate.search.parser import ParsedQuery
 from outgate.search.patterns import Clause, Slot, build_clauses
+from outgate.search.terms import Term
 
 ExpandedPattern = tuple[Expansion, ...]
 ExpandedClause = list[ExpandedPattern]
@@ -28,6 +31,13 @@ class QueryPlan:
     terms: list[TermPlan]
     excluded_terms: list[TermPlan]
     highlight_patterns: frozenset[ExpandedPattern]
+    mistyped_words: list[str]
+    # True if `terms` lacks a required part of the query.
+    is_partial: bool = False
+
+    def list_required_terms(self, search_type: SearchType) -> list[TermPlan]:
+        indexes = list_required_indexes([item.term for item in self.terms], search_type)
+        return [self.terms[index] for index in indexes]
 
 
 def build_plan(
@@ -53,6 +63,7 @@ def build_plan(
         list(map(plan_term, query.terms, word_clauses, prefix_clauses)),
         list(map(plan_term, query.excluded_terms, excluded_clauses, excluded_clauses)),
         frozenset(expand_clause(patterns, expansions)),
+        [query.terms[index].tokens[0].text for index in typo_indexes],
     )
 
 

@@ -15,10 +15,11 @@ from outgate.search.lexemes import (
 )
 from outgate.search.linked_loads import format_linked_loads
 from outgate.search.models import SearchType
-from outgate.search.optional_terms import list_required_indexes
-from outgate.search.parser import Term
 from outgate.search.plan import QueryPlan
 from outgate.search.ranking import Rank
+from outgate.search.retrieval import count_matches
+from outgate.search.scope import Scope
+from outgate.search.terms import Term
 
 
 def build_rank_queries(
@@ -26,7 +27,7 @@ def build_rank_queries(
 ) -> dict[Rank, str]:
     """Each tsquery includes the better ranks' matches. A rank that cannot match is left out."""
     terms = [item.term for item in plan.terms]
-    required_terms = [plan.terms[index] for index in list_required_indexes(terms, search_type)]
+    required_terms = plan.list_required_terms(search_type)
     exclusions = [item.word_tsquery for item in plan.excluded_terms]
     conditions = {
         Rank.WORD: [item.word_tsquery for item in plan.terms],
@@ -50,6 +51,13 @@ def build_rank_queries(
         for rank, tsqueries in conditions.items()
         if all(tsqueries)
     }
+
+
+def count_plan_matches(scope: Scope, search_type: SearchType, plan: QueryPlan, limit: int) -> int:
+    if not (tsqueries := build_rank_queries(scope.reader, plan, search_type)):
+        return 0
+    # The last rank's tsquery includes every match.
+    return count_matches(scope, search_type, tsqueries[max(tsqueries)], limit)
 
 
 def _add_alternative(tsquery: str, alternative: str) -> str:

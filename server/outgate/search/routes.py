@@ -27,7 +27,7 @@ limit_search_rate = limiter.limit(lambda: SEARCH_RATE_LIMIT, key_func=lambda: cu
 @blueprint.output(SearchPageSchema)
 def search_records(query: SearchQuery) -> SearchPageSchema:
     """Search the messages, files, loads or operator actions that the current user can read."""
-    return service.search_records(current_user, query)
+    return service.search_records(current_user, query, allows_partial_match=True)
 
 
 @blueprint.get("/search/counts")

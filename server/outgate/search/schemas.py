@@ -100,7 +100,7 @@ class SearchResultSchema(OutputSchema):
 
 class SearchPageSchema(Page[SearchResultSchema]):
     corrected_query: str | None = Field(
-        default=None, description="`q` with its typos corrected, if the items match only that way"
+        default=None, description="`q` corrected or shortened, if the items match only that way"
     )
 
 

@@ -1,19 +1,23 @@
 """Search on behalf of one reader. Routes and operator tools call these functions."""
 
+from collections.abc import Iterator
+
 from outgate.conversations.access import Reader
 from outgate.extensions import db
 from outgate.search import names
-from outgate.search.fallback import build_fallback, correct_query
+from outgate.search.corrections import correct_query
+from outgate.search.fallback import build_fallback_plan
 from outgate.search.filters import build_scope
 from outgate.search.identifiers import MIN_SUFFIX_LENGTH
 from outgate.search.models import SearchType
 from outgate.search.parser import STRAIGHT_QUOTES, ParsedQuery, parse_query
+from outgate.search.partial_match import find_partial_plans
 from outgate.search.people import list_matching_people
 from outgate.search.plan import QueryPlan, build_plan
-from outgate.search.rank_queries import build_rank_queries
+from outgate.search.rank_queries import build_rank_queries, count_plan_matches
 from outgate.search.ranking import Hit, format_cursor, parse_cursor
 from outgate.search.results import build_results
-from outgate.search.retrieval import START_CURSOR, count_matches, find_hits
+from outgate.search.retrieval import START_CURSOR, find_hits
 from outgate.search.schemas import (
     SearchCountsQuery,
     SearchCountsSchema,
@@ -27,49 +31,33 @@ MAX_RESULT_COUNT = 100
 MAX_SUGGESTION_COUNT = 5
 
 
-def search_records(reader: Reader, request: SearchQuery) -> SearchPageSchema:
-    """Return one page of the readable records of `request.type` that match `request.q`."""
+def search_records(
+    reader: Reader, request: SearchQuery, *, allows_partial_match: bool = False
+) -> SearchPageSchema:
+    """Return one page of the readable records of `request.type` that match `request.q`.
+
+    A caller that sets `allows_partial_match` must show the page's `corrected_query`.
+    """
     query = _parse_request(request)
     if not query.terms and not query.filters:
         return SearchPageSchema(items=[], next_cursor=None)
     scope = build_scope(reader, query.filters)
-    prefix_indexes = _choose_prefix_indexes(query)
-    cursor, is_fallback = parse_cursor(request.cursor) if request.cursor else (START_CURSOR, False)
-
-    def find_page_hits(plan: QueryPlan) -> list[Hit]:
+    cursor, was_fallback = parse_cursor(request.cursor) if request.cursor else (START_CURSOR, False)
+    for index, plan in enumerate(_generate_plans(scope, request.type, query, allows_partial_match)):
+        is_fallback = index > 0
+        if request.cursor and is_fallback != was_fallback:
+            continue
         tsqueries = build_rank_queries(scope.reader, plan, request.type)
-        return find_hits(scope, request.type, tsqueries, request.row_limit, cursor)
-
-    plan = build_plan(reader.org_id, query, prefix_indexes)
-    hits = [] if is_fallback else find_page_hits(plan)
-    needs_fallback = is_fallback or not (hits or request.cursor)
-    fallback = build_fallback(scope.reader, query, prefix_indexes) if needs_fallback else None
-    if fallback:
-        plan = fallback.plan
-        hits = find_page_hits(plan)
-
-    source_ids = [hit.source_id for hit in hits[: request.limit]]
-    items = build_results(scope.reader, request.type, source_ids, plan)
-    has_more = len(hits) > request.limit
-    return SearchPageSchema(
-        items=items,
-        next_cursor=format_cursor(hits[request.limit - 1], bool(fallback)) if has_more else None,
-        corrected_query=fallback and correct_query(request.q, fallback.mistyped_words, items),
-    )
+        if hits := find_hits(scope, request.type, tsqueries, request.row_limit, cursor):
+            return _build_page(scope.reader, request, plan, hits, is_fallback)
+    return SearchPageSchema(items=[], next_cursor=None)
 
 
 def count_results(reader: Reader, request: SearchCountsQuery) -> SearchCountsSchema:
-    """Count what `search_records` returns for each type, up to MAX_RESULT_COUNT."""
+    """Count each type's results, partial matches included, up to MAX_RESULT_COUNT."""
     query = _parse_request(request)
-    counts = dict.fromkeys(SearchType, 0)
-    if query.terms or query.filters:
-        scope = build_scope(reader, query.filters)
-        prefix_indexes = _choose_prefix_indexes(query)
-        plan = build_plan(reader.org_id, query, prefix_indexes)
-        counts = {search_type: _count_hits(scope, search_type, plan) for search_type in SearchType}
-        empty_types = [search_type for search_type, count in counts.items() if count == 0]
-        if empty_types and (fallback := build_fallback(scope.reader, query, prefix_indexes)):
-            counts |= {item: _count_hits(scope, item, fallback.plan) for item in empty_types}
+    is_empty = not query.terms and not query.filters
+    counts = dict.fromkeys(SearchType, 0) if is_empty else _count_by_type(reader, query)
     return SearchCountsSchema(max_count=MAX_RESULT_COUNT, **counts)
 
 
@@ -105,8 +93,49 @@ def _choose_prefix_indexes(query: ParsedQuery) -> set[int]:
     return {len(query.terms) - 1}
 
 
-def _count_hits(scope: Scope, search_type: SearchType, plan: QueryPlan) -> int:
-    if not (tsqueries := build_rank_queries(scope.reader, plan, search_type)):
-        return 0
-    # The last rank's tsquery includes every match.
-    return count_matches(scope, search_type, tsqueries[max(tsqueries)], MAX_RESULT_COUNT)
+def _generate_plans(
+    scope: Scope, search_type: SearchType, query: ParsedQuery, allows_partial_match: bool
+) -> Iterator[QueryPlan]:
+    """Yield ever looser plans. Each costs statements, so the caller stops at the first match."""
+    prefix_indexes = _choose_prefix_indexes(query)
+    plan = build_plan(scope.reader.org_id, query, prefix_indexes)
+    yield plan
+    if fallback_plan := build_fallback_plan(scope.reader, query, prefix_indexes):
+        yield fallback_plan
+    if allows_partial_match:
+        yield from find_partial_plans(scope, [search_type], fallback_plan or plan).values()
+
+
+def _build_page(
+    reader: Reader, request: SearchQuery, plan: QueryPlan, hits: list[Hit], is_fallback: bool
+) -> SearchPageSchema:
+    page_hits = hits[: request.limit]
+    items = build_results(reader, request.type, [hit.source_id for hit in page_hits], plan)
+    has_more = len(hits) > request.limit
+    return SearchPageSchema(
+        items=items,
+        next_cursor=format_cursor(page_hits[-1], is_fallback) if has_more else None,
+        corrected_query=correct_query(request.q, plan, items),
+    )
+
+
+def _count_by_type(reader: Reader, query: ParsedQuery) -> dict[SearchType, int]:
+    """Count the first plan of `_generate_plans` that matches, building each plan only once."""
+    scope = build_scope(reader, query.filters)
+
+    def count_plans(plans: dict[SearchType, QueryPlan]) -> dict[SearchType, int]:
+        return {
+            search_type: count_plan_matches(scope, search_type, plan, MAX_RESULT_COUNT)
+            for search_type, plan in plans.items()
+        }
+
+    prefix_indexes = _choose_prefix_indexes(query)
+    plan = build_plan(reader.org_id, query, prefix_indexes)
+    counts = count_plans(dict.fromkeys(SearchType, plan))
+    empty_types = [search_type for search_type, count in counts.items() if count == 0]
+    if empty_types and (fallback_plan := build_fallback_plan(scope.reader, query, prefix_indexes)):
+        plan = fallback_plan
+        counts |= count_plans(dict.fromkeys(empty_types, plan))
+    if not any(counts.values()):
+        counts |= count_plans(find_partial_plans(scope, SearchType, plan))
+    return counts

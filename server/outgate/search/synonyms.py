@@ -5,6 +5,8 @@ from itertools import chain
 
 from outgate.search.spelling import list_correction_stems
 from outgate.search.tokenizer import stem_word, tokenize_text
+from outgate.search.tokens import Phrase
+from outgate.spoken_numbers import NUMBER_WORDS
 
 SYNONYM_GROUPS = [
     "POD, P.O.D., proof of delivery, delivery receipt",
@@ -26,28 +28,51 @@ SYNONYM_GROUPS = [
     "FCFS, first come first served",
     "A/P, accounts payable",
     "A/R, accounts receivable",
+    "COI, certificate of insurance, insurance certificate",
     "HC, high cube",
     "appointment, appt",
     "booking, bkg",
     "chassis, chs",
     "container, cntr, ctnr, box",
+    "customer, cust",
+    "damage, dmg",
+    "delivery, del, dlvy",
     "empty, MT, MTY",
+    "extension, ext, x",
     "hazmat, hazardous",
     "overweight, over weight, O/W",
     "pallet, plt, skid",
     "pickup, pick up, PU, P/U",
+    "receiver, rcvr, consignee",
     "reefer, refrigerated",
     "scale ticket, weight ticket",
+    "temperature, temp",
     "warehouse, whse",
+    "weight, wt",
+    # Units and days.
+    "foot, feet, ft",
+    "hour, hr, hrs",
+    "minute, min",
+    "pound, lb, lbs",
+    "Monday, Mon",
+    "Tuesday, Tue",
+    "Wednesday, Wed",
+    "Thursday, Thu, Thurs",
+    "Friday, Fri",
+    "Saturday, Sat",
+    "Sunday, Sun",
+    "tomorrow, tmrw, tmw",
+    *(f"{word}, {number}" for word, number in NUMBER_WORDS.items()),
     # Irregular forms, which the stemmer does not connect.
     "pay, paid",
     "send, sent",
     "hold, held",
-    "broke, broken",
+    "break, broke, broken",
+    "blow, blew, blown",
+    "lose, lost",
+    "steal, stole, stolen",
+    "tear, tore, torn",
 ]
-
-Phrase = tuple[str, ...]
-
 
 PHRASE_GROUPS = [
     [tuple(token.text for token in tokenize_text(phrase)) for phrase in group.split(",")]

@@ -1,5 +1,8 @@
 from dataclasses import dataclass
 
+# The texts of adjacent tokens.
+Phrase = tuple[str, ...]
+
 
 @dataclass(slots=True)
 class Token:

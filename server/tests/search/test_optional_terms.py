@@ -16,3 +16,11 @@ from outgate.search.parser import parse_query
 )
 def test_required_terms_depend_on_the_search_type(query, search_type, expected_indexes):
     assert list_required_indexes(parse_query(query).terms, search_type) == expected_indexes
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_indexes"),
+    [("chassis in", [0, 1]), ("where is 1012 at", [2]), ("detention please", [0])],
+)
+def test_short_last_word_is_required_except_in_a_sentence(query, expected_indexes):
+    assert list_required_indexes(parse_query(query).terms) == expected_indexes

@@ -7,9 +7,11 @@ from outgate.search.folding import fold_characters
 from outgate.search.highlights import build_snippet, highlight_text
 from outgate.search.lexicon import Expansion
 from outgate.search.models import SearchType
-from outgate.search.parser import FilterName
+from outgate.search.parser import FilterName, parse_query
 from outgate.search.ranking import CURSOR_PATTERN
+from outgate.search.time_formats import list_time_formats
 from outgate.search.tokenizer import tokenize_text
+from outgate.voice.recognition.spoken_forms import spell_cardinal, spell_characters
 from tests.support.factories import create_load, create_message
 from tests.support.search import create_indexed_file, list_highlighted_parts
 
@@ -35,6 +37,12 @@ WORDS = [
     "ﬁ",
     "İ",
     "½",
+    "a ",
+    "oh ",
+    "double ",
+    "twenty ",
+    "hundred ",
+    "pm",
 ]
 fragments = st.sampled_from(SYNTAX + WORDS) | st.text(max_size=4)
 texts = st.lists(fragments, max_size=10).map("".join)
@@ -81,6 +89,28 @@ def test_any_text_is_found_by_quoting_it(search, channel, user, text):
     message = create_message(channel, user, body)
 
     assert str(message.id) in search.list_ids(f'"{body}"', limit=100)
+
+
+@property_settings
+@given(st.from_regex(r"[a-z]{3}u", fullmatch=True), st.from_regex(r"[0-9]{4,7}", fullmatch=True))
+def test_spelled_container_is_read_as_its_owner_code_and_digits(owner_code, digits):
+    terms = parse_query(spell_characters(owner_code + digits)).terms
+
+    assert [term.text for term in terms] == [owner_code, digits]
+
+
+@property_settings
+@given(st.integers(100, 99_999), st.sampled_from(["", "and"]))
+def test_spoken_cardinal_is_read_as_its_digits(number, conjunction):
+    terms = parse_query(spell_cardinal(number, conjunction)).terms
+
+    assert [term.text for term in terms] == [str(number)]
+
+
+@property_settings
+@given(st.times())
+def test_twelve_hour_time_has_its_twenty_four_hour_format(time):
+    assert (f"{time:%H}", f"{time:%M}") in list_time_formats([f"{time:%I:%M}", f"{time:%p}"])
 
 
 @property_settings

@@ -38,7 +38,9 @@ def test_whole_number_ranks_above_its_completion_in_a_question(search, org):
     assert search.list_ids("where's 1012", "loads") == list_record_ids(load, newer_load)
 
 
-@pytest.mark.parametrize("query", ["chelsea lumber pod", "1012 MSKU1234567", "1012 im"])
+@pytest.mark.parametrize(
+    "query", ["chelsea lumber pod", "1012 MSKU1234567", "1012 im", "pod dr 1012"]
+)
 def test_file_is_found_through_its_load(search, photo, query):
     assert search.list_ids(query, "files") == list_record_ids(photo)
 

@@ -1257,7 +1257,7 @@ export type SearchResult = {
   type: SearchType;
 };
 export type SearchPage = {
-  /** `q` with its typos corrected, if the items match only that way */
+  /** `q` corrected or shortened, if the items match only that way */
   correctedQuery: string | null;
   items: SearchResult[];
   nextCursor: string | null;
