@@ -8,11 +8,10 @@ from outgate.search.parser import ParsedQuery
 from outgate.search.plan import QueryPlan, build_plan
 from outgate.search.rank_queries import count_plan_matches
 from outgate.search.scope import Scope
-from outgate.search.terms import split_terms
+from outgate.search.terms import is_identifying_number, split_terms
 
 # Each shorter query costs a statement.
 MAX_REQUIRED_TERM_COUNT = 5
-MIN_REMAINING_TERM_COUNT = 2
 MAX_COMPARED_MATCH_COUNT = 20
 # Loads are first, because a correctly typed container or reference has a match there.
 TYPE_ORDER = [SearchType.LOADS, SearchType.MESSAGES, SearchType.ACTIONS, SearchType.FILES]
@@ -47,33 +46,35 @@ def _choose_candidate(
 
 
 def _list_candidates(org_id: str, search_type: SearchType, plan: QueryPlan) -> list[QueryPlan]:
-    plan = replace(plan, terms=plan.list_required_terms(search_type), is_partial=True)
-    if len(plan.terms) > MAX_REQUIRED_TERM_COUNT:
+    required = replace(plan, terms=plan.list_required_terms(search_type), is_partial=True)
+    if len(required.terms) > MAX_REQUIRED_TERM_COUNT:
         return []
-    return [*_omit_identifier_letters(org_id, plan), *_omit_words(plan)]
+    # The words of a sentence are chosen less deliberately than a pair of keywords.
+    min_term_count = 1 if len(required.terms) < len(plan.terms) else 2
+    return [*_omit_identifier_letters(org_id, required), *_omit_words(required, min_term_count)]
 
 
 def _omit_identifier_letters(org_id: str, plan: QueryPlan) -> list[QueryPlan]:
     """The digits of `MKSU1234565` find the container although its owner code is mistyped."""
     plans = []
     for index, item in enumerate(plan.terms):
-        first, *rest = item.term.tokens
-        has_letters = len(rest) == 1 and not first.is_number
-        if has_letters and item.term.is_identifier and not item.term.is_quoted:
-            digits = build_plan(org_id, ParsedQuery(split_terms(rest[0].text)))
+        *leading_tokens, last = item.term.tokens
+        has_letters = not all(token.is_number for token in leading_tokens)
+        if has_letters and is_identifying_number(last) and not item.term.is_quoted:
+            digits = build_plan(org_id, ParsedQuery(split_terms(last.text)))
             terms = [*plan.terms[:index], *digits.terms, *plan.terms[index + 1 :]]
             patterns = plan.highlight_patterns | digits.highlight_patterns
             plans.append(replace(plan, terms=terms, highlight_patterns=patterns))
     return plans
 
 
-def _omit_words(plan: QueryPlan) -> list[QueryPlan]:
+def _omit_words(plan: QueryPlan, min_term_count: int) -> list[QueryPlan]:
     """Omit each word in turn, and then all words if an identifier remains."""
     terms = plan.terms
     remainders = [
         terms[:index] + terms[index + 1 :]
         for index, item in enumerate(terms)
-        if item.term.word and len(terms) > MIN_REMAINING_TERM_COUNT
+        if item.term.word and len(terms) > min_term_count
     ]
     non_words = [item for item in terms if not item.term.word]
     if any(item.term.is_identifier for item in terms) and non_words not in [terms, *remainders]:

@@ -44,7 +44,11 @@ class Term:
 
     @property
     def is_identifier(self) -> bool:
-        return any(item.is_number and len(item.text) >= MIN_SUFFIX_LENGTH for item in self.tokens)
+        return any(map(is_identifying_number, self.tokens))
+
+
+def is_identifying_number(token: Token) -> bool:
+    return token.is_number and len(token.text) >= MIN_SUFFIX_LENGTH
 
 
 def split_terms(folded_text: str) -> list[Term]:

@@ -13,6 +13,7 @@ from tests.support.search import create_indexed_file, list_record_ids
         ("MSK1234565 seal", "1234565 seal"),
         ("did we deliver 4565 on time", "4565"),
         ("who noticed the broken seal", "broken seal"),
+        ("who noticed the seal", "seal"),
         ("noticed brokn seal", "broken seal"),
     ],
 )
@@ -27,7 +28,7 @@ def test_page_names_the_shorter_query_that_matched(search, channel, user, query,
 @pytest.mark.parametrize(
     "query", ["broken axle", "broken seal 9999", '"MKSU1234565"', 'broken seal "axle"']
 )
-def test_query_keeps_two_words_and_its_numbers_and_phrases(search, channel, user, query):
+def test_keyword_pairs_numbers_and_phrases_are_not_shortened(search, channel, user, query):
     create_message(channel, user, "MSKU1234565 has a broken seal")
 
     assert search.list_ids(query) == []

@@ -39,7 +39,7 @@ def test_whole_number_ranks_above_its_completion_in_a_question(search, org):
 
 
 @pytest.mark.parametrize(
-    "query", ["chelsea lumber pod", "1012 MSKU1234567", "1012 im", "pod dr 1012"]
+    "query", ["chelsea lumber pod", "1012 MSKU1234567", "1012 im", "pod dr 1012", "newark pod"]
 )
 def test_file_is_found_through_its_load(search, photo, query):
     assert search.list_ids(query, "files") == list_record_ids(photo)

@@ -19,7 +19,8 @@ from tests.support.factories import (
 from tests.support.search import SearchClient, create_indexed_action, create_indexed_file
 
 CASE_DIRECTORY = Path(__file__).parent / "cases"
-COLLECTION_NAMES = ["core", "extended", "dispatcher"]
+COLLECTION_NAMES = ["core", "extended", "dispatcher", "phone"]
+LOAD_FIELD_NAMES = ["id", "reference", "container", "lane", "status", "stuck_reason"]
 
 
 def read_json_lines(name):
@@ -28,7 +29,7 @@ def read_json_lines(name):
 
 
 def create_load_record(document, org):
-    fields = {name: document[name] for name in ("id", "reference", "container", "lane", "status")}
+    fields = {name: document.get(name) for name in LOAD_FIELD_NAMES}
     if "customer" in document:
         create_customer(org, id=document["id"], name=document["customer"])
     return create_load(org, customer_id=document["id"], **fields)
