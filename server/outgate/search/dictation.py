@@ -1,9 +1,8 @@
 """Finds the spelled letters and the numbers that dictation leaves as separate words."""
 
 import re
-from collections.abc import Iterator
 
-from outgate.spoken_numbers import DIGIT_WORD, parse_number_words
+from outgate.spoken_numbers import DIGIT_WORD, SCALE_WORDS, TENS, parse_number_words
 
 PHONETIC_LETTER = (
     "alpha|bravo|charlie|delta|echo|foxtrot|golf|hotel|india|juliet|kilo|lima|mike|november|oscar"
@@ -26,17 +25,19 @@ DICTATED_TERM = re.compile(
 )
 
 
-def find_dictated_terms(text: str) -> Iterator[tuple[str, int, int]]:
-    """Yield the written form and span of each: `d r` is `dr`, and `ten twelve` is `1012`."""
-    for match in DICTATED_TERM.finditer(text):
-        dictated_text = match[0].lower()
-        if match["number"]:
-            written_text = parse_number_words(_list_number_words(dictated_text))
-        elif match["letters"]:
-            written_text = "".join(word[0] for word in re.findall(LETTER, dictated_text))
-        else:
-            written_text = dictated_text.replace(" ", "")
-        yield written_text, *match.span()
+def list_written_forms(match: re.Match[str]) -> list[str]:
+    """List the readings of a DICTATED_TERM match, likeliest first. `ten twelve` is `1012`."""
+    dictated_text = match[0].lower()
+    if match["letters"]:
+        return ["".join(word[0] for word in re.findall(LETTER, dictated_text))]
+    if not match["number"]:
+        return [dictated_text.replace(" ", "")]
+    words = _list_number_words(dictated_text)
+    forms = [parse_number_words(words)]
+    # "seventy three fifty five" is 7355, or 70355 with a pause after "seventy".
+    if len(words) > 2 and words[0] in TENS.split() and SCALE_WORDS.keys().isdisjoint(words):
+        forms.append(parse_number_words(words[:1]) + parse_number_words(words[1:]))
+    return forms
 
 
 def _list_number_words(dictated_text: str) -> list[str]:

@@ -22,7 +22,8 @@ REQUEST_WORDS = """
 """
 # Required as the first term, because they carry the meaning of "in gate" and "on hold".
 CONNECTING_WORDS = """
-    about at by for from in into of on regarding to up with going headed heading
+    about at by for from in into of on out over regarding to up with
+    came come coming go goes going headed heading went
     number dash dot slash
 """
 # A record has a symbol in their place, or nothing: "$225.00", "40HC".

@@ -102,8 +102,7 @@ def _list_spellings(term: Term) -> Clause:
     phrase = tuple(_build_slot(token, term) for token in term.tokens)
     last = term.tokens[-1]
     patterns = [phrase, *_join_tokens(term.tokens, allows_forms=not term.is_quoted)]
-    if term.dictated_tokens:
-        patterns.append(_build_phrase(token.text for token in term.dictated_tokens))
+    patterns += map(_build_phrase, term.other_readings)
     if last.text.isdecimal() and len(last.text) == SERIAL_LENGTH + 1:
         serial = Slot(last.text[:SERIAL_LENGTH] + NO_CHECK_DIGIT, is_word=False)
         patterns.append((*phrase[:-1], serial))

@@ -13,7 +13,8 @@ from outgate.messages.models import AuthorKind
 from outgate.operators.models import Operator
 from outgate.search.folding import compact_text, fold_characters
 from outgate.search.schemas import SearchPersonSchema
-from outgate.search.tokenizer import tokenize_text
+from outgate.search.tokenizer import split_phrase
+from outgate.search.tokens import Phrase
 
 SELECT_PEOPLE: CompoundSelect[*tuple[Any, ...]] = union_all(
     select(
@@ -69,7 +70,7 @@ def _rank_people(people: Sequence[PersonRow], name: str) -> list[tuple[int, Pers
     return sorted(matches, key=lambda match: (match[0], match[1].name, match[1].id))
 
 
-def _rank_name(typed_words: list[str], name_words: list[str]) -> int:
+def _rank_name(typed_words: Phrase, name_words: Phrase) -> int:
     if "".join(typed_words) == "".join(name_words):
         return 0
     return 1 if set(typed_words) <= set(name_words) else 2
@@ -83,5 +84,5 @@ def _list_prefixes(name: str) -> frozenset[str]:
     return frozenset(ending[: index + 1] for ending in endings for index in range(len(ending)))
 
 
-def _split_words(name: str) -> list[str]:
-    return [token.text for token in tokenize_text(fold_characters(name))]
+def _split_words(name: str) -> Phrase:
+    return split_phrase(fold_characters(name))

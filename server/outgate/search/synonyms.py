@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import chain
 
 from outgate.search.spelling import list_correction_stems
-from outgate.search.tokenizer import stem_word, tokenize_text
+from outgate.search.tokenizer import split_phrase, stem_word
 from outgate.search.tokens import Phrase
 from outgate.spoken_numbers import NUMBER_WORDS
 
@@ -26,8 +26,8 @@ SYNONYM_GROUPS = [
     "VGM, verified gross mass",
     "OOG, out of gauge",
     "FCFS, first come first served",
-    "A/P, accounts payable",
-    "A/R, accounts receivable",
+    "A/P, AP, accounts payable",
+    "A/R, AR, accounts receivable",
     "COI, certificate of insurance, insurance certificate",
     "HC, high cube",
     "appointment, appt",
@@ -38,6 +38,7 @@ SYNONYM_GROUPS = [
     "customer, cust",
     "damage, dmg",
     "delivery, del, dlvy",
+    "detention, wait time",
     "empty, MT, MTY",
     "extension, ext, x",
     "hazmat, hazardous",
@@ -52,6 +53,7 @@ SYNONYM_GROUPS = [
     "receiver, rcvr, consignee",
     "reefer, refrigerated",
     "scale ticket, weight ticket",
+    "short pay, shortpay, short paid, underpaid",
     "temperature, temp",
     "warehouse, whse",
     "weight, wt",
@@ -80,10 +82,7 @@ SYNONYM_GROUPS = [
     "tear, tore, torn",
 ]
 
-PHRASE_GROUPS = [
-    [tuple(token.text for token in tokenize_text(phrase)) for phrase in group.split(",")]
-    for group in SYNONYM_GROUPS
-]
+PHRASE_GROUPS = [list(map(split_phrase, group.split(","))) for group in SYNONYM_GROUPS]
 SYNONYMS_BY_STEMS = {
     tuple(map(stem_word, phrase)): [other for other in phrases if other != phrase]
     for phrases in PHRASE_GROUPS

@@ -3,10 +3,10 @@
 import re
 from dataclasses import dataclass, field
 
-from outgate.search.dictation import DICTATED_TERM, find_dictated_terms
+from outgate.search.dictation import DICTATED_TERM, list_written_forms
 from outgate.search.identifiers import MIN_SUFFIX_LENGTH
-from outgate.search.tokenizer import tokenize_text
-from outgate.search.tokens import Token
+from outgate.search.tokenizer import split_phrase, tokenize_text
+from outgate.search.tokens import Phrase, Token
 
 # Words that introduce an identifier and need not be in the record: "the box ending in 4471".
 IDENTIFIER_INTRODUCTION = re.compile(
@@ -29,8 +29,8 @@ class Term:
 
     text: str
     tokens: list[Token]
-    # If `text` is the written form of dictated words, the tokens of those words.
-    dictated_tokens: list[Token] = field(default_factory=list)
+    # Of a dictated term only: its words as they were typed, and any less likely reading.
+    other_readings: list[Phrase] = field(default_factory=list)
 
     @property
     def is_quoted(self) -> bool:
@@ -55,12 +55,15 @@ def split_terms(folded_text: str) -> list[Term]:
     text = IDENTIFIER_INTRODUCTION.sub("", CONTRACTION_SUFFIX.sub("", folded_text))
     terms = []
     index = 0
-    for written_text, start, end in find_dictated_terms(text):
-        terms += _split_typed_terms(text[index:start])
-        dictated_tokens = tokenize_text(text[start:end])
-        terms.append(Term(written_text, tokenize_text(written_text), dictated_tokens))
-        index = end
+    for match in DICTATED_TERM.finditer(text):
+        terms += [*_split_typed_terms(text[index : match.start()]), _build_dictated_term(match)]
+        index = match.end()
     return terms + _split_typed_terms(text[index:])
+
+
+def _build_dictated_term(match: re.Match[str]) -> Term:
+    text, *other_texts = list_written_forms(match)
+    return Term(text, tokenize_text(text), list(map(split_phrase, [match[0], *other_texts])))
 
 
 def _split_typed_terms(text: str) -> list[Term]:

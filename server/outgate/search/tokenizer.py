@@ -8,7 +8,7 @@ from itertools import pairwise
 import Stemmer
 
 from outgate.search import identifiers
-from outgate.search.tokens import Token
+from outgate.search.tokens import Phrase, Token
 
 MAX_TOKEN_LENGTH = 40
 
@@ -54,6 +54,10 @@ def tokenize_text(folded_text: str) -> list[Token]:
             case "number":
                 _append_number(tokens, identifiers.build_number_token(match[0], match.start()))
     return tokens
+
+
+def split_phrase(folded_text: str) -> Phrase:
+    return tuple(token.text for token in tokenize_text(folded_text))
 
 
 def _repair_misread_digits(text: str) -> str:

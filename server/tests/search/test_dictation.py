@@ -32,7 +32,7 @@ def test_dictated_words_become_written_terms(query, expected_texts):
     "query", ["where’s a chassis", "isn't a hold", "a B/L", "2 4 5pm", "ten o'clock", '"ten four"']
 )
 def test_typed_text_is_not_read_as_dictation(query):
-    assert not any(term.dictated_tokens for term in parse_query(query).terms)
+    assert not any(term.other_readings for term in parse_query(query).terms)
 
 
 def test_dictated_container_is_highlighted_as_it_is_written(search, channel, user):
