@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from outgate.search.folding import compact_text
 from outgate.search.models import SearchType
 from outgate.search.terms import Term
 
@@ -10,6 +11,7 @@ FUNCTION_WORDS = """
     that the these this those one ones there
     he her him his i it its me my our she their them they us we you your
     are be been being can could did do does had has have is should was were will would
+    arent cant didnt doesnt dont hasnt havent isnt wasnt wont
     how what whats when where wheres which who whos whose why many much
     and but if or so
 """
@@ -52,7 +54,8 @@ def list_required_indexes(
     optional_indexes = {
         index
         for index, term in enumerate(terms)
-        if term.word in (OPTIONAL_LATER_WORDS if index else OPTIONAL_FIRST_WORDS)
+        if not term.is_quoted
+        and compact_text(term.text) in (OPTIONAL_LATER_WORDS if index else OPTIONAL_FIRST_WORDS)
     }
     # "chassis in" is not a sentence, so its last word is probably the start of a longer one.
     if optional_indexes == {len(terms) - 1} and len(terms[-1].text) <= MAX_UNFINISHED_WORD_LENGTH:

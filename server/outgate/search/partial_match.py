@@ -1,6 +1,6 @@
 """Shortens a query that no readable record of any type matches in full."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from dataclasses import replace
 
 from outgate.search.models import SearchType
@@ -18,21 +18,20 @@ TYPE_ORDER = [SearchType.LOADS, SearchType.MESSAGES, SearchType.ACTIONS, SearchT
 
 
 def find_partial_plans(
-    scope: Scope, search_types: Iterable[SearchType], plan: QueryPlan
+    scope: Scope, search_types: Collection[SearchType], plan: QueryPlan
 ) -> dict[SearchType, QueryPlan]:
-    """Return a shorter plan for each type that has one, unless `plan` matches any record."""
+    """Shorten `plan` for `search_types`, in which it has no match, unless another type has one."""
     candidates = {item: _list_candidates(scope.reader.org_id, item, plan) for item in search_types}
-    if not any(candidates.values()) or _has_any_match(scope, plan):
+    if not any(candidates.values()):
+        return {}
+    other_types = [item for item in TYPE_ORDER if item not in search_types]
+    if any(count_plan_matches(scope, item, plan, limit=1) for item in other_types):
         return {}
     return {
         search_type: partial_plan
         for search_type, plans in candidates.items()
         if (partial_plan := _choose_candidate(scope, search_type, plans))
     }
-
-
-def _has_any_match(scope: Scope, plan: QueryPlan) -> bool:
-    return any(count_plan_matches(scope, item, plan, limit=1) for item in TYPE_ORDER)
 
 
 def _choose_candidate(

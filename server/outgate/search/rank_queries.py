@@ -2,7 +2,6 @@
 
 from itertools import pairwise
 
-from outgate.conversations.access import Identity
 from outgate.search.folding import compact_text
 from outgate.search.identifiers import build_reference_lexeme
 from outgate.search.lexemes import (
@@ -22,9 +21,7 @@ from outgate.search.scope import Scope
 from outgate.search.terms import Term
 
 
-def build_rank_queries(
-    reader: Identity, plan: QueryPlan, search_type: SearchType
-) -> dict[Rank, str]:
+def build_rank_queries(scope: Scope, plan: QueryPlan, search_type: SearchType) -> dict[Rank, str]:
     """Each tsquery includes the better ranks' matches. A rank that cannot match is left out."""
     terms = [item.term for item in plan.terms]
     required_terms = plan.list_required_terms(search_type)
@@ -35,16 +32,16 @@ def build_rank_queries(
         Rank.PREFIX: [item.prefix_tsquery for item in required_terms],
     }
     if lexemes := _list_identifier_lexemes(terms, search_type):
-        has_identifier = format_any_lexeme(reader.org_id, lexemes)
+        has_identifier = format_any_lexeme(scope.reader.org_id, lexemes)
         conditions[Rank.IDENTIFIER] = [*conditions[Rank.WORD], has_identifier]
     if search_type == SearchType.FILES:
-        linked_loads = format_linked_loads(reader, required_terms)
+        linked_loads = format_linked_loads(scope, required_terms)
         for rank in (Rank.RELAXED, Rank.PREFIX):
             conditions[rank] = list(map(_add_alternative, conditions[rank], linked_loads))
         excluded_identifiers = [item for item in plan.excluded_terms if not item.term.word]
-        exclusions += format_linked_loads(reader, excluded_identifiers)
+        exclusions += format_linked_loads(scope, excluded_identifiers)
 
-    any_document = [quote_lexeme(reader.org_id, ANY_DOCUMENT_TAG)]
+    any_document = [quote_lexeme(scope.reader.org_id, ANY_DOCUMENT_TAG)]
     negations = [f"!{tsquery}" for tsquery in exclusions if tsquery]
     return {
         rank: " & ".join((tsqueries or any_document) + negations)
@@ -54,7 +51,7 @@ def build_rank_queries(
 
 
 def count_plan_matches(scope: Scope, search_type: SearchType, plan: QueryPlan, limit: int) -> int:
-    if not (tsqueries := build_rank_queries(scope.reader, plan, search_type)):
+    if not (tsqueries := build_rank_queries(scope, plan, search_type)):
         return 0
     # The last rank's tsquery includes every match.
     return count_matches(scope, search_type, tsqueries[max(tsqueries)], limit)

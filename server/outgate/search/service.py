@@ -47,7 +47,7 @@ def search_records(
         is_fallback = index > 0
         if request.cursor and is_fallback != was_fallback:
             continue
-        tsqueries = build_rank_queries(scope.reader, plan, request.type)
+        tsqueries = build_rank_queries(scope, plan, request.type)
         if hits := find_hits(scope, request.type, tsqueries, request.row_limit, cursor):
             return _build_page(scope.reader, request, plan, hits, is_fallback)
     return SearchPageSchema(items=[], next_cursor=None)
@@ -137,5 +137,5 @@ def _count_by_type(reader: Reader, query: ParsedQuery) -> dict[SearchType, int]:
         plan = fallback_plan
         counts |= count_plans(dict.fromkeys(empty_types, plan))
     if not any(counts.values()):
-        counts |= count_plans(find_partial_plans(scope, SearchType, plan))
+        counts |= count_plans(find_partial_plans(scope, empty_types, plan))
     return counts

@@ -77,7 +77,7 @@ def _split_typed_terms(text: str) -> list[Term]:
 
 
 def _continues_term(token: Token, gap: str) -> bool:
-    """`DR-1001` and `40ft` are one term each, whereas `drop/hook` is two."""
-    if not gap or token.is_container_serial:
+    """`DR-1001`, `40ft` and `won't` are one term each, whereas `drop/hook` is two."""
+    if not gap or token.is_container_serial or (gap, token.text) == ("'", "t"):
         return True
     return token.is_number and not any(map(str.isspace, gap))

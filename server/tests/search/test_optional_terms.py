@@ -24,3 +24,7 @@ def test_required_terms_depend_on_the_search_type(query, search_type, expected_i
 )
 def test_short_last_word_is_required_except_in_a_sentence(query, expected_indexes):
     assert list_required_indexes(parse_query(query).terms) == expected_indexes
+
+
+def test_contraction_is_optional_and_a_quoted_word_is_required():
+    assert list_required_indexes(parse_query('why won’t "ONE" release').terms) == [2, 3]
