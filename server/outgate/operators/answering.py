@@ -51,8 +51,13 @@ def answer_oldest_request(conversation_id: UUID, operator_id: str) -> Message | 
     return message
 
 
-def _lock_oldest_request(conversation_id: UUID, operator_id: str) -> Message | None:
+def lock_requests(conversation_id: UUID, operator_id: str) -> None:
+    """Wait for the operator's answer in progress. Call it before locking the conversation."""
     acquire_advisory_lock(f"operators:{conversation_id}:{operator_id}")
+
+
+def _lock_oldest_request(conversation_id: UUID, operator_id: str) -> Message | None:
+    lock_requests(conversation_id, operator_id)
     return db.session.scalar(
         select(Message)
         .where(

@@ -14,7 +14,7 @@ from outgate.messages.service import record_message_change
 from outgate.operators import replies
 from outgate.operators.formatting import format_money
 from outgate.operators.interpreter.interface import ToolCall
-from outgate.operators.models import ActionResult, Decision, Operator, OperatorAction
+from outgate.operators.models import ActionResult, Decision, Operator, OperatorAction, OperatorTurn
 from outgate.operators.replies import Reply
 from outgate.operators.schemas import ActionCardSchema, StepState
 from outgate.operators.tools.cards import list_warning_titles
@@ -90,7 +90,8 @@ def _run_approved_action(context: ToolContext, message: Message, action: Operato
             interpretation=call,
         )
         _finish_action(message, action, confirmation)
-    replies.post_reply(context, reply, message.parent_id)
+    request_id = db.session.get_one(OperatorTurn, message.id).request_id
+    replies.post_reply(context, reply, message.parent_id, request_id)
 
 
 def _execute_proposal(action: OperatorAction, proposal: ToolResult) -> Confirmation:

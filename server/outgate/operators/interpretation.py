@@ -19,15 +19,14 @@ from outgate.operators.interpreter.entities import (
     compact_identifier,
 )
 from outgate.operators.interpreter.interface import (
-    INTERPRETATION_ADAPTER,
     Interpretation,
     Interpreter,
     InterpreterRequest,
     ToolCall,
 )
-from outgate.operators.models import OperatorTurn
 from outgate.operators.tools.context import ToolContext
 from outgate.operators.triggers import is_operator_dm
+from outgate.operators.turns import SELECT_TURNS, read_interpretation
 
 # Imported by name, so that the API process never loads scikit-learn.
 INTERPRETER_FACTORY = "outgate.operators.interpreter.local_interpreter:get_interpreter"
@@ -85,14 +84,8 @@ def _find_previous_interpretation(context: ToolContext, message: Message) -> Int
         )
     else:
         return None
-    stored = db.session.scalar(
-        select(OperatorTurn.interpretation)
-        .join(Message, Message.id == OperatorTurn.message_id)
-        .where(is_context)
-        .order_by(Message.sequence.desc())
-        .limit(1)
-    )
-    return INTERPRETATION_ADAPTER.validate_python(stored) if stored else None
+    statement = SELECT_TURNS.where(is_context).order_by(Message.sequence.desc()).limit(1)
+    return read_interpretation(db.session.scalar(statement))
 
 
 def _find_named_reference(parent: Message | None, entities: KnownEntities) -> str | None:

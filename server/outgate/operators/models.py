@@ -92,7 +92,7 @@ class OperatorTurn(Model):
     __tablename__ = "operator_turns"
 
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
-    # None for the message that reports an approved action's outcome.
+    # An approved action's outcome has the request of its proposal. Version 1.0.0 stored None.
     request_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id"), index=True)
     requested_by: Mapped[str] = mapped_column(ForeignKey("users.id"))
     # Empty if the next request has nothing to continue.

@@ -90,7 +90,7 @@ def suggest_calls(context: ToolContext, calls: Iterable[ToolCall]) -> list[Sugge
 
 
 def post_reply(
-    context: ToolContext, reply: Reply, parent_id: UUID | None, request_id: UUID | None = None
+    context: ToolContext, reply: Reply, parent_id: UUID | None, request_id: UUID | None
 ) -> Message:
     message = post_operator_message(
         context.operator.id,

@@ -1,11 +1,15 @@
+from datetime import timedelta
 from uuid import UUID
 
 from celery.signals import celeryd_after_setup
 
 from outgate.extensions import celery
 from outgate.jobs.decorators import register_job
-from outgate.operators import answering, document_requests, execution, quotes
+from outgate.jobs.service import schedule_job
+from outgate.operators import answering, document_requests, erasure, execution
 from outgate.operators.interpretation import load_interpreter
+
+ERASURE_RETRY_DELAY = timedelta(seconds=15)
 
 
 @celeryd_after_setup.connect
@@ -32,4 +36,9 @@ def close_document_requests(file_id: UUID) -> None:
 
 @register_job("operators.remove_quotes")
 def remove_quotes(message_id: UUID) -> None:
-    quotes.remove_quotes(message_id)
+    try:
+        erasure.erase_copies(message_id)
+    except erasure.ActionRunningError:
+        schedule_job(
+            "operators.remove_quotes", delay=ERASURE_RETRY_DELAY, message_id=str(message_id)
+        )

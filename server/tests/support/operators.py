@@ -148,6 +148,10 @@ class OperatorClient:
         updates = self.socket.list_payloads("message:update")
         return [message for message in updates if message["id"] == message_id][-1]
 
+    def delete_message(self, message):
+        self.send_http_request("DELETE", f"/messages/{message['id']}")
+        run_pending_jobs()
+
     def send_file(self, name="POD.pdf", **fields):
         data = {"file": (BytesIO(build_pdf()), name), "clientId": uuid4().hex}
         file = self.send_http_request("POST", "/files", data=data).json

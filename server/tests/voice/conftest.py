@@ -11,7 +11,7 @@ from tests.support.voice import VoiceClient
 
 
 @pytest.fixture
-def start_voice(org, connect_socket, recognizers, time_machine):
+def start_voice(mock_platform, org, connect_socket, recognizers, time_machine):
     """Start or resume a session on a new socket. Time passes only through `time_machine`."""
     time_machine.move_to(get_utc_now(), tick=False)
 
