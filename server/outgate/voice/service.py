@@ -69,11 +69,13 @@ def set_muted(connection: Connection, session: VoiceSession, is_muted: bool) -> 
 
 def post_utterance(user: Identity, session: VoiceSession, text: str) -> None:
     """Send the text as the user's message, which the command operator answers like typed text."""
-    if not session.ended_at:
-        request = MessageSendRequest(
-            client_id=uuid4().hex, conversation_id=session.conversation_id, body=text
-        )
-        append_entry(session, send_user_message(user, request))
+    request = MessageSendRequest(
+        client_id=uuid4().hex, conversation_id=session.conversation_id, body=text
+    )
+    entry = append_entry(session, send_user_message(user, request))
+    if session.ended_at:
+        # A new session or a timeout ended this one while its recognizer was still decoding.
+        save_transcript(session, [entry])
 
 
 def record_heartbeat(
@@ -95,7 +97,7 @@ def end_session(session: VoiceSession, reason: VoiceEndReason) -> None:
         session.state = VoiceState.FAILED if reason in FAILURE_REASONS else VoiceState.ENDED
         session.end_reason = reason
         session.ended_at = get_utc_now()
-        save_transcript(session)
+        save_transcript(session, session.transcript)
         _publish_state(session)
 
 

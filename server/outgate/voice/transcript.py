@@ -28,7 +28,7 @@ def record_operator_reply(message: Message, interpretation: Interpretation | Non
         append_entry(session, message)
 
 
-def append_entry(session: VoiceSession, message: Message) -> None:
+def append_entry(session: VoiceSession, message: Message) -> TranscriptEntry:
     entry = TranscriptEntry(
         user_id=session.user_id,
         session_id=session.id,
@@ -42,3 +42,4 @@ def append_entry(session: VoiceSession, message: Message) -> None:
     session.entry_count += 1
     payload = FinalTranscriptSchema.model_validate(entry)
     publish_event("voice:transcript", payload, [get_user_room(session.user_id)])
+    return entry

@@ -1,7 +1,7 @@
 """Saves a finished session's transcript in its conversation, and erases lines from it."""
 
 import textwrap
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -21,10 +21,11 @@ MAX_LINE_LENGTH = MAX_BODY_LENGTH - len(f"{CONTINUATION_HEADING}\n")
 SPEAKER_LABELS = {Speaker.USER: "You", Speaker.OPERATOR: "Command"}
 
 
-def save_transcript(session: VoiceSession) -> None:
+def save_transcript(session: VoiceSession, entries: Sequence[TranscriptEntry]) -> None:
     """Unlike `send_user_message`, `post_message` starts no operator."""
     conversation = lock_conversation(session.conversation_id)
-    for body in build_message_bodies(map(_format_line, session.transcript)):
+    heading = CONTINUATION_HEADING if entries and entries[0].index > 0 else HEADING
+    for body in build_message_bodies(map(_format_line, entries), heading):
         message = Message(
             author_id=session.user_id, author_kind=AuthorKind.USER, client_id=uuid4().hex, body=body
         )
@@ -54,7 +55,7 @@ def replace_transcript_text(message: Message, text: str) -> Message | None:
     return transcript
 
 
-def build_message_bodies(lines: Iterable[str]) -> list[str]:
+def build_message_bodies(lines: Iterable[str], first_heading: str) -> list[str]:
     """Fill each body up to MAX_BODY_LENGTH. Only a line that fits in no body is split."""
     bodies: list[str] = []
     for line in lines:
@@ -62,7 +63,7 @@ def build_message_bodies(lines: Iterable[str]) -> list[str]:
             line, MAX_LINE_LENGTH, replace_whitespace=False, break_on_hyphens=False
         ):
             if not bodies or len(f"{bodies[-1]}\n{part}") > MAX_BODY_LENGTH:
-                bodies.append(CONTINUATION_HEADING if bodies else HEADING)
+                bodies.append(CONTINUATION_HEADING if bodies else first_heading)
             bodies[-1] += f"\n{part}"
     return bodies
 

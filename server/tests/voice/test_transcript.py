@@ -3,7 +3,7 @@ from hypothesis import strategies as st
 
 from outgate.messages.schemas import MAX_BODY_LENGTH
 from outgate.voice.recognition.interface import ResultKind
-from outgate.voice.transcript_messages import build_message_bodies
+from outgate.voice.transcript_messages import HEADING, build_message_bodies
 from tests.support.factories import build_auth_headers
 
 
@@ -34,6 +34,33 @@ def test_end_saves_the_utterance_in_progress(voice, list_transcripts):
     voice.recognizer.emit_result(ResultKind.CLOSED)
 
     assert list_transcripts() == ["Voice transcript\nYou: What's stuck?"]
+
+
+def test_utterance_decoded_after_the_next_start_is_saved(
+    voice, start_voice, user, list_transcripts
+):
+    voice.emit_event("voice:end")
+    start_voice(user)
+
+    voice.recognizer.emit_result(ResultKind.FINAL, "What's stuck?")
+    voice.recognizer.emit_result(ResultKind.CLOSED)
+
+    assert list_transcripts() == ["Voice transcript\nYou: What's stuck?"]
+
+
+def test_utterance_decoded_after_the_next_start_continues_the_saved_transcript(
+    voice, start_voice, user, list_transcripts
+):
+    voice.recognizer.emit_result(ResultKind.FINAL, "What's stuck?")
+    voice.emit_event("voice:end")
+    start_voice(user)
+
+    voice.recognizer.emit_result(ResultKind.FINAL, "What's at risk?")
+
+    assert list_transcripts() == [
+        "Voice transcript\nYou: What's stuck?",
+        "Voice transcript, continued\nYou: What's at risk?",
+    ]
 
 
 def test_repeated_end_saves_the_transcript_once(voice, list_transcripts):
@@ -78,7 +105,9 @@ def test_long_transcript_is_split_between_entries(voice, list_transcripts):
 @settings(derandomize=True, deadline=None, max_examples=30)
 @given(word_counts=st.lists(st.integers(1, 1100), max_size=6))
 def test_bodies_keep_every_word_within_the_length_limit(word_counts):
-    bodies = build_message_bodies("DR-1004 " * word_count for word_count in word_counts)
+    lines = ["DR-1004 " * word_count for word_count in word_counts]
+
+    bodies = build_message_bodies(lines, HEADING)
 
     assert all(len(body) <= MAX_BODY_LENGTH for body in bodies)
     assert sum(body.count("DR-1004") for body in bodies) == sum(word_counts)
