@@ -15,6 +15,7 @@ from outgate.voice import service
 from outgate.voice.models import VoiceEndReason, VoiceSession
 from outgate.voice.recognition.interface import RecognitionResult, RecognizerFactory, ResultKind
 from outgate.voice.schemas import PartialTranscriptSchema, VoiceEventSchema, VoiceHeartbeatSchema
+from outgate.voice.vendors import start_loading_vendors
 from outgate.voice.vocabulary import build_vocabulary
 
 logger = logging.getLogger(__name__)
@@ -42,6 +43,7 @@ class VoiceStream:
         self._recognizer = create_recognizer(
             build_vocabulary(connection.user.org_id), self._handle_result
         )
+        start_loading_vendors(app, connection.user, self._recognizer)
 
     def add_audio(self, pcm: bytes) -> None:
         if not self._is_muted and not self._is_closing:

@@ -1,5 +1,6 @@
 """A recognizer whose results a test supplies, and a client for one voice session."""
 
+import threading
 from base64 import b64encode
 from uuid import uuid4
 
@@ -8,6 +9,7 @@ from flask import current_app
 
 from outgate.voice.recognition.interface import RecognitionResult, ResultKind
 from outgate.voice.registry import stream_registry
+from outgate.voice.vendors import THREAD_NAME
 from tests.support.clients import isolate_session
 
 
@@ -15,6 +17,7 @@ class FakeRecognizer:
     def __init__(self, vocabulary, listener):
         self._listener = listener
         self.vocabulary = vocabulary
+        self.vendors = []
         self.pcm = b""
         self.finished_utterance_count = 0
         self.is_load_expected = False
@@ -23,6 +26,9 @@ class FakeRecognizer:
 
     def add_audio(self, pcm):
         self.pcm += pcm
+
+    def add_vendors(self, names):
+        self.vendors = names
 
     def set_load_expected(self, is_expected):
         self.is_load_expected = is_expected
@@ -87,3 +93,9 @@ class VoiceClient:
 def send_heartbeats():
     with isolate_session(current_app):
         stream_registry.send_heartbeats()
+
+
+def wait_for_vendors():
+    for thread in threading.enumerate():
+        if thread.name == THREAD_NAME:
+            thread.join()

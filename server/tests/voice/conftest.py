@@ -7,7 +7,7 @@ from outgate.messages.models import Message
 from outgate.operators.models import OperatorDomain
 from outgate.voice.recognition.interface import ResultKind
 from tests.support.factories import create_dm, get_operator
-from tests.support.voice import VoiceClient
+from tests.support.voice import VoiceClient, wait_for_vendors
 
 
 @pytest.fixture
@@ -25,7 +25,8 @@ def start_voice(mock_platform, org, connect_socket, recognizers, time_machine):
             client.recognizer.emit_result(ResultKind.READY)
         return client
 
-    return start_session
+    yield start_session
+    wait_for_vendors()
 
 
 @pytest.fixture

@@ -44,6 +44,10 @@ def recognize_audio(pcm, vocabulary=VOCABULARY):
     recognizer = ProcessRecognizer(vocabulary, results.put)
     recognizer.add_audio(pcm)
     recognizer.close()
+    return list_final_texts(results)
+
+
+def list_final_texts(results):
     last_result = RecognitionResult(ResultKind.CLOSED)
     received_results = iter(lambda: results.get(timeout=RESULT_TIMEOUT_SECONDS), last_result)
     return [result.text for result in received_results if result.kind == ResultKind.FINAL]
@@ -75,6 +79,20 @@ def test_org_without_records_is_transcribed():
     texts = recognize_audio(record_speech("what's stuck"), Vocabulary([], [], [], [], []))
 
     assert texts == ["What's stuck?"]
+
+
+@pytest.mark.parametrize("offset", [0, BYTES_PER_SECOND], ids=["before_speech", "during_speech"])
+def test_added_vendor_is_recognized_in_the_next_utterance(results, offset):
+    pcm = record_speech("what's at risk") + record_speech("approve the tidewell chassis bill")
+    vocabulary = VOCABULARY._replace(phrases=["approve the {vendor} bill"])
+    recognizer = ProcessRecognizer(vocabulary, results.put)
+
+    recognizer.add_audio(pcm[:offset])
+    recognizer.add_vendors(["Bluewake Lines", "Tidewell Chassis", "海运"])
+    recognizer.add_audio(pcm[offset:])
+    recognizer.close()
+
+    assert list_final_texts(results) == ["What's at risk?", "Approve the Tidewell Chassis bill"]
 
 
 def test_crash_is_reported_as_closed(results):

@@ -43,6 +43,9 @@ class SpeechRecognizer(Protocol):
 
     def add_audio(self, pcm: bytes) -> None: ...
 
+    def add_vendors(self, names: list[str]) -> None:
+        """Recognize these names from the next utterance on. Call it at most once."""
+
     def set_load_expected(self, is_expected: bool) -> None:
         """Favor a load number, as the answer to "Which load?"."""
 

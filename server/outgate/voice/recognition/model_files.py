@@ -17,6 +17,8 @@ from outgate.voice.recognition.sentences import list_load_answer_sentences, list
 from outgate.voice.recognition.word_classes import build_word_classes
 
 GENERAL_WORD_COUNT = 5000
+# The model is written before the org's vendors are known.
+ASSUMED_VENDOR_NAME_COUNT = 20
 
 
 class ModelFiles(NamedTuple):
@@ -35,7 +37,7 @@ def write_model_files(vocabulary: Vocabulary, directory: Path) -> ModelFiles:
     general_probabilities = _load_general_probabilities()
     member_probabilities = {
         placeholder: 1 / len(set(members.values())) for placeholder, members in classes.items()
-    }
+    } | {"{vendor}": 1 / ASSUMED_VENDOR_NAME_COUNT}
 
     files = ModelFiles(directory / "dict", directory / "request.lm", directory / "answer.lm", {})
     for path, sentences in (

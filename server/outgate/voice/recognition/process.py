@@ -56,6 +56,9 @@ class ProcessRecognizer:
             )
         self._commands.put(["add_audio", b64encode(pcm).decode()])
 
+    def add_vendors(self, names: list[str]) -> None:
+        self._commands.put(["add_vendors", names])
+
     def set_load_expected(self, is_expected: bool) -> None:
         self._commands.put(["set_load_expected", is_expected])
 

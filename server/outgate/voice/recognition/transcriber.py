@@ -19,6 +19,8 @@ MIN_SNR_DB = 15
 class UtteranceDecoder(Protocol):
     is_load_expected: bool
 
+    def add_vendors(self, names: list[str]) -> None: ...
+
     def decode_partial(self, pcm: bytes) -> str:
         """Append audio to the current utterance and return its text so far."""
 

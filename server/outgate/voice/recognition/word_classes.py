@@ -27,8 +27,10 @@ def build_word_classes(vocabulary: Vocabulary) -> dict[str, WordClass]:
     classes = {
         "{load}": _build_load_class(vocabulary.load_references),
         "{container}": _build_container_class(vocabulary.containers),
-        "{customer}": _build_name_class(vocabulary.customers),
-        "{person}": _build_name_class(vocabulary.people),
+        "{customer}": build_name_class(vocabulary.customers),
+        "{person}": build_name_class(vocabulary.people),
+        # The org's vendors arrive later, through `OrgDecoder.add_vendors`.
+        "{vendor}": {"vendor": "vendor"},
         "{digit}": {word: word for word in [*NUMBER_WORDS, "oh", "hundred", "thousand"]},
         "{amount}": _build_amount_class(),
         "{hours}": _build_hours_class(),
@@ -46,6 +48,19 @@ def format_load_number(digits: str, loads: IdentifierIndex) -> str:
     """Return the reference of the only load with this number, else the number."""
     references = loads.by_serial_number.get(digits.lstrip("0"), [])
     return references[0] if len(references) == 1 else digits
+
+
+def build_name_class(names: Iterable[str]) -> WordClass:
+    """A name is said in full or by its leading words."""
+    aliases = (
+        " ".join(words[:length])
+        for words in map(str.split, names)
+        for length in range(1, len(words) + 1)
+    )
+    return {
+        " ".join(re.findall("[a-z][a-z']*", fold_text(alias).replace("&", " and "))): alias
+        for alias in aliases
+    }
 
 
 def _build_load_class(references: list[str]) -> WordClass:
@@ -67,19 +82,6 @@ def _build_container_class(containers: Iterable[str]) -> WordClass:
         if suffix := re.sub("[^0-9]", "", container)[-CONTAINER_SUFFIX_LENGTH:]:
             members |= dict.fromkeys(list_number_forms(suffix), suffix)
     return members
-
-
-def _build_name_class(names: Iterable[str]) -> WordClass:
-    """A name is said in full or by its leading words."""
-    aliases = (
-        " ".join(words[:length])
-        for words in map(str.split, names)
-        for length in range(1, len(words) + 1)
-    )
-    return {
-        " ".join(re.findall("[a-z][a-z']*", fold_text(alias).replace("&", " and "))): alias
-        for alias in aliases
-    }
 
 
 def _build_amount_class() -> WordClass:

@@ -22,6 +22,8 @@ def run_worker(create_decoder: Callable[[Vocabulary], UtteranceDecoder]) -> None
         match json.loads(line):
             case ["add_audio", pcm_base64]:
                 transcriber.add_audio(b64decode(pcm_base64))
+            case ["add_vendors", names]:
+                decoder.add_vendors(names)
             case ["set_load_expected", is_expected]:
                 decoder.is_load_expected = is_expected
             case ["finish_utterance"]:
