@@ -17,6 +17,7 @@ from outgate.operators.interpreter.interface import (
     Referral,
     ToolCall,
 )
+from outgate.operators.likely_records import list_likely_choices
 from outgate.operators.profiles import get_profile
 from outgate.operators.replies import Reply, build_suggestion, build_tool_reply
 from outgate.operators.schemas import SuggestionSchema
@@ -51,7 +52,7 @@ def compose_reply(context: ToolContext, message: Message) -> Reply | None:
         case Question(call=call) | Referral(call=call) if find_refusal(context, call.tool):
             return build_tool_reply(context, call)
         case Question():
-            return _ask_question(context, interpretation)
+            return _ask_question(context, request, interpretation)
         case Choices() | NoTool() | Referral() if not _is_addressed_directly(context, message):
             return None
         case Referral():
@@ -92,10 +93,12 @@ def _suggest_choices(context: ToolContext, choices: list[Choice]) -> list[Sugges
     return [build_suggestion(context, choice.label, choice.text) for choice in choices]
 
 
-def _ask_question(context: ToolContext, question: Question) -> Reply:
+def _ask_question(context: ToolContext, request: InterpreterRequest, question: Question) -> Reply:
+    choices = question.choices or list_likely_choices(context, request, question)
+    question = question.model_copy(update={"choices": choices})
     reference = question.call.arguments.get("load_reference")
     body = f"{reference}: {question.prompt}" if reference else question.prompt
-    return Reply(body, _suggest_choices(context, question.choices), interpretation=question)
+    return Reply(body, _suggest_choices(context, choices), interpretation=question)
 
 
 def _offer_choices(context: ToolContext, choices: list[Choice]) -> Reply:

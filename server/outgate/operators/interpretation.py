@@ -7,6 +7,7 @@ from functools import lru_cache
 from sqlalchemy import and_, func, or_, select
 from werkzeug.utils import import_string
 
+from outgate.carrier_platform.accounting_records import BillStatus
 from outgate.extensions import db
 from outgate.loads.models import Load
 from outgate.messages.models import Message
@@ -112,7 +113,12 @@ def _load_entities(context: ToolContext, includes_accounting: bool) -> KnownEnti
     return _create_known_entities(
         loads=loads,
         bills=tuple(
-            KnownBill(bill.number, bill.vendor_name, references.get(bill.load_id or ""))
+            KnownBill(
+                bill.number,
+                bill.vendor_name,
+                references.get(bill.load_id or ""),
+                is_open=bill.status == BillStatus.OPEN,
+            )
             for bill in bills
         ),
         invoices=tuple(

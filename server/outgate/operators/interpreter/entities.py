@@ -54,6 +54,8 @@ class KnownBill(NamedTuple):
     number: str
     vendor: str
     load_reference: str | None = None
+    # Neither approved, disputed nor paid.
+    is_open: bool = True
 
 
 class KnownInvoice(NamedTuple):

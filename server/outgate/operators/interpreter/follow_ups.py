@@ -24,16 +24,12 @@ FILLER = re.compile(
 )
 PLACEHOLDER = re.compile(r"(?:\b(?:bill|invoice) (?=\{bill))?\{\w+\}")
 ORDINALS = {
-    "first": 0,
-    "1st": 0,
-    "1": 0,
-    "second": 1,
-    "2nd": 1,
-    "2": 1,
-    "third": 2,
-    "3rd": 2,
-    "3": 2,
+    word: index
+    for index, words in enumerate(["first 1st 1", "second 2nd 2", "third 3rd 3", "fourth 4th 4"])
+    for word in words.split()
 }
+# The unit of a bare number that answers the question for each argument.
+ANSWER_UNITS = {"amount_cents": "dollars", "quantity": "days"}
 SUBJECT_ARGUMENTS = {
     EntityKind.LOAD: "load_reference",
     EntityKind.BILL: "bill_number",

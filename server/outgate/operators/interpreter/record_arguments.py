@@ -138,13 +138,17 @@ class RecordResolver:
         ]
         references = self._resolve_load().candidates
         load_bills = [bill for bill in bills if bill.load_reference in references]
-        if load_bills or named_load.candidates or not vendors:
-            bills = load_bills
-        return Resolution([bill.number for bill in bills])
+        if named_load.candidates and not load_bills:
+            return Resolution(unknown_text=f"a bill for {' or '.join(named_load.candidates)}")
+        if load_bills or not vendors:
+            return Resolution([bill.number for bill in load_bills])
+        open_bills = [bill for bill in bills if bill.is_open]
+        return Resolution([bill.number for bill in open_bills or bills])
 
     def _resolve_customer(self) -> Resolution:
-        mentions = self.command.list_mentions(EntityKind.CUSTOMER)
-        if mentions or not self.tool.requires_argument("customer"):
+        if not self.tool.requires_argument("customer"):
+            return self._resolve_filter(EntityKind.CUSTOMER)
+        if mentions := self.command.list_mentions(EntityKind.CUSTOMER):
             return self._resolve_mentions(mentions)
         if self._resolve_named_load().is_empty:
             if unknown_name := self._find_unknown_name():

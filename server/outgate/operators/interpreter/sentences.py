@@ -71,11 +71,11 @@ def build_question(
     if unknown_text:
         prompt, reason = f"I can't find {unknown_text}. {prompt}", QuestionReason.UNKNOWN
     values = candidates or list(KEYWORD_PATTERNS.get(argument, ()))
-    choices = [_build_choice(call, argument, str(value)) for value in values[:MAX_QUESTION_CHOICES]]
+    choices = [build_choice(call, argument, str(value)) for value in values[:MAX_QUESTION_CHOICES]]
     return Question(reason=reason, argument=argument, prompt=prompt, call=call, choices=choices)
 
 
-def _build_choice(partial_call: ToolCall, argument: str, value: str) -> Choice:
+def build_choice(partial_call: ToolCall, argument: str, value: str) -> Choice:
     call = ToolCall(tool=partial_call.tool, arguments={**partial_call.arguments, argument: value})
     label = _format_detail(call, argument) or value
     return Choice(label=label[0].upper() + label[1:], text=format_sentence(call), call=call)

@@ -17,6 +17,11 @@ def is_money_tool(tool: ToolName) -> bool:
     return TOOLS[tool].operator != OperatorDomain.COMMAND
 
 
+def can_report_money(context: ToolContext) -> bool:
+    """Whether a reply may hold accounting data that the request did not name."""
+    return not any(find_refusal(context, tool) for tool in ORG_WIDE_REPORTS)
+
+
 def find_refusal(context: ToolContext, tool: ToolName) -> str | None:
     """Return the reason, in the user's words, why the asker cannot call `tool` here."""
     if not context.asker.active:

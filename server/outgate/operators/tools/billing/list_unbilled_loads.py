@@ -24,6 +24,7 @@ from outgate.operators.tools.result import ToolResult, build_call
 
 # The platform lists paid invoices for this long, so an older load may have one that is not listed.
 INVOICE_HISTORY_PERIOD = timedelta(days=90)
+DELIVERED_AT = func.coalesce(Load.departed_at, Load.status_changed_at)
 
 
 def list_unbilled_loads(context: ToolContext, arguments: CustomerFilterArguments) -> ToolResult:
@@ -78,9 +79,8 @@ def _list_unbilled_states(context: ToolContext, customer_name: str | None) -> li
 
 
 def _list_unbilled_loads(context: ToolContext, charged_load_ids: list[str]) -> list[Load]:
-    delivered_at = func.coalesce(Load.departed_at, Load.status_changed_at)
     has_no_invoice = and_(
-        delivered_at >= context.now - INVOICE_HISTORY_PERIOD,
+        context.now - INVOICE_HISTORY_PERIOD <= DELIVERED_AT,
         Load.id.not_in({invoice.load_id for invoice in context.accounting.current_invoices}),
     )
     statement = select(Load).where(
@@ -88,7 +88,7 @@ def _list_unbilled_loads(context: ToolContext, charged_load_ids: list[str]) -> l
         Load.status == LoadStatus.DELIVERED,
         or_(Load.id.in_(charged_load_ids), has_no_invoice),
     )
-    return list(db.session.scalars(statement.order_by(delivered_at, Load.reference)))
+    return list(db.session.scalars(statement.order_by(DELIVERED_AT, Load.reference)))
 
 
 def _build_row(context: ToolContext, state: BillingState) -> ActionRowSchema:
