@@ -164,6 +164,11 @@ class BillArguments(ToolArguments):
     vendor: str | None = None
 
 
+class BillApprovalArguments(BillArguments):
+    # An amount in the request, which must be the bill's total.
+    stated_cents: PositiveInt | None = None
+
+
 class DisputeArguments(BillArguments):
     reason: str | None = None
 
@@ -223,7 +228,7 @@ _TOOLS_BY_OPERATOR: dict[OperatorDomain, list[tuple[ToolName, str, type[ToolArgu
         (ToolName.GET_VENDOR_BILL, "Show vendor bill", BillArguments),
         (ToolName.CALCULATE_EQUIPMENT_CHARGES, "Calculate per diem and chassis", LoadArguments),
         (ToolName.AUDIT_VENDOR_BILL, "Audit vendor bill", BillArguments),
-        (ToolName.APPROVE_VENDOR_BILL, "Approve vendor bill", BillArguments),
+        (ToolName.APPROVE_VENDOR_BILL, "Approve vendor bill", BillApprovalArguments),
         (ToolName.DISPUTE_VENDOR_BILL, "Dispute vendor bill", DisputeArguments),
     ],
     OperatorDomain.COLLECTIONS: [

@@ -31,6 +31,7 @@ NO_TOOL_BODIES = {
     NoToolReason.ACKNOWLEDGEMENT: "Anytime.",
     NoToolReason.NEGATED: "OK, I won't start that. If it's waiting for approval, tap Reject.",
     NoToolReason.REVERSAL: "I can't void or undo anything. Do that on your carrier's platform.",
+    NoToolReason.REDUCTION: "I can't credit, discount or short-pay. Use your carrier's platform.",
     NoToolReason.CONDITIONAL: "I can't wait for a condition. Ask me again when it's met.",
     NoToolReason.POSTPONED: "I can't schedule things for later. Ask me again when it's time.",
     NoToolReason.NOT_A_COMMAND: "I haven't started anything. Tell me if you want me to do it.",

@@ -3,11 +3,11 @@
 from sqlalchemy import Select, select
 
 from outgate.accounts.models import Role
-from outgate.carrier_platform.accounting_records import BillStatus
+from outgate.carrier_platform.accounting_records import BillStatus, VendorBill
 from outgate.extensions import db
 from outgate.loads import predicates
 from outgate.loads.models import Load, LoadStatus
-from outgate.operators.catalog import LoadFilter, ToolName
+from outgate.operators.catalog import TOOLS, LoadFilter, ToolName
 from outgate.operators.interpreter.entities import EntityKind
 from outgate.operators.interpreter.interface import Choice, InterpreterRequest, Question, ToolCall
 from outgate.operators.interpreter.parser import parse_text
@@ -16,6 +16,7 @@ from outgate.operators.interpreter.sentences import (
     build_choice,
     format_sentence,
 )
+from outgate.operators.models import OperatorDomain
 from outgate.operators.rules.aging import filter_collectible
 from outgate.operators.tools.billing.list_unbilled_loads import DELIVERED_AT
 from outgate.operators.tools.command.load_filters import build_load_condition
@@ -27,10 +28,13 @@ def list_likely_choices(
     context: ToolContext, request: InterpreterRequest, question: Question
 ) -> list[Choice]:
     call, argument = question.call, question.argument
+    is_collections_tool = TOOLS[call.tool].operator == OperatorDomain.COLLECTIONS
     match argument:
         case "bill_number" if can_report_money(context):
             return _list_bill_choices(context, call)
-        case "customer" if can_report_money(context):
+        case "vendor" if can_report_money(context):
+            values = [bill.vendor_name for bill in _list_open_bills(context)]
+        case "customer" if is_collections_tool and can_report_money(context):
             values = _list_overdue_customers(context)
         case "load_reference":
             values = _list_load_references(context, request, call.tool)
@@ -42,13 +46,14 @@ def list_likely_choices(
     return [build_choice(call, argument, value) for value in unique_values[:MAX_QUESTION_CHOICES]]
 
 
+def _list_open_bills(context: ToolContext) -> list[VendorBill]:
+    bills = [bill for bill in context.accounting.current_bills if bill.status == BillStatus.OPEN]
+    return sorted(bills, key=lambda bill: bill.due_on)
+
+
 def _list_bill_choices(context: ToolContext, partial_call: ToolCall) -> list[Choice]:
-    bills = [
-        bill
-        for bill in sorted(context.accounting.current_bills, key=lambda bill: bill.due_on)
-        if bill.status == BillStatus.OPEN
-        and partial_call.arguments.get("vendor") in (None, bill.vendor_name)
-    ]
+    vendor = partial_call.arguments.get("vendor")
+    bills = [bill for bill in _list_open_bills(context) if vendor in (None, bill.vendor_name)]
     choices = []
     for bill in bills[:MAX_QUESTION_CHOICES]:
         arguments = partial_call.arguments | {

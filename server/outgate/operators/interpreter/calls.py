@@ -1,5 +1,7 @@
 """Builds a tool's call from a request, or the question that the call still needs answered."""
 
+import re
+
 from outgate.operators.catalog import TOOLS, ToolDefinition
 from outgate.operators.interpreter.entities import EntityKind, Mention
 from outgate.operators.interpreter.free_text import FREE_TEXT_ARGUMENTS, split_free_text
@@ -12,6 +14,10 @@ from outgate.operators.interpreter.record_arguments import (
 )
 from outgate.operators.interpreter.sentences import build_question
 from outgate.operators.interpreter.value_arguments import extract_values, has_unresolved_amount
+
+MEASUREMENT_UNIT = re.compile(
+    r" ?(?:'|(?:lbs?|pounds|kgs?|tons?|ft|foot|feet|hc|miles?)\b)", re.IGNORECASE
+)
 
 
 def complete_call(
@@ -61,6 +67,8 @@ def _list_required_arguments(tool: ToolDefinition) -> list[str]:
 
 def _classify_charge_number(text: str, mention: Mention) -> Mention:
     """In a charge, digits that match no load are an unknown load after "to", else a value."""
+    if mention.kind is EntityKind.NUMBER and MEASUREMENT_UNIT.match(text, mention.end):
+        return mention._replace(values=())
     digits = text[mention.start : mention.end]
     preceding_text = text[: mention.start].lower()
     is_added_number = not mention.values and preceding_text.endswith(("add ", " of "))

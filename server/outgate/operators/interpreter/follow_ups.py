@@ -15,7 +15,13 @@ from outgate.operators.interpreter.interface import (
     ToolCall,
 )
 from outgate.operators.interpreter.keywords import KEYWORD_PATTERNS, remove_keywords
-from outgate.operators.interpreter.parser import PLACEHOLDER_KINDS, ParsedText, normalize_text
+from outgate.operators.interpreter.parser import (
+    PLACEHOLDER_KINDS,
+    ParsedText,
+    normalize_text,
+    parse_text,
+)
+from outgate.operators.interpreter.value_arguments import PLAIN_NUMBER
 from outgate.text import fold_text
 
 FILLER = re.compile(
@@ -97,6 +103,9 @@ def _answer_question(
         return complete_call(
             ToolCall(tool=question.call.tool, arguments=arguments), EMPTY_TEXT, request
         )
+    if question.argument in ANSWER_UNITS and PLAIN_NUMBER.fullmatch(parsed.text):
+        text = f"{parsed.text.rstrip('.')} {ANSWER_UNITS[question.argument]}"
+        parsed = parse_text(text, request.entities, request.today)
     remainder = remove_keywords(question.argument, PLACEHOLDER.sub("", parsed.template))
     if remainder == parsed.template or _extract_content(remainder):
         return None

@@ -83,6 +83,7 @@ NEGATED_READ = re.compile(
     r"|(?:stop|pause|hold off|cancel|skip|delete|remove|void|waive|undo)\b)"
 )
 REVERSAL = re.compile(rf"{FILLER}(?:void|undo|reverse|remove|delete|waive|withdraw)\b")
+REDUCTION = re.compile(r"\b(?:credit(?! card)|discount|refund|short[ -]?pay|partial(?:ly)?)\b")
 GREETING = re.compile(
     r"(?:(?:hi|hey|hello|there|(?:good )?(?:morning|afternoon|evening)|help"
     r"|what (?:can|do) you do|who are you)\b\W*)+$"
@@ -105,6 +106,10 @@ def list_command_clauses(template: str) -> list[str]:
 
 def is_question(template: str) -> bool:
     return all(map(QUESTION.match, list_command_clauses(template)))
+
+
+def is_reduction(template: str) -> bool:
+    return any(map(REDUCTION.search, list_command_clauses(template)))
 
 
 def find_write_objection(template: str) -> NoToolReason | None:

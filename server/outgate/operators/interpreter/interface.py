@@ -69,6 +69,8 @@ class NoToolReason(StrEnum):
     NEGATED = auto()
     # A request to undo finished work, for which no tool exists.
     REVERSAL = auto()
+    # A credit, a discount or a partial payment, for which no tool exists.
+    REDUCTION = auto()
     # A greeting or a request for help.
     GREETING = auto()
     CONDITIONAL = auto()

@@ -38,6 +38,8 @@ LOAD_LOOKUPS = {
     OperatorDomain.PAYABLES: ToolName.CALCULATE_EQUIPMENT_CHARGES,
     OperatorDomain.COLLECTIONS: ToolName.GET_PAYMENT_STATUS,
 }
+# These would bill a requested credit, or pay all of a bill that should be paid in part.
+FULL_AMOUNT_TOOLS = {ToolName.ADD_CHARGE, ToolName.APPROVE_VENDOR_BILL}
 
 # One clause of several that rules out an action or a record: "don't pay it, dispute it".
 EXCLUSION_CLAUSE = re.compile(
@@ -131,6 +133,8 @@ def get_interpreter() -> Interpreter:
 def _find_objection(tool: ToolDefinition, parsed: ParsedText) -> NoToolReason | None:
     if not tool.is_write:
         return guards.find_read_objection(parsed.template)
+    if tool.name in FULL_AMOUNT_TOOLS and guards.is_reduction(parsed.template):
+        return NoToolReason.REDUCTION
     # "today" does not postpone a command, so it stays a word instead of becoming {date}.
     mentions = [
         item for item in parsed.mentions if parsed.text[item.start : item.end].lower() != "today"

@@ -12,6 +12,7 @@ from outgate.operators.interpreter.guards import is_question
 from outgate.operators.interpreter.interface import Arguments, InterpreterRequest
 from outgate.operators.interpreter.parser import ParsedText
 from outgate.operators.interpreter.spelling import correct_spelling
+from outgate.operators.interpreter.values import MONTH_NAME
 
 LOAD_KINDS = (EntityKind.LOAD, EntityKind.CONTAINER, EntityKind.INVOICE)
 RECORD_ARGUMENTS = (
@@ -30,6 +31,11 @@ LOAD_PRONOUN = re.compile(r"\b(?:its?|this|(?:that|the) (?:one|load|box|containe
 NAME_POSITION = re.compile(
     r"\b(?:(?:does|is|has|for|to|from|with|remind|chase|nudge|send|email|ask|tell) "
     r"|the (?=\w+ (?:bill|invoice))|^(?=\w+ balance))(?=([a-z]{3,}))"
+)
+# The name that ends a request for a report: "aging for Zenith Foods".
+FILTER_POSITION = re.compile(
+    rf"\b(?:for|from|owe) (?!(?:{MONTH_NAME}|every\w+|any\w+|altogether|\w+ly)\b)"
+    r"([a-z]{3,})(?: [a-z]+){0,2}\W*$"
 )
 
 
@@ -62,7 +68,7 @@ class RecordResolver:
             case "customer":
                 return self._resolve_customer()
             case "vendor":
-                return self._resolve_mentions(self.command.list_mentions(EntityKind.VENDOR))
+                return self._resolve_filter(EntityKind.VENDOR)
             case _:
                 return self._resolve_person()
 
@@ -158,6 +164,13 @@ class RecordResolver:
         load = self._find_load()
         return Resolution([load.customer] if load and load.customer else [])
 
+    def _resolve_filter(self, kind: EntityKind) -> Resolution:
+        """Ignoring an unknown name would answer with the whole org's figures."""
+        mentions = self.command.list_mentions(kind)
+        if mentions or self.tool.accepts_argument("bill_number"):
+            return self._resolve_mentions(mentions)
+        return Resolution(unknown_text=self._find_unknown_name(FILTER_POSITION))
+
     def _resolve_person(self) -> Resolution:
         if mentions := self.command.list_mentions(EntityKind.PERSON):
             return self._resolve_mentions(mentions)
@@ -188,9 +201,9 @@ class RecordResolver:
             ]
         return mention.values
 
-    def _find_unknown_name(self) -> str | None:
+    def _find_unknown_name(self, position: re.Pattern[str] = NAME_POSITION) -> str | None:
         """Return a word that stands where a name would and that is not in the vocabulary."""
-        words: list[str] = NAME_POSITION.findall(correct_spelling(self.command.template))
+        words: list[str] = position.findall(correct_spelling(self.command.template))
         return next((word.title() for word in words if word not in count_example_words()), None)
 
     def _find_load(self) -> KnownLoad | None:

@@ -85,7 +85,7 @@ def _format_detail(call: ToolCall, name: str) -> str | None:
     value = call.arguments[name]
     if name in KEYWORD_PATTERNS:
         return KEYWORD_LABELS.get(str(value), str(value).replace("_", " "))
-    if name == "amount_cents":
+    if name in ("amount_cents", "stated_cents"):
         return f"${int(value) / 100:,.2f}"
     if name in ("quantity", "overdue_days"):
         unit = "hour" if call.arguments.get("charge_type") == "detention" else "day"

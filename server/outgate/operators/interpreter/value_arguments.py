@@ -4,7 +4,7 @@ import re
 from datetime import date
 
 from outgate.operators.catalog import BillFilter, ChargeType, LoadFilter, ToolDefinition
-from outgate.operators.interpreter.entities import EntityKind
+from outgate.operators.interpreter.entities import EntityKind, Mention
 from outgate.operators.interpreter.interface import Arguments
 from outgate.operators.interpreter.keywords import KEYWORD_PATTERNS, find_keyword
 from outgate.operators.interpreter.parser import ParsedText
@@ -32,6 +32,9 @@ def extract_values(tool: ToolDefinition, command: ParsedText, today: date) -> Ar
         arguments["container"] = containers[0]
     if tool.accepts_argument("amount_cents"):
         arguments |= _extract_charge_values(command, arguments)
+    amounts = _list_numbers(command, EntityKind.AMOUNT)
+    if tool.accepts_argument("stated_cents") and len(amounts) == 1:
+        arguments["stated_cents"] = int(amounts[0])
     if tool.accepts_argument("overdue_days") and (
         days := _list_numbers(command, EntityKind.DAYS, EntityKind.NUMBER)
     ):
@@ -54,6 +57,7 @@ def _extract_charge_values(command: ParsedText, keywords: Arguments) -> Argument
     elif keywords["charge_type"] == ChargeType.DETENTION:
         quantities = _list_quantities(command, EntityKind.HOURS)
     else:
+        command = ParsedText(command.text, list(map(_classify_fraction, command.mentions)))
         quantities = _list_quantities(command, EntityKind.DAYS)
     arguments: Arguments = {"quantity": quantities[0]} if quantities else {}
     if quantities and WHOLE_WAIT.search(command.template):
@@ -62,6 +66,14 @@ def _extract_charge_values(command: ParsedText, keywords: Arguments) -> Argument
     if len(totals) == 1 and totals[0] > 0:
         arguments["amount_cents"] = totals[0]
     return arguments
+
+
+def _classify_fraction(mention: Mention) -> Mention:
+    """Only hours are billed in fractions, so the number in "tolls 8.50" is an amount."""
+    number = "".join(mention.values)
+    if mention.kind is EntityKind.NUMBER and "." in number:
+        return mention._replace(kind=EntityKind.AMOUNT, values=(str(parse_cents(number)),))
+    return mention
 
 
 def _list_quantities(command: ParsedText, *units: EntityKind) -> list[float]:

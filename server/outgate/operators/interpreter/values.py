@@ -21,10 +21,12 @@ COUNT_WORDS = {
 }
 WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
+MONTH_NAME = rf"(?:{'|'.join(MONTHS)})(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?"
 # By the first two letters of the unit.
 DURATION_UNITS = {
     "mi": (EntityKind.HOURS, 1 / 60),
     "da": (EntityKind.DAYS, 1),
+    "ni": (EntityKind.DAYS, 1),
     "we": (EntityKind.DAYS, 7),
     "mo": (EntityKind.DAYS, 30),
 }
@@ -38,11 +40,12 @@ AMOUNT = re.compile(
     r"(?P<rate> ?(?:(?:/|per |an? )(?:hour|hr|h|day|night)|each)\b)?",
     re.IGNORECASE,
 )
-# Matches where AMOUNT does not: a negative, abbreviated or malformed amount.
-INVALID_AMOUNT = re.compile(r"-?\$ ?-?[\d.,]*\dk?", re.IGNORECASE)
+# Matches where AMOUNT does not: a negative, abbreviated or malformed amount, or a percentage.
+INVALID_AMOUNT = re.compile(rf"-?\$ ?-?[\d.,]*\dk?|{START}\d[\d.]* ?(?:%|percent\b)", re.IGNORECASE)
 DURATION = re.compile(
     rf"{START}(?:(?P<digits>\d{{1,3}}(?:\.\d+)?|\.\d+)\+?[ -]?|(?P<word>{'|'.join(COUNT_WORDS)}) )"
-    r"(?P<half>and a half |1/2 )?(?P<unit>h(?:(?:ou)?rs?)?|min(?:ute)?s?|days?|weeks?|months?)\b"
+    r"(?P<half>and a half |1/2 )?"
+    r"(?P<unit>h(?:(?:ou)?rs?)?|min(?:ute)?s?|days?|nights?|weeks?|months?)\b"
     r"(?:(?P<trailing_half> and a half)|(?: and)? (?P<minutes>\d\d?) ?m(?:in(?:ute)?s?)?\b)?",
     re.IGNORECASE,
 )
@@ -52,7 +55,7 @@ DATE = re.compile(
     r"|(?P<next>next )?"
     r"(?P<weekday>(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thurs?|fri)"
     r"|(?P<week>this|next) (?:week|wk)|(?:(?P<month_number>\d\d?)/"
-    rf"|(?P<month>{'|'.join(MONTHS)})(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)? )"
+    rf"|(?P<month>{MONTH_NAME}) )"
     r"(?P<day>\d\d?)(?:st|nd|rd|th)?)(?![\w/-])",
     re.IGNORECASE,
 )
@@ -102,7 +105,7 @@ def _parse_date(match: re.Match[str], today: date) -> date | None:
             weekday = WEEKDAYS.index(match["weekday"][:3].lower())
             first_date = next_monday if match["next"] else today
             return first_date + timedelta(days=(weekday - first_date.weekday()) % 7)
-        month = int(match["month_number"] or MONTHS.index(match["month"].lower()) + 1)
+        month = int(match["month_number"] or MONTHS.index(match["month"][:3].lower()) + 1)
         # A date without a year is the occurrence nearest to today.
         return date(today.year + round((today.month - month) / 12), month, int(match["day"]))
     except ValueError:

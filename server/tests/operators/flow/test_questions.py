@@ -78,6 +78,10 @@ def test_which_customer_offers_those_with_an_overdue_invoice(dm):
     assert list_chip_labels(dm, "send a payment reminder") == ["Bluefin Foods"]
 
 
+def test_which_vendor_offers_those_with_an_open_bill(dm):
+    assert list_chip_labels(dm, "what do we owe Zenith?") == ["Tidewell Chassis"]
+
+
 def test_which_load_offers_the_latest_deliveries_for_billing(dm):
     assert list_chip_labels(dm, "calculate detention") == ["DR-1003", "DR-1001"]
 

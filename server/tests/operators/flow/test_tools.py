@@ -121,10 +121,39 @@ def test_correcting_a_files_kind_closes_the_document_request(channel):
     assert channel.list_replies()[-1]["body"].endswith("is in.")
 
 
+@pytest.mark.parametrize(
+    ("text", "answer", "expected_cents"),
+    [("add storage to 1001", "14", 70000), ("add tolls to 1001", "8.50", 850)],
+)
+def test_bare_number_has_the_unit_that_the_question_asked_for(dm, text, answer, expected_cents):
+    dm.request_reply(text)
+
+    assert dm.request_action(answer)["card"]["amountCents"] == expected_cents
+
+
 def test_approving_a_bill_changes_it_on_the_platform(dm, ledger):
     dm.approve_action(dm.request_action("approve bill TC-88213"))
 
     assert ledger.vendor_bills[0].status == "approved"
+
+
+def test_request_to_pay_part_of_a_bill_does_not_propose_all_of_it(dm):
+    action = dm.request_action("pay $128 on TC-88213")
+
+    assert action["result"] == "failed"
+    assert "is for $224.00, not $128.00" in action["failureReason"]
+
+
+def test_request_with_the_bills_own_amount_is_proposed(dm):
+    assert dm.request_action("approve TC-88213 for $224")["result"] == "needs_approval"
+
+
+def test_listed_bill_of_an_unknown_load_opens_no_load(dm, ledger):
+    ledger.vendor_bills[0].load_id = "archived"
+
+    [row] = dm.request_action("show open bills")["card"]["table"]["rows"]
+
+    assert row["loadId"] is None
 
 
 def test_approved_bill_is_not_approved_again(dm):

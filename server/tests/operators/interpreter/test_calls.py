@@ -80,7 +80,9 @@ def test_reminder_to_named_customer_is_not_limited_to_channel_load(interpret_thr
     assert result.arguments == {"customer": "Harborline Imports"}
 
 
-@pytest.mark.parametrize("amount", ["-$50", "$1.5k", "$12,34", "$0", "$50 or $60", "$80/hr"])
+@pytest.mark.parametrize(
+    "amount", ["-$50", "$1.5k", "$12,34", "$0", "$50 or $60", "$80/hr", "15%", "8 percent"]
+)
 def test_unclear_amount_is_asked_for(interpret_thread, amount):
     result = interpret_thread(f"add {amount} detention", load="DR-1001")
 
@@ -96,6 +98,7 @@ def test_unclear_amount_is_asked_for(interpret_thread, amount):
         ("add 3 days storage for $150", 15000),
         ("add a chassis split at $95", 9500),
         ("add 1.5 hrs detention at $85.15/hr", 12773),
+        ("add tolls 8.50", 850),
         ("1034 lumper 220, put it on the invoice", 22000),
     ],
 )
@@ -106,6 +109,66 @@ def test_charge_amount_is_the_total(interpret_thread, text, expected_cents):
 @pytest.mark.parametrize("text", ["add 48 hours storage", "add 2 days detention"])
 def test_duration_in_another_unit_than_the_rate_is_no_quantity(interpret_thread, text):
     assert "quantity" not in interpret_thread(text, load="DR-1001").arguments
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "add overweight, box was 46000 lbs",
+        "add overweight 46,000 lbs",
+        "add a prepull for the 40 ft box",
+    ],
+)
+def test_weight_or_size_is_no_amount(interpret_thread, text):
+    assert interpret_thread(text, load="DR-1001").arguments.keys() == {
+        "charge_type",
+        "load_reference",
+    }
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_type", "expected_quantity"),
+    [
+        ("add 2 chassis splits", "chassis_split", 2),
+        ("add 2 stop offs", "stop_off", 2),
+        ("add 14 nights storage", "storage", 14),
+        ("add detention 1.25", "detention", 1.25),
+    ],
+)
+def test_charge_has_its_type_and_quantity(interpret_thread, text, expected_type, expected_quantity):
+    assert interpret_thread(text, load="DR-1001").arguments == {
+        "charge_type": expected_type,
+        "quantity": expected_quantity,
+        "load_reference": "DR-1001",
+    }
+
+
+@pytest.mark.parametrize(
+    "text", ["add a $50 credit", "add a $50 discount on the detention", "short pay TC-5521"]
+)
+def test_reduction_proposes_no_charge_or_payment(interpret_thread, text):
+    assert interpret_thread(text, load="DR-1001").reason == "reduction"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_prompt"),
+    [
+        ("what do we owe Zenith?", "I can't find Zenith. Which vendor?"),
+        ("open bills from acme", "I can't find Acme. Which vendor?"),
+        ("aging for Zenith Foods", "I can't find Zenith. Which customer?"),
+        ("what's unbilled for Zenith", "I can't find Zenith. Which customer?"),
+    ],
+)
+def test_unknown_name_does_not_widen_a_report_to_the_org(interpret_thread, text, expected_prompt):
+    assert interpret_thread(text).prompt == expected_prompt
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["what's unbilled for December", "show the aging for everyone", "what do we owe overall"],
+)
+def test_report_without_a_name_covers_the_org(interpret_thread, text):
+    assert interpret_thread(text).arguments == {}
 
 
 @pytest.mark.parametrize(

@@ -1,3 +1,4 @@
+from collections.abc import Container
 from datetime import date, timedelta
 
 from outgate.carrier_platform.accounting_records import BillStatus, VendorBill
@@ -28,7 +29,8 @@ def list_vendor_bills(context: ToolContext, arguments: BillListArguments) -> Too
     if bills:
         earliest = f"{format_bill_name(bills[0])}, due {format_date(bills[0].due_on)}"
         body = f"{subject}, {format_money(total_cents)} in all. The earliest is {earliest}."
-    rows = [_build_row(bill, today) for bill in bills]
+    known_load_ids = context.get_references_by_id([bill.load_id for bill in bills if bill.load_id])
+    rows = [_build_row(bill, today, known_load_ids) for bill in bills]
     return ToolResult(
         body=body,
         summary=f"Listed {subject}",
@@ -65,12 +67,12 @@ def _describe_filter(arguments: BillListArguments) -> tuple[str, str]:
     return noun, scope
 
 
-def _build_row(bill: VendorBill, today: date) -> ActionRowSchema:
+def _build_row(bill: VendorBill, today: date, known_load_ids: Container[str]) -> ActionRowSchema:
     state = bill.status.capitalize()
     if bill.status == BillStatus.OPEN and bill.dispute_by and bill.dispute_by >= today:
         state = f"Dispute by {format_date(bill.dispute_by)}"
     return ActionRowSchema(
         cells=[bill.number, format_date(bill.due_on), format_money(bill.amount_cents)],
         detail=f"{bill.vendor_name} · {state}",
-        load_id=bill.load_id,
+        load_id=bill.load_id if bill.load_id in known_load_ids else None,
     )
