@@ -46,7 +46,8 @@ class FakeRecognizer:
 
 
 @pytest.fixture
-def recognizers(app, app_context):
+def recognizers(app, mock_platform):
+    """Needs `mock_platform`, because each session requests the vendor names."""
     created_recognizers = []
 
     def create_recognizer(vocabulary, listener):
@@ -55,6 +56,7 @@ def recognizers(app, app_context):
 
     stream_registry.init_app(app, create_recognizer)
     yield created_recognizers
+    wait_for_vendors()
     for recognizer in created_recognizers:
         if not recognizer.has_exited:
             recognizer.emit_result(ResultKind.CLOSED)

@@ -7,11 +7,11 @@ from outgate.messages.models import Message
 from outgate.operators.models import OperatorDomain
 from outgate.voice.recognition.interface import ResultKind
 from tests.support.factories import create_dm, get_operator
-from tests.support.voice import VoiceClient, wait_for_vendors
+from tests.support.voice import VoiceClient
 
 
 @pytest.fixture
-def start_voice(mock_platform, org, connect_socket, recognizers, time_machine):
+def start_voice(org, connect_socket, recognizers, time_machine):
     """Start or resume a session on a new socket. Time passes only through `time_machine`."""
     time_machine.move_to(get_utc_now(), tick=False)
 
@@ -25,8 +25,7 @@ def start_voice(mock_platform, org, connect_socket, recognizers, time_machine):
             client.recognizer.emit_result(ResultKind.READY)
         return client
 
-    yield start_session
-    wait_for_vendors()
+    return start_session
 
 
 @pytest.fixture

@@ -71,7 +71,6 @@ def test_start_is_refused_while_too_many_of_the_users_recognizers_are_closing(st
     assert start_voice(user).list_error_codes() == ["voice_busy"]
 
 
-@pytest.mark.usefixtures("mock_platform")
 def test_heartbeat_before_the_start_commits_keeps_the_recognizer(
     org, user, connect_socket, recognizers, monkeypatch
 ):
