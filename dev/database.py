@@ -35,7 +35,7 @@ def create_database(database_url: str) -> None:
             connection.execute(
                 text(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
             )
-    _run_alembic(database_url, "upgrade", "head")
+    run_alembic(database_url, "upgrade", "head")
 
 
 def drop_database(database_url: str) -> None:
@@ -59,7 +59,7 @@ def open_temporary_database() -> Iterator[str]:
 def check_migrations() -> None:
     """Raise if the models differ from the schema that the migrations produce."""
     with open_temporary_database() as database_url:
-        _run_alembic(database_url, "check")
+        run_alembic(database_url, "check")
 
 
 def connect_to_server(database_url: str) -> Connection:
@@ -67,7 +67,7 @@ def connect_to_server(database_url: str) -> Connection:
     return create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()
 
 
-def _run_alembic(database_url: str, *arguments: str) -> None:
+def run_alembic(database_url: str, *arguments: str) -> None:
     subprocess.run(
         [sys.executable, "-m", "alembic", *arguments],
         cwd=SERVER_DIRECTORY,

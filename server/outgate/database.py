@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -23,6 +23,12 @@ def get_utc_now() -> datetime:
 
 def list_enum_values(enum_type: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_type]
+
+
+def list_row_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Pydantic validates these several times faster than a Row or its `_asdict()`."""
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result]
 
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]

@@ -85,9 +85,10 @@ class Conversation(Model):
 
 class Membership(Model):
     __tablename__ = "memberships"
+    __table_args__ = (Index(None, "user_id", "conversation_id"),)
 
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"), primary_key=True)
-    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
     last_read_sequence: Mapped[int] = mapped_column(default=0)
 
 

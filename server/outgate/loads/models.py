@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from outgate.database import CreatedAt, Model, OrgId
 
+MATCH_KEY_NAMES = ("reference_key", "container_key", "lane_key")
+
 
 def build_match_key(value: ColumnElement[str] | str) -> ColumnElement[str]:
     """Build the SQL that removes differences in letter case, accents, spacing and punctuation."""
@@ -53,6 +55,15 @@ class Load(Model):
         Index(None, "org_id", "status_changed_at"),
         Index(None, "org_id", "at_risk"),
         Index(None, "needs_user_ids", postgresql_using="gin"),
+        # These two serve the text filter.
+        Index(None, "org_id", "customer_id"),
+        Index(
+            "ix_loads_match_keys",
+            *MATCH_KEY_NAMES,
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(MATCH_KEY_NAMES, "gin_trgm_ops"),
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     org_id: Mapped[OrgId] = mapped_column(primary_key=True)

@@ -5,7 +5,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, any_, func, or_, select
 
 from outgate.accounts.models import User
 from outgate.conversations.access import Reader, is_readable_by
@@ -60,9 +60,12 @@ def is_current(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnEl
 
 
 def is_waiting_for(reader: Reader, *source_filters: ColumnElement[bool]) -> ColumnElement[bool]:
-    waiting_ids = select_waiting_load_ids(reader).where(*source_filters)
-    # Inside an OR, PostgreSQL uses an index for `= ANY(ARRAY(...))` but not for `IN (...)`.
-    return Load.id == any_(func.array(waiting_ids.scalar_subquery()))
+    return is_in_subquery(Load.id, select_waiting_load_ids(reader).where(*source_filters))
+
+
+def is_in_subquery(column: SQLColumnExpression[str], values: Select[str]) -> ColumnElement[bool]:
+    """Inside an OR, PostgreSQL uses an index for `= ANY(ARRAY(...))` but not for `IN (...)`."""
+    return column == any_(func.array(values.correlate(None).scalar_subquery()))
 
 
 def has_identifier(identifier: str) -> ColumnElement[bool]:

@@ -8,6 +8,7 @@ from outgate.conversations.service import find_load_channel
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.listing import list_load_files
+from outgate.loads.listing import list_load_summaries
 from outgate.loads.models import Customer, Load, build_match_key
 from outgate.loads.schemas import (
     CustomerSchema,
@@ -17,7 +18,7 @@ from outgate.loads.schemas import (
     LoadPageSchema,
     NameListQuery,
 )
-from outgate.loads.summaries import get_load_summary, list_load_summaries
+from outgate.loads.summaries import get_load_summary
 from outgate.operators.listing import list_load_actions
 
 

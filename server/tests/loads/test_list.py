@@ -114,6 +114,20 @@ def test_text_ranks_the_exact_match_and_then_open_loads_first(org, list_values):
     assert list_values("/loads", "reference", text="dr100") == ["DR-100", "DR-1001", "DR-1002"]
 
 
+def test_text_pages_through_more_closed_loads_than_a_page_holds(org, list_values):
+    references = [f"DR-{number}" for number in range(1005, 1000, -1)]
+    for reference in references:
+        create_load(org, reference=reference, status="delivered")
+
+    assert list_values("/loads", "reference", text="dr") == references
+
+
+def test_text_without_a_letter_or_digit_filters_nothing(org, list_values):
+    create_load(org, id="L1")
+
+    assert list_values("/loads", "id", text=" - ") == ["L1"]
+
+
 def test_customers_are_ordered_by_name(org, list_values):
     for index, name in enumerate(["Marlow Tile", "acme", "Bluefin Foods"]):
         create_customer(org, id=f"C{index}", name=name)
