@@ -32,6 +32,7 @@ from outgate.extensions import mail
 from outgate.files import routes as file_routes
 from outgate.home import routes as home_routes
 from outgate.jobs import commands as job_commands
+from outgate.json_provider import PydanticJsonProvider
 from outgate.loads import routes as load_routes
 from outgate.logs import log_response, start_request_timer
 from outgate.messages import routes as message_routes
@@ -91,6 +92,7 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
     )
+    app.json = PydanticJsonProvider(app)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(SQLAlchemyError, handle_database_error)
     app.error_processor(handle_http_error)

@@ -20,6 +20,7 @@ from outgate.conversations.schemas import (
     ConversationSchema,
     ConversationVersionSchema,
 )
+from outgate.database import list_row_dicts
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.models import FileRecord
@@ -59,13 +60,13 @@ def list_conversation_summaries(
         statement = statement.where(Conversation.folded_name.contains(name, autoescape=True))
     if query.cursor:
         statement = statement.where(_is_after_cursor(query.scope, query.cursor))
-    rows = db.session.execute(statement, bind_reader(reader))
+    rows = list_row_dicts(db.session.execute(statement, bind_reader(reader)))
     return [ConversationSchema.model_validate(row) for row in rows]
 
 
 def list_joined_versions(reader: Reader) -> list[ConversationVersionSchema]:
     statement = _select_versions().where(Membership.user_id.is_not(None))
-    rows = db.session.execute(statement, bind_reader(reader))
+    rows = list_row_dicts(db.session.execute(statement, bind_reader(reader)))
     return [ConversationVersionSchema.model_validate(row) for row in rows]
 
 
@@ -149,7 +150,9 @@ def _count_unread(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 def _select_last_message() -> ScalarSelect[Any]:
-    file_name = select(func.min(FileRecord.name)).where(FileRecord.message_id == Message.id)
+    file_name = select(func.min(FileRecord.name)).where(
+        Message.has_files, FileRecord.message_id == Message.id
+    )
     preview = (
         select(
             Message.id,
