@@ -19,7 +19,7 @@ MAX_PREVIEW_LENGTH = 300
 
 
 def get_alert_page(reader: Reader, query: AlertListQuery) -> AlertPageSchema:
-    own_alerts = _select_visible_alerts().where(Alert.user_id == reader.id)
+    own_alerts = _select_visible_alerts(reader).where(Alert.user_id == reader.id)
     statement = own_alerts.order_by(Alert.created_at.desc(), Alert.id.desc())
     if query.kind:
         statement = statement.where(Alert.kind == query.kind)
@@ -40,7 +40,7 @@ def get_alert_page(reader: Reader, query: AlertListQuery) -> AlertPageSchema:
 
 
 def list_alerts_by_id(alert_ids: Collection[UUID]) -> list[AlertSchema]:
-    return _fetch_alerts(_select_visible_alerts().where(Alert.id.in_(alert_ids)))
+    return _fetch_alerts(_select_visible_alerts(User).where(Alert.id.in_(alert_ids)))
 
 
 def _fetch_alerts(statement: Select[*tuple[Any, ...]]) -> list[AlertSchema]:
@@ -55,7 +55,7 @@ def _build_alert(row: Row[*tuple[Any, ...]]) -> AlertSchema:
     return AlertSchema(**row._asdict(), deep_link_url=deep_link_url)
 
 
-def _select_visible_alerts() -> Select[*tuple[Any, ...]]:
+def _select_visible_alerts(owner: Reader | type[User]) -> Select[*tuple[Any, ...]]:
     body = func.coalesce(Message.body, Alert.load_detail)
     return (
         select(Alert.id, Alert.user_id, Alert.kind, Alert.read, Alert.created_at, Alert.title)
@@ -70,5 +70,5 @@ def _select_visible_alerts() -> Select[*tuple[Any, ...]]:
         .outerjoin(Message, Message.id == Alert.message_id)
         .outerjoin(Conversation, Conversation.id == Message.conversation_id)
         .outerjoin(Escalation, Escalation.message_id == Message.id)
-        .where(or_(Alert.message_id.is_(None), and_(~Message.deleted, is_readable_by(User))))
+        .where(or_(Alert.message_id.is_(None), and_(~Message.deleted, is_readable_by(owner))))
     )

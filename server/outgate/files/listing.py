@@ -35,9 +35,17 @@ def list_conversation_files(
     reader: Reader, conversation_id: UUID, query: FileListQuery
 ) -> PostedFilePageSchema:
     conversation = get_readable_conversation(reader, conversation_id)
+    # Without this limit, PostgreSQL joins all of the conversation's files before it sorts them.
+    message_ids = (
+        select(Message.id)
+        .where(Message.conversation_id == conversation.id, Message.has_files, ~Message.deleted)
+        .order_by(Message.sequence.desc())
+        # The cursor's own message may have no file left to list.
+        .limit(query.row_limit + 1)
+        .correlate(None)
+    )
     statement = (
         _select_posted_files(reader)
-        .where(Conversation.id == conversation.id, Message.has_files)
         .order_by(Message.sequence.desc(), FileRecord.id.desc())
         .limit(query.row_limit)
     )
@@ -45,8 +53,10 @@ def list_conversation_files(
         sequence, file_id = query.cursor.split("_")
         cursor_keys = (int(sequence), UUID(file_id))
         statement = statement.where(tuple_(Message.sequence, FileRecord.id) < cursor_keys)
+        message_ids = message_ids.where(Message.sequence <= int(sequence))
+    files = _fetch_posted_files(statement.where(Message.id.in_(message_ids)))
     return PostedFilePageSchema.from_items(
-        _fetch_posted_files(statement), query, lambda file: f"{file.sequence}_{file.id.hex}"
+        files, query, lambda file: f"{file.sequence}_{file.id.hex}"
     )
 
 

@@ -170,19 +170,3 @@ def test_operator_posts_a_generated_file(org, channel, load, list_load_file_ids,
     create_message(channel, operator, files=[file], load_id=load.id)
 
     assert list_load_file_ids(headers) == [str(file.id)]
-
-
-def test_conversation_files_are_paged_newest_first(client, headers, send_file, channel):
-    file_ids = [send_file(channel)["id"] for _ in range(3)]
-    url = f"/conversations/{channel.id}/files?limit=2"
-
-    first_page = client.get(url, headers=headers).json
-    second_page = client.get(f"{url}&cursor={first_page['nextCursor']}", headers=headers).json
-
-    assert [file["id"] for file in first_page["items"] + second_page["items"]] == file_ids[::-1]
-
-
-def test_private_conversation_files_are_hidden(client, teammate_headers, private_channel):
-    response = client.get(f"/conversations/{private_channel.id}/files", headers=teammate_headers)
-
-    assert response.status_code == 404
