@@ -11,13 +11,19 @@ const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'screenshots');
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MAX_SCREENSHOT_ATTEMPTS = 8;
 
-// The last variant equals the initial one, so a scene continues as it started.
-const VARIANTS = [
-  {colorScheme: 'dark', viewport: {width: 390, height: 844}},
-  {colorScheme: 'dark', viewport: {width: 320, height: 568}},
-  {colorScheme: 'light', viewport: {width: 320, height: 568}},
-  {colorScheme: 'light', viewport: {width: 390, height: 844}},
-] as const;
+export const SMALL_PHONE = {width: 320, height: 568};
+const DEFAULT_PHONE = {width: 390, height: 844};
+export const LARGE_PHONE = {width: 430, height: 932};
+
+/** The last variant equals the initial one, so a scene continues as it started. */
+function listVariants(otherViewport: ViewportSize) {
+  return [
+    {colorScheme: 'dark', viewport: DEFAULT_PHONE},
+    {colorScheme: 'dark', viewport: otherViewport},
+    {colorScheme: 'light', viewport: otherViewport},
+    {colorScheme: 'light', viewport: DEFAULT_PHONE},
+  ] as const;
+}
 
 /** Repeats until two screenshots are equal. The limit ends the wait for a looping animation. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
@@ -61,9 +67,13 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
  * Saves the page as screenshots/THEME-WIDTH/NAME.png for each variant, and all variants side by
  * side as screenshots/NAME.png. An axe violation fails the test without ending it.
  */
-export async function captureScene(page: Page, name: string): Promise<void> {
+export async function captureScene(
+  page: Page,
+  name: string,
+  otherViewport: ViewportSize = SMALL_PHONE,
+): Promise<void> {
   const images = [];
-  for (const {colorScheme, viewport} of VARIANTS) {
+  for (const {colorScheme, viewport} of listVariants(otherViewport)) {
     await page.emulateMedia({colorScheme});
     await resizeViewport(page, viewport);
     const image = await takeStableScreenshot(page);

@@ -67,7 +67,7 @@ export function getCard(page: Page, title: string): Locator {
 }
 
 export async function openLoadsTab(page: Page, filterLabel: string): Promise<void> {
-  await page.getByRole('tab', {name: 'Loads'}).click();
+  await page.getByRole('tab', {name: 'Loads', exact: true}).click();
   await page.getByRole('radio', {name: new RegExp(`^${filterLabel} \\d`)}).click();
 }
 
