@@ -1,6 +1,6 @@
 import {Text, type TextProps} from 'react-native';
 
-import {TYPOGRAPHY, type Tone} from '../constants/theme';
+import {COMPACT_MAX_FONT_SCALE, TYPOGRAPHY, type Tone} from '../constants/theme';
 import {useTheme} from '../hooks/useTheme';
 import {preventReferenceBreaks} from '../utils/lineBreaks';
 
@@ -25,6 +25,7 @@ export function AppText({variant = 'body', tone, style, ...textProps}: AppTextPr
 
   return (
     <Text
+      maxFontSizeMultiplier={variant === 'headline' ? COMPACT_MAX_FONT_SCALE : undefined}
       {...textProps}
       {...getReferenceProps(textProps)}
       style={[TYPOGRAPHY[variant], {color}, style]}

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {MIN_TOUCH_TARGET, OPACITY, RADIUS, SPACING} from '../constants/theme';
 import {createStylesHook} from '../hooks/createStylesHook';
@@ -28,6 +28,7 @@ export function Chip({
   const styles = useStyles();
   const {colors} = useTheme();
   const numberOfLines = useIsLargeText() ? 2 : 1;
+  const maxWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const color = isSelected ? colors.onPrimary : colors.text;
   const isRadio = isSelected !== undefined && !TrailingIcon;
 
@@ -37,7 +38,7 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={isRadio ? isSelected : undefined}
       onPress={() => onPress()}
-      style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>
+      style={({pressed}) => [styles.touchTarget, {maxWidth}, pressed && styles.pressed]}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <AppText
           variant="captionStrong"
@@ -54,7 +55,6 @@ export function Chip({
 const useStyles = createStylesHook(({colors}) => ({
   touchTarget: {
     minHeight: MIN_TOUCH_TARGET,
-    maxWidth: 288,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },

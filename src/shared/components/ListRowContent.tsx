@@ -17,6 +17,8 @@ export interface ListRowContentProps {
   leading?: ReactNode;
   /** The value of a setting. It ends the row, or follows the title at large text sizes. */
   value?: string;
+  /** A status pill, positioned as `value` is. */
+  pill?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function ListRowContent({
   maxLines = 1,
   leading,
   value,
+  pill,
   trailing,
 }: ListRowContentProps) {
   const isLargeText = useIsLargeText();
@@ -46,12 +49,14 @@ export function ListRowContent({
           </AppText>
         ) : null}
         {value && isLargeText ? <AppText tone="neutral">{value}</AppText> : null}
+        {pill && isLargeText ? <View style={styles.stackedPill}>{pill}</View> : null}
       </View>
       {value && !isLargeText ? (
         <AppText tone="neutral" numberOfLines={numberOfLines} style={styles.value}>
           {value}
         </AppText>
       ) : null}
+      {!isLargeText && pill}
       {trailing}
     </View>
   );
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: {flex: 1, gap: 1},
+  stackedPill: {alignItems: 'flex-start', paddingTop: SPACING.xs},
   value: {maxWidth: '55%', textAlign: 'right'},
 });

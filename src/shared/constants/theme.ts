@@ -100,7 +100,7 @@ export const SHADOWS = {
 
 export const OPACITY = {pressed: 0.7, disabled: 0.45} as const;
 
-/** `maxFontSizeMultiplier` for text in a bar or badge whose size cannot follow the text size. */
+/** `maxFontSizeMultiplier` for a headline, and for text in a bar or badge of a fixed size. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 /** Each color has a contrast ratio of at least 4.5:1 with white. */

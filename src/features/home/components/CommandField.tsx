@@ -5,6 +5,7 @@ import {getErrorMessage} from '@core/api/errorMessages';
 import {getOrCreateDirectMessage, selectAvailableOperators} from '@features/conversations';
 import {OperatorRequestField, PromptChipList, useSendRequest} from '@features/operators';
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
+import {useIsLargeText} from '@shared/hooks/useIsLargeText';
 import {useToast} from '@shared/hooks/useToast';
 
 import {StartVoiceButton} from './StartVoiceButton';
@@ -14,6 +15,7 @@ export function CommandField() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const sendRequest = useSendRequest();
   const operator = useAppSelector(selectAvailableOperators).find(
     ({domain}) => domain === 'command',
@@ -46,6 +48,7 @@ export function CommandField() {
     <>
       <OperatorRequestField
         label="Ask the command assistant"
+        placeholder={isLargeText ? `Ask ${operator.name}` : undefined}
         value={text}
         idleAction={<StartVoiceButton commandOperatorId={operator.id} />}
         isSubmitDisabled={isSubmitting}

@@ -35,9 +35,7 @@ export function LoadCounts({loadsByFilter}: LoadCountsProps) {
             style={styles.tile}
             onPress={() => navigation.navigate('Tabs', {screen: 'Loads', params: {filter}})}>
             <View style={styles.countLine}>
-              <AppText variant="headline" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-                {count}
-              </AppText>
+              <AppText variant="headline">{count}</AppText>
               <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} size={30} />
             </View>
             <AppText

@@ -101,8 +101,14 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.xs, padding: SPACING.lg},
   status: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
   reason: {flexShrink: 1},
-  containerRow: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md},
-  containerNumber: {flex: 1, fontSize: 24},
+  containerRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+  },
+  containerNumber: {flexGrow: 1, flexShrink: 1, fontSize: 24},
   fields: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md},
   field: {gap: 1, paddingRight: SPACING.xs},
 });

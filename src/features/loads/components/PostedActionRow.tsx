@@ -36,7 +36,7 @@ export function PostedActionRow({action, variant}: PostedActionRowProps) {
       subtitle={[operatorName, ...details].filter(Boolean).join(' · ')}
       maxLines={2}
       leading={<MemberAvatar memberId={action.operatorId} />}
-      trailing={isHistory && <ActionStatusPill action={action} isCompact />}
+      pill={isHistory && <ActionStatusPill action={action} isCompact />}
       hasChevron={!isHistory}
       onPress={() => openMessage(action)}
     />

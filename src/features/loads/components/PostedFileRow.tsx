@@ -27,7 +27,7 @@ export function PostedFileRow({file, now, showsPrivacy}: PostedFileRowProps) {
       title={file.name}
       subtitle={details.join(' · ')}
       leading={<StoredFileTile file={file} />}
-      trailing={
+      pill={
         showsPrivacy && file.isPrivate ? (
           <StatusPill label="Private" icon={Lock} />
         ) : (

@@ -9,8 +9,9 @@ import {createStylesHook} from '@shared/hooks/createStylesHook';
 import {useTheme} from '@shared/hooks/useTheme';
 
 interface OperatorRequestFieldProps {
-  /** The accessible name and the placeholder. */
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   /** Replaces the send button while the field is empty. */
   idleAction?: ReactNode;
@@ -21,6 +22,7 @@ interface OperatorRequestFieldProps {
 
 export function OperatorRequestField({
   label,
+  placeholder = label,
   value,
   idleAction,
   isSubmitDisabled,
@@ -37,7 +39,7 @@ export function OperatorRequestField({
       <Sparkles size={20} color={tones.operator.foreground} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         enterKeyHint="send"

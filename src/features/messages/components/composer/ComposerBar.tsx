@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Check from 'lucide-react-native/icons/check';
 import {useRef, useState, type ReactNode} from 'react';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 
 import type {ApiErrorCode} from '@core/api/ApiError';
 import type {Conversation} from '@core/api/generated';
@@ -20,6 +20,8 @@ import {ComposerNotices} from './ComposerNotices';
 import {MentionPicker} from './MentionPicker';
 
 const MAX_INPUT_HEIGHT = 132;
+/** The narrowest window, at the default text size, in which a word fits beside the @ button. */
+const MENTION_BUTTON_MIN_WIDTH = 175;
 
 const SUBMIT_BUTTONS = {
   send: {icon: ArrowUp, label: 'Send'},
@@ -58,6 +60,7 @@ export function ComposerBar({
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const {haptics} = useDeviceServices();
+  const {width, fontScale} = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [errorCode, setErrorCode] = useState<ApiErrorCode | null>(null);
   const {inputProps, suggestions, insertMentionSign, pickMention} = useMentionInput(
@@ -107,12 +110,14 @@ export function ComposerBar({
               keyboardAppearance={isDark ? 'dark' : 'light'}
               style={styles.input}
             />
-            <IconButton
-              icon={AtSign}
-              label="Mention someone"
-              variant="subtle"
-              onPress={handleMentionPress}
-            />
+            {width / fontScale >= MENTION_BUTTON_MIN_WIDTH && (
+              <IconButton
+                icon={AtSign}
+                label="Mention someone"
+                variant="subtle"
+                onPress={handleMentionPress}
+              />
+            )}
             {fieldAction}
           </View>
           <IconButton
