@@ -21,8 +21,8 @@ function scaleComponent(component: TextComponent, fontScale: number): void {
   const {render} = component;
   component.render = function ScaledText(props, ref) {
     const inheritedMaxScale = useContext(MaxScaleContext);
-    const {allowFontScaling = true, maxFontSizeMultiplier = inheritedMaxScale} = props;
-    const maxScale = allowFontScaling ? maxFontSizeMultiplier : 1;
+    const {allowFontScaling = true, maxFontSizeMultiplier} = props;
+    const maxScale = allowFontScaling ? (maxFontSizeMultiplier ?? inheritedMaxScale) : 1;
     const style = scaleStyle(props.style, Math.min(fontScale, maxScale));
     return <MaxScaleContext value={maxScale}>{render({...props, style}, ref)}</MaxScaleContext>;
   };
