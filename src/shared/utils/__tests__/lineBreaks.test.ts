@@ -11,3 +11,7 @@ test.each([
 test.each(['The out-gate is at door 12', 'Open 7-11', 'DR-1021'])('"%s" is unchanged', text => {
   expect(preventReferenceBreaks(text)).toBe(text);
 });
+
+test('a time stays with its AM or PM', () => {
+  expect(preventReferenceBreaks('Yesterday 6:10 AM')).toBe('Yesterday 6:10\u00a0AM');
+});

@@ -35,7 +35,7 @@ export function CustomerReplyCard({message, email, accessibilityProps}: Customer
         <AppText variant="caption" tone="neutral">{`From ${email.address}`}</AppText>
       </View>
       <AppText {...accessibilityProps} variant="message">
-        {isShortened ? `${preview.trimEnd()}…` : preview}
+        {isShortened ? `${preview.replace(/[\s.,]+$/, '')}…` : preview}
       </AppText>
       {isShortened && (
         <Button
