@@ -11,6 +11,7 @@ from redis.client import PubSub
 from socketio import PubSubManager
 
 from outgate.config import Settings
+from outgate.realtime.fan_out import FanOutManager
 from outgate.redis_access import RECONNECT_INTERVAL_SECONDS, RedisWriter, create_redis_client
 
 logger = logging.getLogger(__name__)
@@ -18,14 +19,16 @@ logger = logging.getLogger(__name__)
 READ_TIMEOUT_SECONDS = 5
 
 
-class RedisEventManager(PubSubManager):  # type: ignore[misc]  # python-socketio has no types.
+class RedisEventManager(PubSubManager, FanOutManager):  # type: ignore[misc]  # python-socketio has no types.
     """Replaces RedisManager, whose `emit` waits for Redis and whose backoff reaches 60 s.
 
-    `_publish` and `_listen` are the two methods that PubSubManager requires of a backend.
+    `_publish` and `_listen` are the two methods that PubSubManager requires of a backend. It
+    leaves delivery in this process to the next base class.
     """
 
     def __init__(self, settings: Settings, *, write_only: bool) -> None:
-        super().__init__(channel=f"{settings.redis_key_prefix}:events", write_only=write_only)
+        channel = f"{settings.redis_key_prefix}:events"
+        PubSubManager.__init__(self, channel=channel, write_only=write_only)
         self._redis = create_redis_client(settings)
         self.writer = RedisWriter(self._publish_messages)
 

@@ -52,6 +52,15 @@ def test_burst_is_acknowledged_in_order(api_port, user):
     assert [ack["message"]["body"] for ack in acks] == bodies
 
 
+def test_deactivated_user_receives_a_disconnect_packet(api_port, user):
+    connection = open_websocket(api_port, create_token(user))
+
+    user.active = False
+    db.session.commit()
+
+    assert connection.recv() == "41"
+
+
 def test_oversized_frame_is_refused_before_it_ends(api_port, user):
     connection = open_websocket(api_port, create_token(user))
     # A masked text frame that declares 50 MB, with a mask of zero.
