@@ -15,6 +15,7 @@ from outgate.alerts.user_state import mark_matching_alerts_read
 from outgate.carrier_platform.records import CustomerReplyRecord
 from outgate.extensions import db
 from outgate.jobs.models import Job
+from outgate.jobs.queues import NOTIFY_MESSAGE_TASK_NAME
 from outgate.messages.models import Message
 from outgate.search.index import index_message
 
@@ -89,7 +90,7 @@ def _create_load_alerts() -> None:
 
 def _create_message_alerts() -> None:
     """Replace the messages' jobs, which would push the whole history to the first sign-in."""
-    db.session.execute(delete(Job).where(Job.task_name == "alerts.notify_message"))
+    db.session.execute(delete(Job).where(Job.task_name == NOTIFY_MESSAGE_TASK_NAME))
     has_alerts = or_(
         func.cardinality(Message.mention_ids) > 0, Message.escalation.has(), Message.email.has()
     )

@@ -81,7 +81,12 @@ def create_api() -> APIFlask:
     return app
 
 
-def create_app(settings: Settings | None = None, socket_manager: Manager | None = None) -> APIFlask:
+def create_app(
+    settings: Settings | None = None,
+    socket_manager: Manager | None = None,
+    *,
+    pool_pre_ping: bool = True,
+) -> APIFlask:
     """Create the application. By default it publishes socket events and receives none."""
     settings = settings or load_settings(Settings)
     socket_manager = socket_manager or RedisEventManager(settings, write_only=True)
@@ -102,7 +107,7 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     app.after_request(forbid_caching_by_default)
     app.cli.add_command(job_commands.command_group)
 
-    extension_setup.configure_database(app, settings)
+    extension_setup.configure_database(app, settings, pool_pre_ping=pool_pre_ping)
     extension_setup.configure_tokens(app, settings)
     extension_setup.configure_cors(app, settings)
     extension_setup.configure_rate_limits(app, settings)

@@ -19,10 +19,10 @@ from outgate.realtime.websocket import MAX_FRAME_BYTES, install_bounded_websocke
 from outgate.redis_access import REDIS_TIMEOUTS
 
 
-def configure_database(app: Flask, settings: Settings) -> None:
+def configure_database(app: Flask, settings: Settings, *, pool_pre_ping: bool) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "pool_pre_ping": True,
+        "pool_pre_ping": pool_pre_ping,
         "pool_size": 15,
         "json_deserializer": from_json,
         # Parameters hold message text, which must not reach the logs.

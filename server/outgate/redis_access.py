@@ -1,6 +1,7 @@
 """Keeps a stopped or frozen Redis from delaying requests and socket events."""
 
 import logging
+import time
 from collections.abc import Callable
 from contextlib import suppress
 from queue import Empty, Full, Queue
@@ -25,7 +26,7 @@ def create_redis_client(settings: Settings) -> Redis:
 
 
 class RedisWriter(Generic[Item]):
-    """Passes items to `write_items`: directly, or in the background after `start_threads`.
+    """Passes items to `write_items`: directly, or in the background after `start_thread`.
 
     In the background, an item is dropped if its write fails or the queue is full. Revision sync
     recovers a dropped event, and the job row a dropped Celery message.
@@ -34,17 +35,16 @@ class RedisWriter(Generic[Item]):
     def __init__(self, write_items: Callable[[list[Item]], None]) -> None:
         self._write_items = write_items
         self._queue: Queue[Item] = Queue(MAX_QUEUED_ITEMS)
-        self._has_threads = False
+        self._has_thread = False
         self._is_dropping = False
 
-    def start_threads(self, thread_count: int) -> None:
-        """Items keep their order only if `thread_count` is 1."""
-        self._has_threads = True
-        for _ in range(thread_count):
-            Thread(target=self._write_batches, daemon=True).start()
+    def start_thread(self, pause_seconds: float = 0) -> None:
+        """The thread pauses after each write, so that items in a busy period share the next."""
+        self._has_thread = True
+        Thread(target=self._write_batches, args=[pause_seconds], daemon=True).start()
 
     def submit_item(self, item: Item) -> None:
-        if not self._has_threads:
+        if not self._has_thread:
             self._write_items([item])
             return
         try:
@@ -52,13 +52,14 @@ class RedisWriter(Generic[Item]):
         except Full as error:
             self._report_drop(error)
 
-    def _write_batches(self) -> None:
+    def _write_batches(self, pause_seconds: float) -> None:
         while True:
             try:
                 self._write_items(self._take_batch())
                 self._is_dropping = False
             except Exception as error:
                 self._report_drop(error)
+            time.sleep(pause_seconds)
 
     def _take_batch(self) -> list[Item]:
         items = [self._queue.get()]

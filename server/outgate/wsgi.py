@@ -14,14 +14,14 @@ from outgate.voice.registry import stream_registry
 settings = load_settings(Settings)
 configure_logging(settings.log_level)
 event_manager = RedisEventManager(settings, write_only=False)
-app = create_app(settings, event_manager)
+# `monitor_connections` already finds a broken pool, without a round trip for each request.
+app = create_app(settings, event_manager, pool_pre_ping=False)
 
 # A full collection pauses every socket. This skips the imported modules and makes it rarer.
 gc.freeze()
 gc.set_threshold(20_000)
 
-event_manager.writer.start_threads(thread_count=1)
-# Celery cannot pipeline its messages, so one thread would fall behind concurrent senders.
-task_writer.start_threads(thread_count=8)
+event_manager.writer.start_thread()
+task_writer.start_thread(pause_seconds=0.05)
 socketio.start_background_task(monitor_connections, app)
 socketio.start_background_task(stream_registry.monitor_streams)

@@ -1,14 +1,17 @@
 """Reads the users that the rules choose recipients from."""
 
+from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, bindparam, exists, func, or_, select
+from sqlalchemy import ARRAY, Result, Text, Uuid, and_, any_, bindparam, exists, func, or_, select
 
 from outgate.accounts.models import User
 from outgate.alerts.models import SilencedKind
 from outgate.alerts.rules import Candidate
 from outgate.conversations.access import is_readable_by
 from outgate.conversations.models import Conversation, Membership, NotifyLevel, NotifyPref
+from outgate.database import list_row_dicts
 from outgate.extensions import db
 from outgate.realtime.presence import has_open_socket
 
@@ -44,11 +47,35 @@ _SELECT_CANDIDATES = (
         ),
     )
 )
+_MEMBER_IDS = select(Membership.user_id).where(Membership.conversation_id == _CONVERSATION_ID)
+_SELECT_MEMBER_CANDIDATES = _SELECT_CANDIDATES.where(
+    User.id
+    == any_(
+        func.array_cat(
+            func.array(_MEMBER_IDS.correlate(None).scalar_subquery()),
+            bindparam("other_ids", type_=ARRAY(Text)),
+        )
+    )
+)
 
 
 def list_candidates(org_id: str, conversation_id: UUID | None) -> list[Candidate]:
     """List the conversation's active readers, or every active user if there is no conversation."""
     parameters = {"org_id": org_id, "conversation_id": conversation_id}
-    return [
-        Candidate(**row._asdict()) for row in db.session.execute(_SELECT_CANDIDATES, parameters)
-    ]
+    return _build_candidates(db.session.execute(_SELECT_CANDIDATES, parameters))
+
+
+def list_member_candidates(
+    conversation: Conversation, other_ids: Collection[str]
+) -> list[Candidate]:
+    """List the active readers who are members or in `other_ids`, without reading the whole org."""
+    parameters = {
+        "org_id": conversation.org_id,
+        "conversation_id": conversation.id,
+        "other_ids": list(other_ids),
+    }
+    return _build_candidates(db.session.execute(_SELECT_MEMBER_CANDIDATES, parameters))
+
+
+def _build_candidates(result: Result[*tuple[Any, ...]]) -> list[Candidate]:
+    return [Candidate(**row) for row in list_row_dicts(result)]

@@ -3,9 +3,9 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 
-from outgate.alerts.candidates import list_candidates
+from outgate.alerts.candidates import list_candidates, list_member_candidates
 from outgate.alerts.customer_emails import list_email_requester_ids
 from outgate.alerts.delivery import deliver_alerts, publish_pushes
 from outgate.alerts.escalation_alerts import announce_escalation
@@ -17,13 +17,24 @@ from outgate.extensions import db
 from outgate.messages.access import LAZY_COLLECTIONS
 from outgate.messages.models import AuthorKind, Message
 
+_SELECT_MESSAGE = (
+    select(Message, Conversation)
+    .join_from(Message, Conversation)
+    .where(Message.id == bindparam("message_id"))
+    .options(*LAZY_COLLECTIONS)
+)
+
 
 def notify_message(message_id: UUID) -> None:
-    message = db.session.get_one(Message, message_id, options=LAZY_COLLECTIONS)
+    message, conversation = db.session.execute(_SELECT_MESSAGE, {"message_id": message_id}).one()
     if message.deleted:
         return
-    conversation = db.session.get_one(Conversation, message.conversation_id)
-    candidates = list_candidates(conversation.org_id, conversation.id)
+    participant_ids = _list_thread_participant_ids(message)
+    if message.email or message.escalation:
+        # These can go to non-members by role.
+        candidates = list_candidates(conversation.org_id, conversation.id)
+    else:
+        candidates = list_member_candidates(conversation, {*participant_ids, *message.mention_ids})
     notice = build_message_notice(conversation, message)
 
     def list_recipients(kind: PushKind, addressed_ids: Collection[str]) -> list[Candidate]:
@@ -53,7 +64,7 @@ def notify_message(message_id: UUID) -> None:
         return
 
     pushed_ids = deliver_alerts(AlertKind.MENTION, notice, mentioned_users)
-    recipients = list_recipients(PushKind.MESSAGE, _list_thread_participant_ids(message))
+    recipients = list_recipients(PushKind.MESSAGE, participant_ids)
     # A push travels over the socket, and most members of a large channel have none open.
     reachable = [user for user in recipients if user.is_connected and user.id not in pushed_ids]
     publish_pushes(PushKind.MESSAGE, notice, reachable)

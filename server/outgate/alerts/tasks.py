@@ -4,9 +4,10 @@ from uuid import UUID
 from outgate.alerts import customer_emails, escalation_alerts, load_alerts, message_alerts
 from outgate.alerts.models import LoadAlertReason
 from outgate.jobs.decorators import register_job, register_periodic_task
+from outgate.jobs.queues import NOTIFY_MESSAGE_TASK_NAME
 
 
-@register_job("alerts.notify_message")
+@register_job(NOTIFY_MESSAGE_TASK_NAME)
 def notify_message(message_id: UUID) -> None:
     message_alerts.notify_message(message_id)
 

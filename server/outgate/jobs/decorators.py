@@ -8,23 +8,14 @@ from typing import TypeVar
 from uuid import UUID
 
 from pydantic import validate_call
-from sqlalchemy import bindparam, select
 
-from outgate.database import get_utc_now
-from outgate.extensions import celery, db
-from outgate.jobs.models import Job
-from outgate.jobs.service import MAX_JOB_ATTEMPTS
-from outgate.logs import set_request_id
+from outgate.extensions import celery
+from outgate.jobs.execution import run_job
 from outgate.transaction import commit_transaction
 
 logger = logging.getLogger(__name__)
 
 TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
-
-RETRY_BASE_DELAY = timedelta(seconds=2)
-MAX_RETRY_DELAY = timedelta(minutes=15)
-
-_LOCK_JOB = select(Job).where(Job.id == bindparam("job_id")).with_for_update(skip_locked=True)
 
 
 @contextmanager
@@ -50,9 +41,11 @@ def register_job(task_name: str) -> Callable[[TaskFunction], TaskFunction]:
         validated_function = validate_call(function)
 
         @celery.task(name=task_name)
-        def run_task(job_id: str) -> None:
-            with open_task_context(task_name=task_name, job_id=job_id):
-                _run_job(UUID(job_id), validated_function)
+        def run_task(*job_ids: str) -> None:
+            # After a failure, the sweep enqueues each remaining job in its own message.
+            for job_id in job_ids:
+                with open_task_context(task_name=task_name, job_id=job_id):
+                    run_job(UUID(job_id), validated_function)
 
         return function
 
@@ -76,27 +69,3 @@ def register_periodic_task(
         return function
 
     return decorate_function
-
-
-def _run_job(job_id: UUID, function: Callable[..., None]) -> None:
-    # The attempt commits first, so a job that crashes its worker also backs off.
-    job = _lock_job(job_id)
-    if job is None or job.attempt_count >= MAX_JOB_ATTEMPTS:
-        return
-    set_request_id(job.request_id)
-    job.attempt_count += 1
-    retry_delay = min(RETRY_BASE_DELAY * 2**job.attempt_count, MAX_RETRY_DELAY)
-    job.next_enqueue_at = get_utc_now() + retry_delay
-    commit_transaction()
-
-    if not _lock_job(job_id):
-        return
-    function(**job.arguments)
-    db.session.delete(job)
-    commit_transaction()
-    logger.info("Job finished", extra={"task_name": job.task_name, "job_id": job_id})
-
-
-def _lock_job(job_id: UUID) -> Job | None:
-    """Return None if the job has finished or another worker is running it."""
-    return db.session.scalar(_LOCK_JOB, {"job_id": job_id})

@@ -16,6 +16,9 @@ class QueueName(StrEnum):
     TEXT = auto()
 
 
+# It runs for every message and calls no other system, so its jobs can share a Celery message.
+NOTIFY_MESSAGE_TASK_NAME = "alerts.notify_message"
+
 # Every other task uses the default queue.
 QUEUES_BY_TASK_NAME = {
     "files.create_previews": QueueName.PREVIEWS.value,

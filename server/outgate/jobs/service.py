@@ -1,18 +1,19 @@
 """Schedules jobs. The row is the durable record; the Celery message only prompts a worker."""
 
 import logging
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID, uuid4
 
 from pydantic import JsonValue
-from sqlalchemy import case, insert, select
+from pydantic_core import to_json
+from sqlalchemy import case, select, text
 
 from outgate.database import get_utc_now
 from outgate.extensions import celery, db
 from outgate.jobs.models import Job
-from outgate.jobs.queues import QUEUES_BY_TASK_NAME, QueueName
+from outgate.jobs.queues import NOTIFY_MESSAGE_TASK_NAME, QUEUES_BY_TASK_NAME, QueueName
 from outgate.logs import get_request_id
 from outgate.redis_access import RedisWriter
 from outgate.transaction import run_after_commit
@@ -23,30 +24,46 @@ MAX_JOB_ATTEMPTS = 30
 REENQUEUE_DELAY = timedelta(seconds=10)
 ENQUEUE_BATCH_SIZE = 1000
 
-_INSERT_JOB = insert(Job)
+INSERT_JOB_SQL = "INSERT INTO jobs SELECT * FROM json_populate_record(NULL::jobs, :job)"
 
 
-def _send_tasks(tasks: list[tuple[str, UUID]]) -> None:
+def send_tasks(tasks: list[tuple[str, UUID]]) -> None:
+    send_task = partial(celery.send_task, retry=False, ignore_result=True)
+    notification_ids = []
     for task_name, job_id in tasks:
-        celery.send_task(task_name, args=[str(job_id)], retry=False, ignore_result=True)
+        if task_name == NOTIFY_MESSAGE_TASK_NAME:
+            notification_ids.append(str(job_id))
+        else:
+            send_task(task_name, args=[str(job_id)])
+    if notification_ids:
+        send_task(NOTIFY_MESSAGE_TASK_NAME, args=notification_ids)
 
 
-task_writer = RedisWriter(_send_tasks)
+task_writer = RedisWriter(send_tasks)
 
 
 def schedule_job(task_name: str, *, delay: timedelta | None = None, **arguments: JsonValue) -> None:
     """Run the function registered as `task_name` once the current transaction has committed."""
-    job_id = uuid4()
+    db.session.connection().execute(text(INSERT_JOB_SQL), prepare_job(task_name, arguments, delay))
+
+
+def prepare_job(
+    task_name: str, arguments: Mapping[str, JsonValue], delay: timedelta | None = None
+) -> dict[str, str]:
+    """Register the job's Celery message, and return the parameters of INSERT_JOB_SQL."""
+    job_id, now = uuid4(), get_utc_now()
     row = {
         "id": job_id,
         "task_name": task_name,
         "arguments": arguments,
         "request_id": get_request_id(),
-        "next_enqueue_at": get_utc_now() + (delay or REENQUEUE_DELAY),
+        "attempt_count": 0,
+        "next_enqueue_at": now + (delay or REENQUEUE_DELAY),
+        "created_at": now,
     }
-    db.session.connection().execute(_INSERT_JOB, row)
     if not delay:
         _send_task_after_commit(task_name, job_id)
+    return {"job": to_json(row).decode()}
 
 
 def enqueue_due_jobs(queue_name: QueueName, due_at: datetime) -> None:

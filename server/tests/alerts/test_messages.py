@@ -40,6 +40,12 @@ def test_mention_gives_one_alert_and_one_push(connect_socket, channel, user, dri
     assert list_push_kinds(socket) == ["mention"]
 
 
+def test_mention_alerts_a_non_member_of_a_public_channel(client, user, driver):
+    deliver_message(create_channel(user), user, "@Darnell call me")
+
+    assert len(list_alerts(client, driver)) == 1
+
+
 def test_mention_in_muted_channel_is_stored_without_a_push(
     client, connect_socket, channel, user, driver
 ):

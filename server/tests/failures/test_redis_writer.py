@@ -17,7 +17,7 @@ def start_blocked_writer(error=None):
             raise error
 
     writer = RedisWriter(write_items)
-    writer.start_threads(thread_count=1)
+    writer.start_thread()
     writer.submit_item("first")
     batches.get(timeout=TIMEOUT_SECONDS)
     return writer, batches, release

@@ -10,8 +10,8 @@ from outgate.database import get_utc_now
 from outgate.extensions import celery, db
 from outgate.jobs.decorators import register_job
 from outgate.jobs.models import Job
-from outgate.jobs.queues import QueueName
-from outgate.jobs.service import MAX_JOB_ATTEMPTS, enqueue_due_jobs, schedule_job
+from outgate.jobs.queues import NOTIFY_MESSAGE_TASK_NAME, QueueName
+from outgate.jobs.service import MAX_JOB_ATTEMPTS, enqueue_due_jobs, schedule_job, send_tasks
 from outgate.transaction import commit_transaction
 from tests.support.jobs import run_job, run_pending_jobs
 
@@ -58,6 +58,47 @@ def test_redelivered_job_runs_once(org):
 
     db.session.refresh(org)
     assert org.name == "Baymark Drayage!"
+
+
+def test_one_task_runs_each_of_its_jobs(org):
+    for _ in range(2):
+        schedule_job("test.append_to_org_name", org_id=org.id)
+    commit_transaction()
+
+    celery.tasks["test.append_to_org_name"](*map(str, db.session.scalars(select(Job.id))))
+
+    db.session.refresh(org)
+    assert org.name == "Baymark Drayage!!"
+
+
+def test_only_notification_jobs_share_a_celery_message(send_task):
+    task_names = [NOTIFY_MESSAGE_TASK_NAME, "operators.answer_request"] * 2
+
+    send_tasks([(name, index) for index, name in enumerate(task_names)])
+
+    assert [call.kwargs["args"] for call in send_task.call_args_list] == [["1"], ["3"], ["0", "2"]]
+
+
+def test_job_that_another_worker_holds_is_skipped(org):
+    job = create_job(org)
+    db.session.refresh(job, with_for_update=True)
+
+    celery.tasks["test.append_to_org_name"](str(job.id))
+
+    db.session.refresh(org)
+    assert org.name == "Baymark Drayage"
+
+
+@pytest.mark.parametrize(("attempt_count", "expected_seconds"), [(0, 4), (3, 32), (29, 900)])
+def test_retry_delay_doubles_up_to_its_maximum(org, attempt_count, expected_seconds):
+    job = create_job(org, should_fail=True)
+    job.attempt_count = attempt_count
+    now = get_utc_now().replace(microsecond=0)
+
+    with time_machine.travel(now, tick=False), pytest.raises(RuntimeError):
+        run_job(job)
+
+    assert job.next_enqueue_at == now + timedelta(seconds=expected_seconds)
 
 
 def test_failed_job_rolls_back_its_changes(org):
