@@ -1,11 +1,26 @@
 """The declarative base and the column types that all models share."""
 
+from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Result,
+    Text,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -29,6 +44,12 @@ def list_row_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     """Pydantic validates these several times faster than a Row or its `_asdict()`."""
     keys = list(result.keys())
     return [dict(zip(keys, row, strict=True)) for row in result]
+
+
+def bind_text_array(values: Iterable[str | UUID]) -> ColumnElement[Sequence[str]]:
+    """Bind thousands of values as one JSON parameter, because psycopg encodes a list slowly."""
+    elements = func.json_array_elements_text(cast(literal(to_json(list(values)).decode()), JSON))
+    return func.array(select(elements).scalar_subquery(), type_=ARRAY(Text))
 
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]

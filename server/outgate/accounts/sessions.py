@@ -6,10 +6,10 @@ from typing import Any
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, exists, func, literal, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, exists, func, select
 
 from outgate.accounts.models import AuthSession, User
-from outgate.database import get_utc_now
+from outgate.database import bind_text_array, get_utc_now
 from outgate.extensions import db
 
 TOKEN_LIFETIME = timedelta(days=30)
@@ -62,7 +62,7 @@ def load_token_user(_header: object, claims: TokenClaims) -> User | None:
 
 
 def find_ended_session_ids(session_ids: Collection[UUID]) -> set[UUID]:
-    listed_ids = literal(list(session_ids), ARRAY(Uuid))
+    listed_ids = bind_text_array(session_ids).cast(ARRAY(Uuid))
     valid_ids = (
         select(AuthSession.id)
         .join(User)

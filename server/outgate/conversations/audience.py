@@ -21,9 +21,14 @@ def list_member_user_ids(conversation_id: UUID) -> list[str]:
 
 
 def list_reader_rooms(conversation: Conversation) -> list[str]:
+    member_ids = [] if conversation.is_public else list_member_user_ids(conversation.id)
+    return build_reader_rooms(conversation, member_ids)
+
+
+def build_reader_rooms(conversation: Conversation, member_ids: Iterable[str]) -> list[str]:
     if conversation.is_public:
         return [get_org_room(conversation.org_id)]
-    return [get_user_room(user_id) for user_id in list_member_user_ids(conversation.id)]
+    return [get_user_room(user_id) for user_id in member_ids]
 
 
 def record_conversation_change(

@@ -1,19 +1,12 @@
 from uuid import UUID
 
-from limits import RateLimitItemPerMinute
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
-
-from outgate.errors import ErrorCode, RateLimitError
+from outgate.messages.rate_limit import SendRateLimiter
 from outgate.messages.schemas import MessageAckSchema, MessageSendRequest, ThreadReplyRequest
 from outgate.messages.send import send_user_message
 from outgate.realtime.connections import Connection
 from outgate.realtime.handlers import register_event_handler
 
-SEND_RATE_LIMIT = RateLimitItemPerMinute(1200)
-
-# Counted in each process, so that an ack never waits for Redis.
-send_limiter = FixedWindowRateLimiter(MemoryStorage())
+send_limiter = SendRateLimiter()
 
 
 @register_event_handler("message:send", MessageSendRequest, response_event="message:ack")
@@ -29,7 +22,6 @@ def send_reply(connection: Connection, request: ThreadReplyRequest) -> MessageAc
 def _send_within_rate_limit(
     connection: Connection, request: MessageSendRequest, parent_id: UUID | None
 ) -> MessageAckSchema:
-    if not send_limiter.hit(SEND_RATE_LIMIT, connection.user.id):
-        raise RateLimitError(ErrorCode.RATE_LIMITED, f"Sending exceeds {SEND_RATE_LIMIT}")
+    send_limiter.count_message(connection.user.id)
     message = send_user_message(connection.user, request, parent_id)
     return MessageAckSchema(client_id=request.client_id, message=message)

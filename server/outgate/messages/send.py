@@ -7,18 +7,18 @@ from sqlalchemy import bindparam, select
 from outgate.alerts.escalation_requests import attach_escalation
 from outgate.alerts.models import CustomerEmail
 from outgate.conversations.access import Reader, get_readable_conversation
-from outgate.conversations.audience import list_reader_rooms
+from outgate.conversations.audience import build_reader_rooms
 from outgate.conversations.members import join_if_public
 from outgate.conversations.models import Conversation, LinkType
 from outgate.conversations.service import validate_link
 from outgate.errors import ConflictError, ErrorCode, InvalidRequestError, NotFoundError
 from outgate.extensions import db
 from outgate.files.attachments import lock_unattached_files
-from outgate.jobs.service import schedule_job
 from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MessageSchema, MessageSendRequest
 from outgate.messages.service import record_message_change, require_content
+from outgate.messages.storage import store_message
 from outgate.operators.triggers import schedule_document_checks, schedule_operator_replies
 from outgate.realtime.publish import publish_event
 from outgate.search.index import index_message
@@ -56,10 +56,6 @@ def send_user_message(
         load_id=request.load_id,
         files=lock_unattached_files(user, request.file_ids),
         email=email,
-        # Initialized relationships save one lazy-load query each during serialization.
-        operator_actions=[],
-        reactions=[],
-        escalation=None,
     )
     require_content(message)
     if request.escalation:
@@ -73,25 +69,18 @@ def post_message(conversation: Conversation, message: Message) -> Message:
     """Append a new message from any author to a locked conversation, and publish it."""
     parent = _get_thread_parent(conversation, message.parent_id) if message.parent_id else None
 
-    conversation.revision += 1
-    message.conversation_id = conversation.id
-    message.sequence = message.revision = conversation.revision
     message.load_id = message.load_id or (parent.load_id if parent else conversation.load_id)
-    message.has_files = bool(message.files)
     if message.load_id:
         for file in message.files:
             file.set_load(message.load_id)
-    db.session.add(message)
-    db.session.flush()
-    index_message(conversation.org_id, message)
+    member_ids = store_message(conversation, message)
     schedule_document_checks(message.files)
 
     payload = MessageSchema.model_validate(message)
-    rooms = list_reader_rooms(conversation)
+    rooms = build_reader_rooms(conversation, member_ids)
     publish_event("message:new", payload, rooms)
     if message.author_kind == AuthorKind.OPERATOR:
         publish_event("operator:reply", payload, rooms)
-    schedule_job("alerts.notify_message", message_id=str(message.id))
 
     if parent:
         parent.reply_count += 1
@@ -105,7 +94,7 @@ def post_message(conversation: Conversation, message: Message) -> Message:
 
 def _find_stored_message(user: Reader, request: MessageSendRequest) -> Message | None:
     parameters = {"author_id": user.id, "client_id": request.client_id}
-    message_id = db.session.scalar(_SELECT_STORED_MESSAGE_ID, parameters)
+    message_id = db.session.connection().scalar(_SELECT_STORED_MESSAGE_ID, parameters)
     message = db.session.get_one(Message, message_id) if message_id else None
     if message and message.conversation_id != request.conversation_id:
         raise InvalidRequestError(

@@ -3,20 +3,9 @@
 from collections.abc import Collection
 from datetime import timedelta
 
-from sqlalchemy import (
-    ARRAY,
-    Exists,
-    SQLColumnExpression,
-    Text,
-    any_,
-    delete,
-    exists,
-    func,
-    insert,
-    literal,
-    update,
-)
+from sqlalchemy import Exists, SQLColumnExpression, any_, delete, exists, func, insert, update
 
+from outgate.database import bind_text_array
 from outgate.extensions import db
 from outgate.realtime.models import SocketLease
 
@@ -47,7 +36,7 @@ def renew_leases(socket_ids: Collection[str]) -> None:
     is_due = SocketLease.expires_at < expires_at - RENEWAL_INTERVAL
     db.session.execute(
         update(SocketLease)
-        .where(SocketLease.socket_id == any_(literal(list(socket_ids), ARRAY(Text))), is_due)
+        .where(SocketLease.socket_id == any_(bind_text_array(socket_ids)), is_due)
         .values(expires_at=expires_at)
     )
 

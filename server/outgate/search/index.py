@@ -24,23 +24,24 @@ from outgate.search.documents import (
 from outgate.search.models import SearchDocument, SearchType
 from outgate.search.tokenizer import stem_word
 
-# One statement for the documents and their new words. It locks only the documents' own rows.
-UPSERT_DOCUMENTS = text("""
-    WITH new_words AS (
-        INSERT INTO search_words (org_id, word, stem)
-        SELECT :org_id, word, stem
-        FROM unnest(string_to_array(:words, ' '), string_to_array(:stems, ' ')) AS used(word, stem)
-        WHERE (
-            SELECT true FROM search_words WHERE org_id = :org_id AND word = used.word LIMIT 1
-        ) IS NULL
-    )
+INSERT_WORDS_SQL = """
+    INSERT INTO search_words (org_id, word, stem)
+    SELECT :org_id, word, stem
+    FROM unnest(string_to_array(:words, ' '), string_to_array(:stems, ' ')) AS used(word, stem)
+    WHERE (
+        SELECT true FROM search_words WHERE org_id = :org_id AND word = used.word LIMIT 1
+    ) IS NULL
+"""
+UPSERT_DOCUMENTS_SQL = """
     INSERT INTO search_documents
         (org_id, type, source_id, conversation_id, load_id, occurred_at, vector)
     SELECT org_id, type, source_id, conversation_id, load_id, occurred_at, vector
     FROM json_populate_recordset(NULL::search_documents, :documents)
     ON CONFLICT (source_id, org_id, type) DO UPDATE
     SET load_id = excluded.load_id, occurred_at = excluded.occurred_at, vector = excluded.vector
-""")
+"""
+# It locks only the documents' own rows.
+_WRITE_DOCUMENTS = text(f"WITH new_words AS ({INSERT_WORDS_SQL}) {UPSERT_DOCUMENTS_SQL}")
 
 
 def index_message(org_id: str, message: Message) -> None:
@@ -83,25 +84,32 @@ def unindex_message(org_id: str, message: Message) -> None:
 def list_message_documents(org_id: str, message: Message) -> list[Document]:
     if message.deleted:
         return []
+    return [build_message_document(org_id, message), *list_related_documents(org_id, message)]
+
+
+def list_related_documents(org_id: str, message: Message) -> list[Document]:
     return [
-        build_message_document(org_id, message),
         *(build_file_document(message, file) for file in message.files),
         *(build_action_document(org_id, message, action) for action in message.operator_actions),
     ]
 
 
 def write_documents(org_id: str, documents: Iterable[Document]) -> None:
+    if document_list := list(documents):
+        parameters = build_write_parameters(org_id, document_list)
+        db.session.connection().execute(_WRITE_DOCUMENTS, parameters)
+
+
+def build_write_parameters(org_id: str, documents: Iterable[Document]) -> dict[str, str]:
+    """Return the parameters of INSERT_WORDS_SQL and UPSERT_DOCUMENTS_SQL."""
     rows = [build_document_row(document) for document in documents]
-    if not rows:
-        return
     words = {word for row in rows for word in row.pop("words")}
-    parameters = {
+    return {
         "org_id": org_id,
         "documents": to_json(rows).decode(),
         "words": " ".join(words),
         "stems": " ".join(map(stem_word, words)),
     }
-    db.session.connection().execute(UPSERT_DOCUMENTS, parameters)
 
 
 def _index_matching_loads(

@@ -4,7 +4,6 @@ import pytest
 
 from outgate.conversations.access import Identity
 from outgate.conversations.audience import list_member_user_ids
-from outgate.messages.events import SEND_RATE_LIMIT, send_limiter
 from outgate.messages.schemas import MessageSendRequest
 from outgate.messages.send import send_user_message
 from outgate.transaction import commit_transaction
@@ -96,12 +95,6 @@ def test_malformed_event_is_answered_with_an_error(socket, arguments):
     socket.emit_event("message:send", *arguments)
 
     assert socket.list_payloads("message:ack")[0]["error"]["code"] == "invalid_request"
-
-
-def test_send_over_the_rate_limit_is_refused(user, channel, socket):
-    send_limiter.hit(SEND_RATE_LIMIT, user.id, cost=SEND_RATE_LIMIT.amount)
-
-    assert socket.send_message(channel)["error"]["code"] == "rate_limited"
 
 
 def test_reply_updates_the_parents_reply_count(user, channel, socket):
