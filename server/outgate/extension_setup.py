@@ -15,6 +15,7 @@ from outgate.config import Settings
 from outgate.errors import handle_invalid_token
 from outgate.extensions import celery, db, get_socket_server, jwt, limiter, socketio
 from outgate.jobs.queues import QUEUES_BY_TASK_NAME, BrokerConnection, QueueName
+from outgate.realtime.handlers import install_event_handlers
 from outgate.realtime.websocket import MAX_FRAME_BYTES, install_bounded_websocket
 from outgate.redis_access import REDIS_TIMEOUTS
 
@@ -74,6 +75,7 @@ def configure_sockets(app: Flask, settings: Settings, socket_manager: Manager) -
         engineio_logger=logging.getLogger("engineio"),
     )
     install_bounded_websocket(get_socket_server().eio)
+    install_event_handlers(app)
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from outgate.alerts.escalation_requests import attach_escalation
 from outgate.alerts.models import CustomerEmail
@@ -23,10 +23,6 @@ from outgate.operators.triggers import schedule_document_checks, schedule_operat
 from outgate.realtime.publish import publish_event
 from outgate.search.index import index_message
 
-_SELECT_STORED_MESSAGE_ID = select(Message.id).where(
-    Message.author_id == bindparam("author_id"), Message.client_id == bindparam("client_id")
-)
-
 
 def send_user_message(
     user: Reader,
@@ -36,9 +32,21 @@ def send_user_message(
     email: CustomerEmail | None = None,
 ) -> Message:
     """Post a user's message. A repeated `client_id` returns the stored message."""
+    # The lock waits for a concurrent attempt to commit.
+    get_readable_conversation(user, request.conversation_id, lock=True)
+    stored_message = _find_stored_message(user, request)
+    return stored_message or send_new_message(user, request, parent_id, email=email)
+
+
+def send_new_message(
+    user: Reader,
+    request: MessageSendRequest,
+    parent_id: UUID | None,
+    *,
+    email: CustomerEmail | None = None,
+) -> Message:
+    """Post a user's message. A repeated `client_id` raises IntegrityError."""
     conversation = get_readable_conversation(user, request.conversation_id, lock=True)
-    if stored_message := _find_stored_message(user, request):
-        return stored_message
     if conversation.archived:
         raise ConflictError(
             ErrorCode.CHANNEL_ARCHIVED, f"conversation_id={conversation.id} is archived"
@@ -93,9 +101,8 @@ def post_message(conversation: Conversation, message: Message) -> Message:
 
 
 def _find_stored_message(user: Reader, request: MessageSendRequest) -> Message | None:
-    parameters = {"author_id": user.id, "client_id": request.client_id}
-    message_id = db.session.connection().scalar(_SELECT_STORED_MESSAGE_ID, parameters)
-    message = db.session.get_one(Message, message_id) if message_id else None
+    statement = select(Message).filter_by(author_id=user.id, client_id=request.client_id)
+    message = db.session.scalar(statement)
     if message and message.conversation_id != request.conversation_id:
         raise InvalidRequestError(
             ErrorCode.INVALID_REQUEST,

@@ -5,7 +5,7 @@ import time
 from dataclasses import dataclass
 from uuid import UUID
 
-from flask import Flask, request
+from flask import Flask
 
 from outgate.accounts.sessions import find_ended_session_ids
 from outgate.conversations.access import Identity
@@ -26,11 +26,6 @@ class Connection:
 
 
 connections_by_socket_id: dict[str, Connection] = {}
-
-
-def get_socket_id() -> str:
-    socket_id: str = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO sets it.
-    return socket_id
 
 
 def disconnect_ended_sessions() -> None:

@@ -2,6 +2,7 @@
 
 from contextlib import suppress
 
+from flask import request
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
@@ -14,7 +15,7 @@ from outgate.accounts.sessions import find_session_user, get_session_id
 from outgate.conversations.access import Identity
 from outgate.errors import ErrorCode
 from outgate.extensions import socketio
-from outgate.realtime.connections import Connection, connections_by_socket_id, get_socket_id
+from outgate.realtime.connections import Connection, connections_by_socket_id
 from outgate.realtime.presence import create_lease, delete_lease
 from outgate.realtime.publish import get_org_room, get_user_room
 from outgate.transaction import commit_transaction
@@ -22,6 +23,11 @@ from outgate.transaction import commit_transaction
 
 class SocketAuth(BaseModel):
     token: str
+
+
+def get_socket_id() -> str:
+    socket_id: str = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO sets it.
+    return socket_id
 
 
 @socketio.on("connect")

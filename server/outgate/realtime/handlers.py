@@ -5,12 +5,13 @@ from collections.abc import Callable
 from functools import partial
 from typing import TypeVar
 
+from flask import Flask
 from pydantic import ValidationError
 
 from outgate.database_errors import is_database_unavailable, report_database_outage
 from outgate.errors import ApiError, ErrorCode, ErrorDetailSchema, InvalidRequestError
-from outgate.extensions import socketio
-from outgate.realtime.connections import Connection, connections_by_socket_id, get_socket_id
+from outgate.extensions import get_socket_server
+from outgate.realtime.connections import Connection, connections_by_socket_id
 from outgate.realtime.publish import emit_to_socket
 from outgate.realtime.schemas import EventErrorSchema
 from outgate.schemas import UNSTORABLE_CHARACTER, InputSchema, OutputSchema
@@ -20,6 +21,8 @@ logger = logging.getLogger(__name__)
 
 Payload = TypeVar("Payload", bound=InputSchema)
 EventHandler = Callable[[Connection, Payload], OutputSchema | None]
+
+_handlers_by_event_name: dict[str, Callable[[str, object], None]] = {}
 
 
 def register_event_handler(
@@ -32,10 +35,9 @@ def register_event_handler(
     """
 
     def decorate_handler(handler: EventHandler[Payload]) -> EventHandler[Payload]:
-        @socketio.on(event_name)
-        def handle_event(data: object = None, *_extra_arguments: object) -> None:
-            connection = connections_by_socket_id[get_socket_id()]
-            send_response = partial(emit_to_socket, response_event, socket_id=connection.socket_id)
+        def handle_event(socket_id: str, data: object) -> None:
+            connection = connections_by_socket_id[socket_id]
+            send_response = partial(emit_to_socket, response_event, socket_id=socket_id)
             log_fields = {"event": event_name, "user_id": connection.user.id}
             try:
                 response = handler(connection, _parse_payload(payload_type, data))
@@ -50,9 +52,21 @@ def register_event_handler(
                 send_response(EventErrorSchema(event=event_name, client_id=client_id, error=detail))
                 roll_back_transaction()
 
+        _handlers_by_event_name[event_name] = handle_event
         return handler
 
     return decorate_handler
+
+
+def install_event_handlers(app: Flask) -> None:
+    """Run each handler in an application context, which costs less than a request context."""
+
+    def dispatch_event(event_name: str, socket_id: str, data: object = None, *_: object) -> None:
+        with app.app_context():
+            _handlers_by_event_name[event_name](socket_id, data)
+
+    for event_name in _handlers_by_event_name:
+        get_socket_server().on(event_name, partial(dispatch_event, event_name))
 
 
 def _parse_payload(payload_type: type[Payload], data: object) -> Payload:

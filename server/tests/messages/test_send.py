@@ -1,9 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import select
 
 from outgate.conversations.access import Identity
 from outgate.conversations.audience import list_member_user_ids
+from outgate.extensions import db
+from outgate.jobs.models import Job
 from outgate.messages.schemas import MessageSendRequest
 from outgate.messages.send import send_user_message
 from outgate.transaction import commit_transaction
@@ -50,6 +53,21 @@ def test_retry_after_a_lost_ack_stores_one_message(channel, socket):
 
     assert second_ack == first_ack
     assert len(socket.list_payloads("message:new")) == 1
+
+
+def test_retry_is_acknowledged_after_the_channel_was_archived(channel, socket):
+    first_ack = socket.send_message(channel, clientId="retried")
+    channel.archived = True
+
+    assert socket.send_message(channel, clientId="retried") == first_ack
+
+
+def test_retry_schedules_no_second_job(channel, socket):
+    for _ in range(2):
+        socket.send_message(channel, "@billing send invoice", clientId="retried")
+
+    task_names = db.session.scalars(select(Job.task_name).order_by(Job.task_name)).all()
+    assert task_names == ["alerts.notify_message", "operators.answer_request"]
 
 
 def test_concurrent_retries_store_one_message(app, user, channel):
