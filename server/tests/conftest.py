@@ -39,7 +39,7 @@ def app(settings):
     app = create_app(settings, Manager())
     app.test_client_class = IsolatedHttpClient
     # No worker runs: tests call run_pending_jobs.
-    celery.conf.broker_url = "memory://"
+    celery.conf.broker_url = "memory://localhost"
     return app
 
 

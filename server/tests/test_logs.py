@@ -65,7 +65,7 @@ def test_exception_is_logged_without_message_text(
     connect_socket, user, read_logs, monkeypatch, raise_with_text
 ):
     monkeypatch.setattr(
-        events, "send_user_message", lambda _user, request, _parent: raise_with_text(request.body)
+        events, "send_new_message", lambda _user, request, _parent: raise_with_text(request.body)
     )
 
     connect_socket(user).send_message(create_channel(user), PRIVATE_TEXT)
