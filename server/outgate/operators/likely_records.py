@@ -42,7 +42,8 @@ def list_likely_choices(
             values = _list_people(context, call)
         case _:
             values = []
-    unique_values = list(dict.fromkeys(values))
+    # The platform can send an empty name or reference.
+    unique_values = list(dict.fromkeys(filter(None, values)))
     return [build_choice(call, argument, value) for value in unique_values[:MAX_QUESTION_CHOICES]]
 
 

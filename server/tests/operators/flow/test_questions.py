@@ -135,3 +135,15 @@ def test_message_to_dispatch_offers_the_dispatchers(driver_dm):
         "Maria Chen",
         "Sent for Luis Ortega: I have a flat",
     )
+
+
+def test_vendor_without_a_name_is_not_offered(dm, add_bill):
+    add_bill("BW-700", -9, vendorName="")
+
+    assert list_chip_labels(dm, "how much do we owe Zenith") == ["Tidewell Chassis"]
+
+
+def test_load_without_a_reference_is_not_offered(dm, mock_platform, org):
+    mock_platform.put_load(org.id, "L3", reference="")
+
+    assert list_chip_labels(dm, "add detention") == ["DR-1001"]
