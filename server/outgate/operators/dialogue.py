@@ -119,6 +119,9 @@ def _explain_no_tool(
     # The thread keeps its subject, but "never mind" ends an open question.
     is_cancelled = reason == NoToolReason.NEGATED and not isinstance(request.previous, ToolCall)
     subject = None if is_cancelled else request.previous
+    if isinstance(subject, Question):
+        # `prompt` can quote the earlier request, whose deletion would not erase this copy.
+        subject = subject.model_copy(update={"prompt": ""})
     profile = get_profile(request.operator, context.asker.role)
     if not request.text:
         body = "I have the file. What should I do next?"

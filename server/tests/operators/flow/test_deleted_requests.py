@@ -63,6 +63,7 @@ def test_no_copy_of_a_deleted_request_remains(dm, text):
         ("escalate this load because the padlock is broken", "1002"),
         ("search padlock", "try again"),
         (TEAM_MESSAGE, "thanks"),
+        ("how much does Padlock owe?", "thanks"),
     ],
 )
 def test_text_is_erased_from_the_reply_to_a_follow_up(dm, text, follow_up):
