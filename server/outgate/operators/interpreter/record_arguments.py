@@ -13,6 +13,7 @@ from outgate.operators.interpreter.interface import Arguments, InterpreterReques
 from outgate.operators.interpreter.parser import ParsedText
 from outgate.operators.interpreter.spelling import correct_spelling
 from outgate.operators.interpreter.values import MONTH_NAME
+from outgate.text import fold_text
 
 LOAD_KINDS = (EntityKind.LOAD, EntityKind.CONTAINER, EntityKind.INVOICE)
 RECORD_ARGUMENTS = (
@@ -32,11 +33,10 @@ NAME_POSITION = re.compile(
     r"\b(?:(?:does|is|has|for|to|from|with|remind|chase|nudge|send|email|ask|tell) "
     r"|the (?=\w+ (?:bill|invoice))|^(?=\w+ balance))(?=([a-z]{3,}))"
 )
+FILTER_NAME = rf"(?!(?:{MONTH_NAME}|every\w+|any\w+|altogether|\w+ly|\w+day)\b)([a-z]{{3,}})"
 # The name that ends a request for a report: "aging for Zenith Foods".
-FILTER_POSITION = re.compile(
-    rf"\b(?:for|from|owe) (?!(?:{MONTH_NAME}|every\w+|any\w+|altogether|\w+ly)\b)"
-    r"([a-z]{3,})(?: [a-z]+){0,2}\W*$"
-)
+FILTER_POSITION = re.compile(rf"\b(?:for|from|owe) {FILTER_NAME}(?: [a-z]+){{0,2}}\W*$")
+POSSESSIVE_NAME = re.compile(rf"\b{FILTER_NAME}'s\b")
 
 
 class Resolution(NamedTuple):
@@ -169,7 +169,8 @@ class RecordResolver:
         mentions = self.command.list_mentions(kind)
         if mentions or self.tool.accepts_argument("bill_number"):
             return self._resolve_mentions(mentions)
-        return Resolution(unknown_text=self._find_unknown_name(FILTER_POSITION))
+        name = self._find_unknown_name(FILTER_POSITION) or self._find_unknown_possessive()
+        return Resolution(unknown_text=name)
 
     def _resolve_person(self) -> Resolution:
         if mentions := self.command.list_mentions(EntityKind.PERSON):
@@ -205,6 +206,16 @@ class RecordResolver:
         """Return a word that stands where a name would and that is not in the vocabulary."""
         words: list[str] = position.findall(correct_spelling(self.command.template))
         return next((word.title() for word in words if word not in count_example_words()), None)
+
+    def _find_unknown_possessive(self) -> str | None:
+        """Return the name in "Zenith's bills", which the template spells "zeniths"."""
+        vocabulary = count_example_words()
+        unknown_words = set(self.command.template.split()) - vocabulary.keys()
+        names: list[str] = POSSESSIVE_NAME.findall(fold_text(self.command.text))
+        for name in names:
+            if f"{name}s" in unknown_words and name not in vocabulary:
+                return name.title()
+        return None
 
     def _find_load(self) -> KnownLoad | None:
         references = self._resolve_load().candidates

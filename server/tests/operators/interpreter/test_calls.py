@@ -154,6 +154,8 @@ def test_reduction_proposes_no_charge_or_payment(interpret_thread, text):
     ("text", "expected_prompt"),
     [
         ("what do we owe Zenith?", "I can't find Zenith. Which vendor?"),
+        ("show Zenith's bills", "I can't find Zenith. Which vendor?"),
+        ("show Zenith\u2019s open bills", "I can't find Zenith. Which vendor?"),
         ("open bills from acme", "I can't find Acme. Which vendor?"),
         ("aging for Zenith Foods", "I can't find Zenith. Which customer?"),
         ("what's unbilled for Zenith", "I can't find Zenith. Which customer?"),
@@ -205,3 +207,8 @@ def test_any_text_gives_valid_arguments_or_no_call(interpret_thread, text):
     result = interpret_thread(text, load="DR-1001")
 
     assert result.kind != "tool_call" or TOOLS[result.tool].arguments_model(**result.arguments)
+
+
+@pytest.mark.parametrize("possessive", ["this week's", "tomorrow's", "Friday's", "everyone's"])
+def test_possessive_of_a_common_word_is_not_a_vendor(interpret_thread, possessive):
+    assert interpret_thread(f"show {possessive} open bills").tool == "list_vendor_bills"
