@@ -158,15 +158,16 @@ def _create_channel(user: User, request: ConversationCreateRequest) -> Conversat
 def _build_linked_channel(
     org_id: str, link_type: LinkType, link_id: str, name: str
 ) -> Conversation:
-    channel = Conversation(
+    unused_name = _choose_unused_name(org_id, name)
+    return Conversation(
         org_id=org_id,
         kind=ConversationKind.CHANNEL,
         visibility=Visibility.PUBLIC,
+        name=unused_name,
+        folded_name=fold_text(unused_name),
         link_type=link_type,
         link_id=link_id,
     )
-    _set_channel_name(channel, _choose_unused_name(org_id, name))
-    return channel
 
 
 def _insert_conversation(conversation: Conversation, participants: Participants) -> Conversation:

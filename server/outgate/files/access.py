@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from outgate.conversations.access import Reader, is_readable_by
 from outgate.conversations.models import Conversation, Visibility
@@ -33,14 +33,19 @@ def find_file_message(file_id: UUID) -> Message | None:
 
 def find_shared_message(file: FileRecord) -> Message | None:
     """Return the message in the load channel that holds a copy of `file`."""
-    is_copy = and_(FileRecord.source_file_id == file.id, FileRecord.load_id == file.load_id)
-    return db.session.scalar(select(Message).join(Message.files).where(is_copy))
+    return db.session.scalar(select(Message).join(Message.files).where(_is_copy_of(file)))
 
 
 def can_share_file(file: FileRecord) -> bool:
     if file.load_id is None:
         return False
     visibility = db.session.scalar(
-        select(Conversation.visibility).join(Message).where(Message.id == file.message_id)
+        select(Conversation.visibility)
+        .join(Message)
+        .where(Message.id == file.message_id, ~exists().where(_is_copy_of(file)))
     )
-    return visibility == Visibility.PRIVATE and find_shared_message(file) is None
+    return visibility == Visibility.PRIVATE
+
+
+def _is_copy_of(file: FileRecord) -> ColumnElement[bool]:
+    return and_(FileRecord.source_file_id == file.id, FileRecord.load_id == file.load_id)

@@ -12,7 +12,7 @@ from outgate.files.uploads import store_file
 from outgate.loads.service import get_load
 from outgate.messages.models import Message
 from outgate.messages.schemas import MessageSendRequest
-from outgate.messages.send import send_user_message
+from outgate.messages.send import send_new_message
 
 
 def share_file_to_load_channel(user: Reader, file_id: UUID) -> Message:
@@ -23,9 +23,9 @@ def share_file_to_load_channel(user: Reader, file_id: UUID) -> Message:
 
     # This holds a lock until the commit, so concurrent calls post one copy.
     channel = get_or_create_load_channel(get_load(user.org_id, file.load_id))
-    if shared_message := find_shared_message(file):
-        return shared_message
     if not can_share_file(file):
+        if shared_message := find_shared_message(file):
+            return shared_message
         raise InvalidRequestError(
             ErrorCode.INVALID_REQUEST, f"file_id={file_id} is not in a private conversation"
         )
@@ -34,7 +34,7 @@ def share_file_to_load_channel(user: Reader, file_id: UUID) -> Message:
     request = MessageSendRequest(
         client_id=copy.client_id, conversation_id=channel.id, body="", file_ids=[copy.id]
     )
-    return send_user_message(user, request)
+    return send_new_message(user, request, parent_id=None)
 
 
 def _copy_file(user: Reader, file: FileRecord) -> FileRecord:
