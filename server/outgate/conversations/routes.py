@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response
 
 from outgate.accounts.authentication import current_user
 from outgate.conversations import members, service, summaries, user_state
@@ -16,6 +17,7 @@ from outgate.conversations.schemas import (
     NotifyPrefSchema,
     ReadPositionPageSchema,
 )
+from outgate.database_json import build_page_response
 from outgate.schemas import NO_CONTENT
 
 blueprint = APIBlueprint("conversations", __name__)
@@ -24,18 +26,18 @@ blueprint = APIBlueprint("conversations", __name__)
 @blueprint.get("/conversations")
 @blueprint.input(ConversationListQuery, location="query", arg_name="query")
 @blueprint.output(ConversationPageSchema)
-def list_conversations(query: ConversationListQuery) -> ConversationPageSchema:
+def list_conversations(query: ConversationListQuery) -> Response:
     """List the conversations that the current user can read."""
-    items = summaries.list_conversation_summaries(current_user, query)
-    return ConversationPageSchema.from_items(items, query, lambda item: item.id)
+    json_items = summaries.list_conversations_as_json(current_user, query)
+    return build_page_response(json_items, query.limit)
 
 
 @blueprint.get("/conversations/versions")
 @blueprint.output(ConversationVersionPageSchema)
-def list_conversation_versions() -> ConversationVersionPageSchema:
+def list_conversation_versions() -> Response:
     """List the version of every joined conversation, for the app's periodic check."""
-    items = summaries.list_joined_versions(current_user)
-    return ConversationVersionPageSchema(items=items, next_cursor=None)
+    json_items = summaries.list_versions_as_json(current_user)
+    return build_page_response(json_items, limit=len(json_items))
 
 
 @blueprint.post("/conversations")

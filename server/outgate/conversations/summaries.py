@@ -1,10 +1,11 @@
 """Reads conversations with one user's unread counts and previews, in one statement."""
 
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, any_, func, select, tuple_
+from sqlalchemy import ColumnElement, ScalarSelect, Select, Text, and_, any_, func, select, tuple_
 
 from outgate.conversations.access import Reader, ReaderParameters, bind_reader, is_readable_by
 from outgate.conversations.models import (
@@ -15,12 +16,8 @@ from outgate.conversations.models import (
     NotifyPref,
     Visibility,
 )
-from outgate.conversations.schemas import (
-    ConversationListQuery,
-    ConversationSchema,
-    ConversationVersionSchema,
-)
-from outgate.database import list_row_dicts
+from outgate.conversations.schemas import ConversationListQuery, ConversationSchema
+from outgate.database_json import build_row_json
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.models import FileRecord
@@ -43,13 +40,13 @@ def get_conversation_summary(reader: Reader, conversation_id: UUID) -> Conversat
     row = db.session.execute(statement, bind_reader(reader)).one_or_none()
     if row is None:
         raise NotFoundError(f"conversation_id={conversation_id} was not found")
-    return ConversationSchema.model_validate(row)
+    # The keys of `last_message` are aliases.
+    return ConversationSchema.model_validate(row, by_alias=True, by_name=True)
 
 
-def list_conversation_summaries(
-    reader: Reader, query: ConversationListQuery
-) -> list[ConversationSchema]:
-    """No scope is ordered by activity, which would change between pages."""
+def list_conversations_as_json(reader: Reader, query: ConversationListQuery) -> Sequence[str]:
+    """Return the JSON of each ConversationSchema."""
+    # No scope is ordered by activity, which would change between pages.
     sort_key = _BROWSE_SORT_KEY if query.scope == "public" else (Conversation.id,)
     statement = _select_summaries().order_by(*sort_key).limit(query.row_limit)
     if query.scope == "joined":
@@ -60,14 +57,19 @@ def list_conversation_summaries(
         statement = statement.where(Conversation.folded_name.contains(name, autoescape=True))
     if query.cursor:
         statement = statement.where(_is_after_cursor(query.scope, query.cursor))
-    rows = list_row_dicts(db.session.execute(statement, bind_reader(reader)))
-    return [ConversationSchema.model_validate(row) for row in rows]
+    return _fetch_json_rows(reader, statement)
 
 
-def list_joined_versions(reader: Reader) -> list[ConversationVersionSchema]:
-    statement = _select_versions().where(Membership.user_id.is_not(None))
-    rows = list_row_dicts(db.session.execute(statement, bind_reader(reader)))
-    return [ConversationVersionSchema.model_validate(row) for row in rows]
+def list_versions_as_json(reader: Reader) -> Sequence[str]:
+    """Return the JSON of each joined conversation's ConversationVersionSchema."""
+    return _fetch_json_rows(reader, _select_versions().where(Membership.user_id.is_not(None)))
+
+
+def _fetch_json_rows(reader: Reader, statement: Select[*tuple[Any, ...]]) -> Sequence[str]:
+    """PostgreSQL keeps a subquery's order when the outer query only projects its rows."""
+    rows = statement.subquery()
+    json_rows = select(build_row_json(rows).cast(Text)).select_from(rows)
+    return db.session.scalars(json_rows, bind_reader(reader)).all()
 
 
 def _is_after_cursor(scope: str, cursor: UUID) -> ColumnElement[bool]:
@@ -169,4 +171,4 @@ def _select_last_message() -> ScalarSelect[Any]:
         .limit(1)
         .subquery()
     )
-    return select(func.to_json(preview.table_valued())).scalar_subquery()
+    return select(build_row_json(preview)).select_from(preview).scalar_subquery()
