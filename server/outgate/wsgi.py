@@ -17,9 +17,9 @@ event_manager = RedisEventManager(settings, write_only=False)
 # `monitor_connections` already finds a broken pool, without a round trip for each request.
 app = create_app(settings, event_manager, pool_pre_ping=False)
 
-# A full collection pauses every socket. This skips the imported modules and makes it rarer.
+# A collection pauses every socket. These keep the frequent ones short and the full ones rare.
 gc.freeze()
-gc.set_threshold(20_000)
+gc.set_threshold(2000, 10, 100)
 
 event_manager.writer.start_thread()
 task_writer.start_thread(pause_seconds=0.05)
