@@ -2,12 +2,14 @@
 
 import logging
 
+import psycopg
 from flask import Flask
 from flask_cors import CORS
 from jwt import Key
 from kombu import Queue
 from pydantic_core import from_json
 from socketio import Manager
+from sqlalchemy import event
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from outgate.accounts.sessions import load_token_user
@@ -31,6 +33,13 @@ def configure_database(app: Flask, settings: Settings, *, pool_pre_ping: bool) -
         "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", _raise_prepared_statement_limit)
+
+
+def _raise_prepared_statement_limit(connection: psycopg.Connection, _record: object) -> None:
+    """The server has more statements than psycopg's default of 100."""
+    connection.prepared_max = 500
 
 
 def configure_tokens(app: Flask, settings: Settings) -> None:

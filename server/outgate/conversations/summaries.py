@@ -5,7 +5,18 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, Text, and_, any_, func, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    func,
+    select,
+    tuple_,
+)
 
 from outgate.conversations.access import Reader, ReaderParameters, bind_reader, is_readable_by
 from outgate.conversations.models import (
@@ -46,33 +57,41 @@ def get_conversation_summary(reader: Reader, conversation_id: UUID) -> Conversat
 
 def list_conversations_as_json(reader: Reader, query: ConversationListQuery) -> Sequence[str]:
     """Return the JSON of each ConversationSchema."""
-    # No scope is ordered by activity, which would change between pages.
-    sort_key = _BROWSE_SORT_KEY if query.scope == "public" else (Conversation.id,)
-    statement = _select_summaries().order_by(*sort_key).limit(query.row_limit)
-    if query.scope == "joined":
-        statement = statement.where(Membership.user_id.is_not(None))
-    if query.scope == "public":
-        statement = statement.where(Conversation.visibility == Visibility.PUBLIC)
-    if name := fold_text(query.name):
-        statement = statement.where(Conversation.folded_name.contains(name, autoescape=True))
-    if query.cursor:
-        statement = statement.where(_is_after_cursor(query.scope, query.cursor))
-    return _fetch_json_rows(reader, statement)
+    name = fold_text(query.name)
+    statement = _select_page_json(query.scope, has_name=bool(name), has_cursor=bool(query.cursor))
+    parameters = bind_reader(reader, name=name, cursor=query.cursor, row_limit=query.row_limit)
+    return db.session.scalars(statement, parameters).all()
 
 
 def list_versions_as_json(reader: Reader) -> Sequence[str]:
     """Return the JSON of each joined conversation's ConversationVersionSchema."""
-    return _fetch_json_rows(reader, _select_versions().where(Membership.user_id.is_not(None)))
+    statement = _select_json(_select_versions().where(Membership.user_id.is_not(None)))
+    return db.session.scalars(statement, bind_reader(reader)).all()
 
 
-def _fetch_json_rows(reader: Reader, statement: Select[*tuple[Any, ...]]) -> Sequence[str]:
+@cache
+def _select_page_json(scope: str, *, has_name: bool, has_cursor: bool) -> Select[str]:
+    """No scope is ordered by activity, which would change between pages."""
+    sort_key = _BROWSE_SORT_KEY if scope == "public" else (Conversation.id,)
+    statement = _select_summaries().order_by(*sort_key).limit(bindparam("row_limit"))
+    if scope == "joined":
+        statement = statement.where(Membership.user_id.is_not(None))
+    if scope == "public":
+        statement = statement.where(Conversation.visibility == Visibility.PUBLIC)
+    if has_name:
+        statement = statement.where(func.strpos(Conversation.folded_name, bindparam("name")) > 0)
+    if has_cursor:
+        statement = statement.where(_is_after_cursor(scope, bindparam("cursor")))
+    return _select_json(statement)
+
+
+def _select_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
     """PostgreSQL keeps a subquery's order when the outer query only projects its rows."""
     rows = statement.subquery()
-    json_rows = select(build_row_json(rows).cast(Text)).select_from(rows)
-    return db.session.scalars(json_rows, bind_reader(reader)).all()
+    return select(build_row_json(rows).cast(Text)).select_from(rows)
 
 
-def _is_after_cursor(scope: str, cursor: UUID) -> ColumnElement[bool]:
+def _is_after_cursor(scope: str, cursor: ColumnElement[UUID]) -> ColumnElement[bool]:
     if scope != "public":
         return Conversation.id > cursor
     cursor_key = select(*_BROWSE_SORT_KEY).where(

@@ -60,6 +60,7 @@ def store_file(
         width=content.width,
         height=content.height,
         storage_key=storage.create_storage_key(),
+        pages=[],
     )
     db.session.add(file)
     db.session.flush()

@@ -78,9 +78,6 @@ def post_message(conversation: Conversation, message: Message) -> Message:
     parent = _get_thread_parent(conversation, message.parent_id) if message.parent_id else None
 
     message.load_id = message.load_id or (parent.load_id if parent else conversation.load_id)
-    if message.load_id:
-        for file in message.files:
-            file.set_load(message.load_id)
     member_ids = store_message(conversation, message)
     schedule_document_checks(message.files)
 

@@ -84,5 +84,8 @@ def _store_related_records(org_id: str, message: Message) -> None:
     for record in (*message.files, *message.operator_actions, message.escalation, message.email):
         if record:
             record.message_id = message.id
+    if message.load_id:
+        for file in message.files:
+            file.set_load(message.load_id)
     db.session.flush()
     index.write_documents(org_id, index.list_related_documents(org_id, message))
