@@ -6,6 +6,7 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
+from pydantic import BaseModel
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
@@ -15,7 +16,10 @@ from sqlalchemy import (
     ForeignKey,
     MetaData,
     Result,
+    Select,
+    SQLColumnExpression,
     Text,
+    bindparam,
     cast,
     func,
     literal,
@@ -34,6 +38,10 @@ CONSTRAINT_NAMES = {
 
 def get_utc_now() -> datetime:
     return datetime.now(UTC)
+
+
+# Takes its value at each execution, so that a statement can be built once.
+CURRENT_TIME = bindparam("now", callable_=get_utc_now, type_=DateTime(timezone=True))
 
 
 def list_enum_values(enum_type: type[StrEnum]) -> list[str]:
@@ -69,3 +77,14 @@ class Model(DeclarativeBase):
             StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
         },
     )
+
+
+def select_schema_fields(
+    schema: type[BaseModel], model: type[Model], **expressions: SQLColumnExpression[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Select each field of `schema` from `expressions`, or else from its attribute of `model`."""
+    columns = {
+        name: expressions[name] if name in expressions else getattr(model, name)
+        for name in schema.model_fields
+    }
+    return select(*(column.label(name) for name, column in columns.items()))

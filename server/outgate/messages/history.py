@@ -1,21 +1,30 @@
 """Reads pages of messages, and the changes after a revision."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Integer, bindparam
 
 from outgate.conversations.access import Reader, get_readable_conversation
 from outgate.conversations.models import Conversation
 from outgate.extensions import db
 from outgate.messages.access import get_readable_message
-from outgate.messages.models import MESSAGE_COLLECTIONS, Message
+from outgate.messages.models import Message
+from outgate.messages.rows import MessageRowStatement, fetch_messages, select_message_rows
 from outgate.messages.schemas import (
     MessageChangesQuery,
     MessageChangesSchema,
     MessageListQuery,
     MessagePageSchema,
-    MessageSchema,
+)
+
+_SELECT_MESSAGES = (
+    select_message_rows()
+    .where(Message.conversation_id == bindparam("conversation_id"))
+    .limit(bindparam("row_limit"))
+)
+_SELECT_CHANGES = _SELECT_MESSAGES.where(Message.revision > bindparam("cursor")).order_by(
+    Message.revision
 )
 
 
@@ -23,13 +32,13 @@ def list_messages(
     reader: Reader, conversation_id: UUID, query: MessageListQuery
 ) -> MessagePageSchema:
     conversation = get_readable_conversation(reader, conversation_id)
-    return _read_page(conversation, Message.parent_id.is_(None), query)
+    return _read_page(conversation, query, parent_id=None)
 
 
 def list_replies(reader: Reader, parent_id: UUID, query: MessageListQuery) -> MessagePageSchema:
     parent = get_readable_message(reader, parent_id)
     conversation = db.session.get_one(Conversation, parent.conversation_id)
-    return _read_page(conversation, Message.parent_id == parent.id, query)
+    return _read_page(conversation, query, parent.id)
 
 
 def list_changes(
@@ -37,14 +46,12 @@ def list_changes(
 ) -> MessageChangesSchema:
     # The conversation is read first, so every change up to its revision is already committed.
     conversation = get_readable_conversation(reader, conversation_id)
-    messages = db.session.scalars(
-        select(Message)
-        .where(Message.conversation_id == conversation.id, Message.revision > query.after_revision)
-        # By default, each collection takes one statement for every 500 messages.
-        .options(*(selectinload(item, chunksize=query.row_limit) for item in MESSAGE_COLLECTIONS))
-        .order_by(Message.revision)
-        .limit(query.row_limit)
-    ).all()
+    parameters = {
+        "conversation_id": conversation.id,
+        "cursor": query.after_revision,
+        "row_limit": query.row_limit,
+    }
+    messages = fetch_messages(_SELECT_CHANGES, parameters)
 
     items = messages[: query.limit]
     has_more = len(messages) > query.limit
@@ -54,20 +61,31 @@ def list_changes(
 
 
 def _read_page(
-    conversation: Conversation, condition: ColumnElement[bool], query: MessageListQuery
+    conversation: Conversation, query: MessageListQuery, parent_id: UUID | None
 ) -> MessagePageSchema:
-    is_older = query.direction == "older"
-    statement = (
-        select(Message)
-        .where(Message.conversation_id == conversation.id, condition)
-        .order_by(Message.sequence.desc() if is_older else Message.sequence.asc())
-        .limit(query.row_limit)
+    statement = _select_page(
+        is_thread=parent_id is not None,
+        is_older=query.direction == "older",
+        has_cursor=query.cursor is not None,
     )
-    if query.cursor is not None:
-        statement = statement.where(
-            Message.sequence < query.cursor if is_older else Message.sequence > query.cursor
-        )
-    items = [MessageSchema.model_validate(message) for message in db.session.scalars(statement)]
+    parameters = {
+        "conversation_id": conversation.id,
+        "parent_id": parent_id,
+        "cursor": query.cursor,
+        "row_limit": query.row_limit,
+    }
+    items = fetch_messages(statement, parameters)
     page = MessagePageSchema.from_items(items, query, lambda item: item.sequence)
     page.revision = conversation.revision
     return page
+
+
+@cache
+def _select_page(*, is_thread: bool, is_older: bool, has_cursor: bool) -> MessageRowStatement:
+    statement = _SELECT_MESSAGES.where(
+        Message.parent_id == bindparam("parent_id") if is_thread else Message.parent_id.is_(None)
+    ).order_by(Message.sequence.desc() if is_older else Message.sequence.asc())
+    if not has_cursor:
+        return statement
+    cursor = bindparam("cursor", type_=Integer)
+    return statement.where(Message.sequence < cursor if is_older else Message.sequence > cursor)

@@ -3,7 +3,9 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, UniqueConstraint, func
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from outgate.database import CreatedAt, Model, OrgId, UuidPrimaryKey
@@ -64,9 +66,14 @@ class OperatorAction(Model):
     failure_reason: Mapped[str | None]
     can_retry: Mapped[bool] = mapped_column(default=False, server_default="false")
 
-    @property
+    @hybrid_property
     def card(self) -> dict[str, Any]:
         return {"title": self.summary} | self.card_fields
+
+    @card.inplace.expression
+    @classmethod
+    def _build_card_sql(cls) -> ColumnElement[dict[str, Any]]:
+        return func.jsonb_build_object("title", cls.summary, type_=JSONB).op("||")(cls.card_fields)
 
     def set_result(
         self, result: ActionResult, failure_reason: str | None = None, *, can_retry: bool = False
