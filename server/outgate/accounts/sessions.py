@@ -9,7 +9,7 @@ from flask_jwt_extended import create_access_token
 from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, exists, func, select
 
 from outgate.accounts.models import AuthSession, User
-from outgate.database import bind_text_array, get_utc_now
+from outgate.database import CURRENT_TIME, bind_text_array, get_utc_now
 from outgate.extensions import db
 
 TOKEN_LIFETIME = timedelta(days=30)
@@ -17,11 +17,7 @@ SESSION_ID_CLAIM = "sid"
 
 TokenClaims = dict[str, Any]
 
-_IS_SESSION_VALID = and_(
-    User.active,
-    ~AuthSession.revoked,
-    AuthSession.expires_at > bindparam("now", callable_=get_utc_now),
-)
+_IS_SESSION_VALID = and_(User.active, ~AuthSession.revoked, AuthSession.expires_at > CURRENT_TIME)
 _SELECT_SESSION_USER = (
     select(User)
     .join(AuthSession)

@@ -30,6 +30,9 @@ class ReaderParameters:
     org_id = bindparam("reader_org_id", type_=Text)
 
 
+SqlReader = Reader | type[ReaderParameters]
+
+
 def bind_reader(reader: Reader, **parameters: object) -> dict[str, object]:
     return {"reader_id": reader.id, "reader_org_id": reader.org_id, **parameters}
 
@@ -38,7 +41,7 @@ def bind_reader(reader: Reader, **parameters: object) -> dict[str, object]:
 _ReaderMembership = aliased(Membership, name="reader_membership")
 
 
-def is_readable_by(reader: Reader | type[User | ReaderParameters]) -> ColumnElement[bool]:
+def is_readable_by(reader: SqlReader | type[User]) -> ColumnElement[bool]:
     """Build a predicate on `Conversation`. Pass the `User` class to test each user of a query."""
     is_member = (
         exists()

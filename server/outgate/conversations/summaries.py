@@ -9,7 +9,6 @@ from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
     Select,
-    Text,
     and_,
     any_,
     bindparam,
@@ -28,7 +27,7 @@ from outgate.conversations.models import (
     Visibility,
 )
 from outgate.conversations.schemas import ConversationListQuery, ConversationSchema
-from outgate.database_json import build_row_json
+from outgate.database_json import build_row_json, select_row_json
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.models import FileRecord
@@ -47,8 +46,8 @@ _BROWSE_SORT_KEY = (Conversation.link_type == LinkType.LOAD, Conversation.folded
 
 
 def get_conversation_summary(reader: Reader, conversation_id: UUID) -> ConversationSchema:
-    statement = _select_summaries().where(Conversation.id == conversation_id)
-    row = db.session.execute(statement, bind_reader(reader)).one_or_none()
+    parameters = bind_reader(reader, conversation_id=conversation_id)
+    row = db.session.execute(_select_summary_by_id(), parameters).one_or_none()
     if row is None:
         raise NotFoundError(f"conversation_id={conversation_id} was not found")
     # The keys of `last_message` are aliases.
@@ -65,8 +64,17 @@ def list_conversations_as_json(reader: Reader, query: ConversationListQuery) -> 
 
 def list_versions_as_json(reader: Reader) -> Sequence[str]:
     """Return the JSON of each joined conversation's ConversationVersionSchema."""
-    statement = _select_json(_select_versions().where(Membership.user_id.is_not(None)))
-    return db.session.scalars(statement, bind_reader(reader)).all()
+    return db.session.scalars(_select_versions_json(), bind_reader(reader)).all()
+
+
+@cache
+def _select_summary_by_id() -> Select[*tuple[Any, ...]]:
+    return _select_summaries().where(Conversation.id == bindparam("conversation_id"))
+
+
+@cache
+def _select_versions_json() -> Select[str]:
+    return select_row_json(_select_versions().where(Membership.user_id.is_not(None)))
 
 
 @cache
@@ -82,13 +90,7 @@ def _select_page_json(scope: str, *, has_name: bool, has_cursor: bool) -> Select
         statement = statement.where(func.strpos(Conversation.folded_name, bindparam("name")) > 0)
     if has_cursor:
         statement = statement.where(_is_after_cursor(scope, bindparam("cursor")))
-    return _select_json(statement)
-
-
-def _select_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
-    """PostgreSQL keeps a subquery's order when the outer query only projects its rows."""
-    rows = statement.subquery()
-    return select(build_row_json(rows).cast(Text)).select_from(rows)
+    return select_row_json(statement)
 
 
 def _is_after_cursor(scope: str, cursor: ColumnElement[UUID]) -> ColumnElement[bool]:
@@ -146,19 +148,17 @@ def _select_summaries() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _select_user_ids() -> ScalarSelect[Any]:
-    return (
-        select(func.array_agg(Membership.user_id))
-        .where(Membership.conversation_id == Conversation.id)
-        .correlate(Conversation)
-        .scalar_subquery()
-    )
+def _select_user_ids() -> ColumnElement[Any]:
+    user_ids = select(Membership.user_id).where(Membership.conversation_id == Conversation.id)
+    return func.array(user_ids.correlate(Conversation).scalar_subquery())
 
 
 def _count_unread(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     unread_messages = (
         select(Message.id)
         .where(
+            # PostgreSQL tests this once, and then skips the scan of a read conversation.
+            Conversation.revision > Membership.last_read_sequence,
             _IS_TIMELINE_MESSAGE,
             Message.sequence > Membership.last_read_sequence,
             Message.author_id != ReaderParameters.id,

@@ -6,11 +6,12 @@ from collections.abc import Collection
 from sqlalchemy import select
 
 from outgate.accounts.models import User
+from outgate.conversations.access import Identity
 from outgate.extensions import db
 from outgate.loads.models import AttentionRequest, Load
 from outgate.loads.predicates import select_waiting_load_ids
 from outgate.loads.schemas import LoadSchema, LoadsRefreshSchema
-from outgate.loads.summaries import add_needed_user, select_load_summaries
+from outgate.loads.summaries import get_load_summary, select_load_summaries
 from outgate.realtime.publish import get_org_room, get_user_room, publish_event
 
 MAX_LOAD_EVENT_COUNT = 50
@@ -32,7 +33,8 @@ def publish_load_changes(org_id: str, load_ids: Collection[str]) -> None:
         needed_ids = needed_ids_by_load_id[load.id]
         publish_event("load:update", load, _list_rooms_excluding(org_id, needed_ids))
         for user_id in needed_ids:
-            publish_event("load:update", add_needed_user(load, user_id), [get_user_room(user_id)])
+            user_load = get_load_summary(Identity(user_id, org_id), load.id)
+            publish_event("load:update", user_load, [get_user_room(user_id)])
 
 
 def _group_needed_user_ids(org_id: str, load_ids: Collection[str]) -> defaultdict[str, set[str]]:

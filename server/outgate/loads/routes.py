@@ -1,10 +1,12 @@
 from apiflask import APIBlueprint
+from flask import Response
 
 from outgate.accounts.authentication import current_user
 from outgate.conversations.schemas import ConversationSchema
 from outgate.conversations.service import get_or_create_load_channel
 from outgate.conversations.summaries import get_conversation_summary
-from outgate.loads import service
+from outgate.database_json import build_page_response
+from outgate.loads import listing, service
 from outgate.loads.schemas import (
     CustomerPageSchema,
     LanePageSchema,
@@ -20,9 +22,12 @@ blueprint = APIBlueprint("loads", __name__)
 @blueprint.get("/loads")
 @blueprint.input(LoadListQuery, location="query", arg_name="query")
 @blueprint.output(LoadPageSchema)
-def list_loads(query: LoadListQuery) -> LoadPageSchema:
+def list_loads(query: LoadListQuery) -> Response:
     """List the org's loads. With `text`, an exact reference or container number comes first."""
-    return service.get_load_page(current_user, query)
+    # Read first, so that the items are at least as recent as `synced_at`.
+    synced_at = service.get_sync_time(current_user.org_id)
+    json_items = listing.list_loads_as_json(current_user, query)
+    return build_page_response(json_items, query.limit, synced_at=synced_at)
 
 
 @blueprint.get("/loads/<identifier:load_id>")

@@ -1,5 +1,7 @@
 """Reads a load with its related records, and an org's customers and lanes."""
 
+from datetime import datetime
+
 from sqlalchemy import ColumnElement, Label, func, select, tuple_
 
 from outgate.accounts.models import Org
@@ -8,16 +10,8 @@ from outgate.conversations.service import find_load_channel
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.listing import list_load_files
-from outgate.loads.listing import list_load_summaries
 from outgate.loads.models import Customer, Load, build_match_key
-from outgate.loads.schemas import (
-    CustomerSchema,
-    LaneSchema,
-    LoadDetailSchema,
-    LoadListQuery,
-    LoadPageSchema,
-    NameListQuery,
-)
+from outgate.loads.schemas import CustomerSchema, LaneSchema, LoadDetailSchema, NameListQuery
 from outgate.loads.summaries import get_load_summary
 from outgate.operators.listing import list_load_actions
 
@@ -29,13 +23,8 @@ def get_load(org_id: str, load_id: str) -> Load:
     return load
 
 
-def get_load_page(reader: Reader, query: LoadListQuery) -> LoadPageSchema:
-    # Read first, so that the items are at least as recent as `synced_at`.
-    synced_at = db.session.scalar(select(Org.synced_at).where(Org.id == reader.org_id))
-    items = list_load_summaries(reader, query)
-    page = LoadPageSchema.from_items(items, query, lambda load: load.id)
-    page.synced_at = synced_at
-    return page
+def get_sync_time(org_id: str) -> datetime | None:
+    return db.session.scalar(select(Org.synced_at).where(Org.id == org_id))
 
 
 def get_load_detail(reader: Reader, load_id: str) -> LoadDetailSchema:

@@ -7,8 +7,7 @@ from sqlalchemy import Row
 
 from outgate.conversations.access import Reader
 from outgate.extensions import db
-from outgate.loads.models import Load
-from outgate.loads.summaries import fetch_load_summaries, select_load_summaries
+from outgate.loads.summaries import list_load_summaries
 from outgate.search import sources
 from outgate.search.documents import list_load_details
 from outgate.search.highlights import build_snippet, highlight_text
@@ -88,8 +87,7 @@ def _build_action_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
 def _build_load_results(
     reader: Reader, load_ids: list[str], plan: QueryPlan
 ) -> Iterator[SearchResultSchema]:
-    statement = select_load_summaries(reader.org_id).where(Load.id.in_(load_ids))
-    for load in fetch_load_summaries(reader, statement):
+    for load in list_load_summaries(reader, load_ids):
         details = DETAIL_SEPARATOR.join(list_load_details(load))
         yield SearchResultSchema(
             id=load.id,

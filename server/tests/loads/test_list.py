@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from outgate.database import get_utc_now
+from tests.support.alerts import fetch_json
 from tests.support.factories import build_auth_headers, create_customer, create_load, create_org
 
 
@@ -160,3 +161,14 @@ def test_empty_status_and_cursor_are_ignored(org, list_values):
     create_load(org, id="L1")
 
     assert list_values("/loads", "id", status="", cursor="") == ["L1"]
+
+
+@pytest.mark.parametrize("microsecond", [0, 120_000, 7])
+def test_listed_load_has_the_values_of_its_detail(client, org, user, microsecond):
+    eta = get_utc_now().replace(microsecond=microsecond)
+    load = create_load(org, eta=eta, last_free_day=eta.date(), lane='Port "A" → Montréal')
+
+    [item] = fetch_json(client, user, "/loads")["items"]
+
+    detail_fields = {"channelId": None, "files": [], "operatorActions": []}
+    assert item | detail_fields == fetch_json(client, user, f"/loads/{load.id}")
