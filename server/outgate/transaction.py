@@ -9,7 +9,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
 from flask import Response, current_app
-from sqlalchemy import func, select
+from sqlalchemy import text
 from sqlalchemy.exc import SQLAlchemyError
 
 from outgate.database_errors import handle_database_error
@@ -19,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 CALLBACKS_KEY = "after_commit_callbacks"
 
+_ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtext(:lock_name))")
+
 
 def run_after_commit(callback: Callable[[], object], *, prepend: bool = False) -> None:
     callbacks = db.session.info.setdefault(CALLBACKS_KEY, [])
@@ -27,7 +29,7 @@ def run_after_commit(callback: Callable[[], object], *, prepend: bool = False) -
 
 def acquire_advisory_lock(lock_name: str) -> None:
     """Wait for the lock, and hold it until the transaction ends."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
+    db.session.execute(_ACQUIRE_LOCK, {"lock_name": lock_name})
 
 
 def commit_transaction() -> None:

@@ -2,12 +2,18 @@
 
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 
 from outgate.accounts.models import Role, User
 from outgate.errors import ErrorCode, ForbiddenError
 from outgate.extensions import db
 from outgate.paging import PageQuery
+
+_SELECT_ACTIVE_USER_IDS = select(User.id).where(
+    User.org_id == bindparam("org_id"),
+    User.id == any_(bindparam("user_ids", type_=ARRAY(Text))),
+    User.active,
+)
 
 
 def list_users(org_id: str, query: PageQuery) -> Sequence[User]:
@@ -19,10 +25,8 @@ def list_users(org_id: str, query: PageQuery) -> Sequence[User]:
 
 
 def filter_active_user_ids(org_id: str, candidate_ids: Collection[str]) -> set[str]:
-    statement = select(User.id).where(
-        User.org_id == org_id, User.active, User.id.in_(candidate_ids)
-    )
-    return set(db.session.scalars(statement))
+    parameters = {"org_id": org_id, "user_ids": list(candidate_ids)}
+    return set(db.session.scalars(_SELECT_ACTIVE_USER_IDS, parameters))
 
 
 def require_office_role(user: User) -> None:

@@ -11,7 +11,7 @@ from outgate.alerts.delivery import deliver_alerts
 from outgate.alerts.models import AlertKind, LoadAlertReason, PushKind
 from outgate.alerts.notices import build_load_notice
 from outgate.alerts.rules import AlertEvent, select_recipients
-from outgate.conversations.service import find_load_channel
+from outgate.conversations.lookups import find_load_channel
 from outgate.extensions import db
 from outgate.loads.models import Load
 

@@ -16,6 +16,8 @@ from outgate.errors import ErrorCode, ForbiddenError, InvalidRequestError
 from outgate.extensions import db
 from outgate.operators.directory import list_enabled_operators
 
+_INSERT_MEMBERSHIP = insert(Membership).on_conflict_do_nothing()
+
 
 @dataclass(frozen=True)
 class Participants:
@@ -39,11 +41,8 @@ def insert_memberships(conversation: Conversation, user_ids: Collection[str]) ->
     """New members start with no unread messages. Existing members are unchanged."""
     if not user_ids:
         return
-    statement = insert(Membership).values(
-        conversation_id=conversation.id, last_read_sequence=conversation.revision
-    )
-    rows = [{"user_id": user_id} for user_id in user_ids]
-    db.session.execute(statement.on_conflict_do_nothing(), rows)
+    values = {"conversation_id": conversation.id, "last_read_sequence": conversation.revision}
+    db.session.execute(_INSERT_MEMBERSHIP, [values | {"user_id": user_id} for user_id in user_ids])
 
 
 def is_member(user: Reader, conversation: Conversation) -> bool:

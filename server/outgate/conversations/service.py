@@ -5,13 +5,19 @@ import json
 from itertools import count
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import exists, select
 
 from outgate.accounts.models import User
 from outgate.accounts.service import filter_active_user_ids, require_office_role
 from outgate.conversations import members
 from outgate.conversations.access import Reader
 from outgate.conversations.audience import publish_conversation_change, record_conversation_change
+from outgate.conversations.lookups import (
+    find_dm,
+    find_load_channel,
+    find_public_channel,
+    lock_conversation_keys,
+)
 from outgate.conversations.members import Participants
 from outgate.conversations.models import Conversation, ConversationKind, LinkType, Visibility
 from outgate.conversations.schemas import ChannelUpdateRequest, ConversationCreateRequest
@@ -19,7 +25,6 @@ from outgate.errors import ConflictError, ErrorCode, InvalidRequestError
 from outgate.extensions import db
 from outgate.loads.models import Customer, Load
 from outgate.text import fold_text
-from outgate.transaction import acquire_advisory_lock
 
 MIN_DM_PARTICIPANTS = 2
 MAX_DM_PARTICIPANTS = 9
@@ -42,8 +47,8 @@ def get_or_create_dm(user: Reader, member_ids: set[str]) -> Conversation:
     participants = members.resolve_participants(user.org_id, participant_ids)
     participant_hash = hashlib.sha256(json.dumps(sorted(participant_ids)).encode()).hexdigest()
 
-    _lock_conversation_keys(user.org_id)
-    if dm := _find_conversation(user.org_id, Conversation.participant_hash == participant_hash):
+    lock_conversation_keys(user.org_id)
+    if dm := find_dm(user.org_id, participant_hash):
         return dm
     dm = Conversation(
         org_id=user.org_id,
@@ -55,17 +60,8 @@ def get_or_create_dm(user: Reader, member_ids: set[str]) -> Conversation:
     return _insert_conversation(dm, participants)
 
 
-def find_load_channel(org_id: str, load_id: str | None) -> Conversation | None:
-    return _find_conversation(
-        org_id,
-        Conversation.visibility == Visibility.PUBLIC,
-        Conversation.link_type == LinkType.LOAD,
-        Conversation.link_id == load_id,
-    )
-
-
 def get_or_create_load_channel(load: Load) -> Conversation:
-    _lock_conversation_keys(load.org_id)
+    lock_conversation_keys(load.org_id)
     if channel := find_load_channel(load.org_id, load.id):
         return channel
     channel = _build_linked_channel(load.org_id, LinkType.LOAD, load.id, load.reference)
@@ -78,7 +74,7 @@ def get_or_create_customer_channel(
     org_id: str, customer_id: str, name: str, user_ids: set[str]
 ) -> Conversation:
     """Return the customer's oldest open public channel. `name` and `user_ids` are for a new one."""
-    _lock_conversation_keys(org_id)
+    lock_conversation_keys(org_id)
     open_channels = select(Conversation).filter_by(
         org_id=org_id,
         visibility=Visibility.PUBLIC,
@@ -93,7 +89,7 @@ def get_or_create_customer_channel(
 
 
 def update_channel(user: User, conversation_id: UUID, request: ChannelUpdateRequest) -> None:
-    _lock_conversation_keys(user.org_id)
+    lock_conversation_keys(user.org_id)
     channel = members.lock_channel(user, conversation_id)
     members.require_channel_manager(user, channel)
     if request.name is not None:
@@ -146,7 +142,7 @@ def _create_channel(user: User, request: ConversationCreateRequest) -> Conversat
         created_by=user.id,
     )
 
-    _lock_conversation_keys(user.org_id)
+    lock_conversation_keys(user.org_id)
     if channel.is_load_channel and find_load_channel(user.org_id, channel.load_id):
         raise ConflictError(
             ErrorCode.LOAD_CHANNEL_EXISTS, f"load_id={channel.load_id} has a public channel"
@@ -180,7 +176,7 @@ def _insert_conversation(conversation: Conversation, participants: Participants)
 
 
 def _set_channel_name(channel: Conversation, name: str) -> None:
-    if channel.is_public and _find_public_channel(channel.org_id, name) not in (None, channel):
+    if channel.is_public and find_public_channel(channel.org_id, name) not in (None, channel):
         raise ConflictError(ErrorCode.CHANNEL_NAME_TAKEN, f"A public channel has name={name!r}")
     channel.name = name
     channel.folded_name = fold_text(name)
@@ -189,20 +185,6 @@ def _set_channel_name(channel: Conversation, name: str) -> None:
 def _choose_unused_name(org_id: str, preferred_name: str) -> str:
     name = preferred_name
     suffixes = count(2)
-    while _find_public_channel(org_id, name):
+    while find_public_channel(org_id, name):
         name = f"{preferred_name} ({next(suffixes)})"
     return name
-
-
-def _find_public_channel(org_id: str, name: str) -> Conversation | None:
-    is_public = Conversation.visibility == Visibility.PUBLIC
-    return _find_conversation(org_id, is_public, Conversation.folded_name == fold_text(name))
-
-
-def _find_conversation(org_id: str, *conditions: ColumnElement[bool]) -> Conversation | None:
-    return db.session.scalar(select(Conversation).where(Conversation.org_id == org_id, *conditions))
-
-
-def _lock_conversation_keys(org_id: str) -> None:
-    """Serialize an org's uniqueness checks on names, DMs and load channels until commit."""
-    acquire_advisory_lock(f"conversations:{org_id}")

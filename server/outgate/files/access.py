@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 
-from outgate.conversations.access import Reader, is_readable_by
+from outgate.conversations.access import Reader, ReaderParameters, bind_reader, is_readable_by
 from outgate.conversations.models import Conversation, Visibility
 from outgate.errors import NotFoundError
 from outgate.extensions import db
@@ -12,40 +12,49 @@ from outgate.files.models import FileRecord
 from outgate.messages.access import LAZY_COLLECTIONS
 from outgate.messages.models import Message
 
+_HAS_FILE_ID = FileRecord.id == bindparam("file_id")
+_IS_OWN_UPLOAD = and_(
+    FileRecord.message_id.is_(None), FileRecord.uploaded_by == ReaderParameters.id
+)
+_IS_SHARED_COPY = and_(
+    FileRecord.source_file_id == bindparam("file_id"), FileRecord.load_id == bindparam("load_id")
+)
+
+_SELECT_READABLE_FILE = (
+    select(FileRecord)
+    .outerjoin(Message, Message.id == FileRecord.message_id)
+    .outerjoin(Conversation, Conversation.id == Message.conversation_id)
+    .where(_HAS_FILE_ID, or_(_IS_OWN_UPLOAD, is_readable_by(ReaderParameters)))
+)
+_SELECT_FILE_MESSAGE = (
+    select(Message).options(*LAZY_COLLECTIONS).join(Message.files).where(_HAS_FILE_ID)
+)
+_SELECT_VISIBILITY_IF_UNSHARED = (
+    select(Conversation.visibility)
+    .join(Message)
+    .where(Message.id == bindparam("message_id"), ~exists().where(_IS_SHARED_COPY))
+)
+
 
 def get_readable_file(reader: Reader, file_id: UUID) -> FileRecord:
-    is_own_upload = and_(FileRecord.message_id.is_(None), FileRecord.uploaded_by == reader.id)
-    file = db.session.scalar(
-        select(FileRecord)
-        .outerjoin(Message, Message.id == FileRecord.message_id)
-        .outerjoin(Conversation, Conversation.id == Message.conversation_id)
-        .where(FileRecord.id == file_id, or_(is_own_upload, is_readable_by(reader)))
-    )
+    file = db.session.scalar(_SELECT_READABLE_FILE, bind_reader(reader, file_id=file_id))
     if file is None:
         raise NotFoundError(f"file_id={file_id} was not found")
     return file
 
 
 def find_file_message(file_id: UUID) -> Message | None:
-    statement = select(Message).join(Message.files).where(FileRecord.id == file_id)
-    return db.session.scalar(statement.options(*LAZY_COLLECTIONS))
+    return db.session.scalar(_SELECT_FILE_MESSAGE, {"file_id": file_id})
 
 
 def find_shared_message(file: FileRecord) -> Message | None:
     """Return the message in the load channel that holds a copy of `file`."""
-    return db.session.scalar(select(Message).join(Message.files).where(_is_copy_of(file)))
+    statement = select(Message).join(Message.files).where(_IS_SHARED_COPY)
+    return db.session.scalar(statement, {"file_id": file.id, "load_id": file.load_id})
 
 
 def can_share_file(file: FileRecord) -> bool:
     if file.load_id is None:
         return False
-    visibility = db.session.scalar(
-        select(Conversation.visibility)
-        .join(Message)
-        .where(Message.id == file.message_id, ~exists().where(_is_copy_of(file)))
-    )
-    return visibility == Visibility.PRIVATE
-
-
-def _is_copy_of(file: FileRecord) -> ColumnElement[bool]:
-    return and_(FileRecord.source_file_id == file.id, FileRecord.load_id == file.load_id)
+    parameters = {"file_id": file.id, "load_id": file.load_id, "message_id": file.message_id}
+    return db.session.scalar(_SELECT_VISIBILITY_IF_UNSHARED, parameters) == Visibility.PRIVATE

@@ -1,18 +1,16 @@
 """Posts a private conversation's file in its load's channel."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from outgate.conversations.access import Reader
+from outgate.conversations.access import Reader, get_readable_conversation
+from outgate.conversations.members import join_if_public
 from outgate.conversations.service import get_or_create_load_channel
 from outgate.errors import ErrorCode, InvalidRequestError
 from outgate.files.access import can_share_file, find_shared_message, get_readable_file
-from outgate.files.models import FileRecord, Variant
-from outgate.files.storage import get_variant_path
-from outgate.files.uploads import store_file
+from outgate.files.uploads import copy_file
 from outgate.loads.service import get_load
-from outgate.messages.models import Message
-from outgate.messages.schemas import MessageSendRequest
-from outgate.messages.send import send_new_message
+from outgate.messages.models import AuthorKind, Message
+from outgate.messages.send import post_message
 
 
 def share_file_to_load_channel(user: Reader, file_id: UUID) -> Message:
@@ -30,15 +28,14 @@ def share_file_to_load_channel(user: Reader, file_id: UUID) -> Message:
             ErrorCode.INVALID_REQUEST, f"file_id={file_id} is not in a private conversation"
         )
 
-    copy = _copy_file(user, file)
-    request = MessageSendRequest(
-        client_id=copy.client_id, conversation_id=channel.id, body="", file_ids=[copy.id]
+    copy = copy_file(user, file)
+    message = Message(
+        author_id=user.id,
+        author_kind=AuthorKind.USER,
+        client_id=copy.client_id,
+        body="",
+        files=[copy],
     )
-    return send_new_message(user, request, parent_id=None)
-
-
-def _copy_file(user: Reader, file: FileRecord) -> FileRecord:
-    with get_variant_path(file.storage_key, Variant.ORIGINAL).open("rb") as stream:
-        copy = store_file(user, stream, client_id=uuid4().hex, name=file.name, kind=file.kind)
-    copy.source_file_id = file.id
-    return copy
+    locked_channel = get_readable_conversation(user, channel.id, lock=True)
+    join_if_public(user, locked_channel)
+    return post_message(locked_channel, message)

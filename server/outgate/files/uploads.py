@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import partial
 from typing import IO
+from uuid import uuid4
 
 from flask import request
 from sqlalchemy import select
@@ -12,7 +13,7 @@ from werkzeug.exceptions import RequestEntityTooLarge
 from outgate.conversations.access import Reader
 from outgate.extensions import db
 from outgate.files import storage
-from outgate.files.models import FileKind, FileRecord
+from outgate.files.models import FileKind, FileRecord, Variant
 from outgate.files.names import guess_file_kind, normalize_file_name
 from outgate.files.validation import MAX_FILE_BYTES, FileTooLargeError, validate_content
 from outgate.jobs.service import schedule_job
@@ -59,9 +60,31 @@ def store_file(
         size_bytes=content.size_bytes,
         width=content.width,
         height=content.height,
-        storage_key=storage.create_storage_key(),
-        pages=[],
     )
+    return _insert_file(file, stream)
+
+
+def copy_file(user: Reader, source: FileRecord) -> FileRecord:
+    """Store an unattached copy. The content was validated at its upload."""
+    copy = FileRecord(
+        org_id=source.org_id,
+        uploaded_by=user.id,
+        client_id=uuid4().hex,
+        name=source.name,
+        kind=source.kind,
+        mime=source.mime,
+        size_bytes=source.size_bytes,
+        width=source.width,
+        height=source.height,
+        source_file_id=source.id,
+    )
+    with storage.get_variant_path(source.storage_key, Variant.ORIGINAL).open("rb") as stream:
+        return _insert_file(copy, stream)
+
+
+def _insert_file(file: FileRecord, stream: IO[bytes]) -> FileRecord:
+    file.storage_key = storage.create_storage_key()
+    file.pages = []
     db.session.add(file)
     db.session.flush()
     storage.write_original(file.storage_key, stream)

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Label, func, select, tuple_
 
 from outgate.accounts.models import Org
 from outgate.conversations.access import Reader
-from outgate.conversations.service import find_load_channel
+from outgate.conversations.lookups import find_load_channel
 from outgate.errors import NotFoundError
 from outgate.extensions import db
 from outgate.files.listing import list_load_files

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import lazyload
+from sqlalchemy.orm import joinedload, lazyload
 
 from outgate.conversations.access import (
     Reader,
@@ -26,6 +26,13 @@ _SELECT_READABLE_MESSAGE = (
     .join(Conversation)
     .where(Message.id == bindparam("message_id"), is_readable_by(ReaderParameters))
 )
+# Reactions keep their own statement, because a join would repeat each of them for every file.
+_RELOAD_MESSAGE = (
+    select(Message)
+    .options(joinedload(Message.files), joinedload(Message.operator_actions))
+    .where(Message.id == bindparam("message_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def get_readable_message(reader: Reader, message_id: UUID) -> Message:
@@ -40,5 +47,10 @@ def get_readable_message(reader: Reader, message_id: UUID) -> Message:
 def lock_message(message: Message) -> Conversation:
     """Lock the message's conversation, then reload the message. Call it before any change."""
     conversation = lock_conversation(message.conversation_id)
-    db.session.get_one(Message, message.id, populate_existing=True)
+    reload_message(message.id)
     return conversation
+
+
+def reload_message(message_id: UUID) -> Message | None:
+    """Replace the session's copy of a message and its related records, without an access check."""
+    return db.session.scalars(_RELOAD_MESSAGE, {"message_id": message_id}).unique().one_or_none()

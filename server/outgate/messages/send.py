@@ -14,6 +14,7 @@ from outgate.conversations.service import validate_link
 from outgate.errors import ConflictError, ErrorCode, InvalidRequestError, NotFoundError
 from outgate.extensions import db
 from outgate.files.attachments import lock_unattached_files
+from outgate.messages.access import reload_message
 from outgate.messages.mentions import resolve_mention_ids
 from outgate.messages.models import AuthorKind, Message
 from outgate.messages.schemas import MessageSchema, MessageSendRequest
@@ -109,7 +110,7 @@ def _find_stored_message(user: Reader, request: MessageSendRequest) -> Message |
 
 
 def _get_thread_parent(conversation: Conversation, parent_id: UUID) -> Message:
-    parent = db.session.get(Message, parent_id, populate_existing=True)
+    parent = reload_message(parent_id)
     if parent is None or parent.conversation_id != conversation.id:
         raise NotFoundError(f"parent_id={parent_id} was not found")
     if parent.parent_id is not None:

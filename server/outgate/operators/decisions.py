@@ -2,19 +2,27 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from outgate.conversations.access import Reader, is_readable_by
+from outgate.conversations.access import Reader, ReaderParameters, bind_reader, is_readable_by
 from outgate.conversations.models import Conversation
 from outgate.database import get_utc_now
 from outgate.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from outgate.extensions import db
 from outgate.jobs.service import schedule_job
 from outgate.loads.attention import clear_attention_requests
-from outgate.messages.access import lock_message
+from outgate.messages.access import LAZY_COLLECTIONS, lock_message
 from outgate.messages.models import Message
 from outgate.messages.service import record_message_change
 from outgate.operators.models import ActionResult, Decision, OperatorAction
+
+_SELECT_ACTION_MESSAGE = (
+    select(Message)
+    .options(*LAZY_COLLECTIONS)
+    .join(Conversation)
+    .join(Message.operator_actions)
+    .where(OperatorAction.id == bindparam("action_id"), is_readable_by(ReaderParameters))
+)
 
 
 def decide_action(user: Reader, action_id: UUID, decision: Decision) -> OperatorAction:
@@ -59,16 +67,11 @@ def _start_action(action: OperatorAction) -> None:
 
 
 def _lock_own_action(user: Reader, action_id: UUID) -> tuple[Conversation, Message, OperatorAction]:
-    message = db.session.scalar(
-        select(Message)
-        .join(Conversation)
-        .join(Message.operator_actions)
-        .where(OperatorAction.id == action_id, is_readable_by(user))
-    )
+    message = db.session.scalar(_SELECT_ACTION_MESSAGE, bind_reader(user, action_id=action_id))
     if message is None:
         raise NotFoundError(f"action_id={action_id} was not found")
     conversation = lock_message(message)
-    action = db.session.get_one(OperatorAction, action_id, populate_existing=True)
+    action = db.session.get_one(OperatorAction, action_id)
     if action.requested_by != user.id:
         raise ForbiddenError(
             ErrorCode.REQUESTER_REQUIRED, f"user_id={user.id} did not request action_id={action_id}"

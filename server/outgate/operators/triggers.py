@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from outgate.conversations.audience import list_member_user_ids
 from outgate.conversations.models import Conversation, ConversationKind
@@ -12,6 +12,10 @@ from outgate.jobs.service import schedule_job
 from outgate.messages.models import Message
 from outgate.operators.directory import list_enabled_operators
 from outgate.operators.models import DocumentRequest, OperatorTurn
+
+_SELECT_DOCUMENT_REQUEST = select(DocumentRequest.message_id).filter_by(
+    org_id=bindparam("org_id"), load_id=bindparam("load_id"), kind=bindparam("kind")
+)
 
 
 def is_operator_dm(conversation: Conversation) -> bool:
@@ -43,10 +47,8 @@ def schedule_operator_replies(conversation: Conversation, message: Message) -> N
 def schedule_document_checks(files: Iterable[FileRecord]) -> None:
     """Schedule the closing of the document requests that posted `files` satisfy."""
     for file in files:
-        requests = select(DocumentRequest.message_id).filter_by(
-            org_id=file.org_id, load_id=file.load_id, kind=file.kind
-        )
-        if file.load_id and db.session.scalar(requests.limit(1)):
+        parameters = {"org_id": file.org_id, "load_id": file.load_id, "kind": file.kind}
+        if file.load_id and db.session.scalar(_SELECT_DOCUMENT_REQUEST, parameters):
             schedule_job("operators.close_document_requests", file_id=str(file.id))
 
 
