@@ -17,18 +17,23 @@ DATE_PART = re.compile(r"([0-9]+)(?:st|nd|rd|th)?|([^\W\d_]+)")
 VALID_YEARS = range(1970, 2100)
 
 
-def parse_date(value: str, today: date) -> date | None:
-    """A weekday, or a date without a year, means its latest occurrence up to `today`."""
+def parse_date(value: str, today: date, range_start: date = date.min) -> date | None:
+    """A weekday, or a date without a year, means its latest occurrence up to `today`.
+
+    If that precedes `range_start`, it means the next occurrence.
+    """
     text = " ".join(digits or letters for digits, letters in DATE_PART.findall(value.lower()))
     if text in DAYS_AGO_BY_WORD:
         return today - timedelta(days=DAYS_AGO_BY_WORD[text])
     for weekday, name in enumerate(calendar.day_name):
         if len(text) >= MIN_WEEKDAY_LENGTH and name.lower().startswith(text):
-            return today - timedelta(days=(today.weekday() - weekday) % 7)
+            latest_day = today - timedelta(days=(today.weekday() - weekday) % 7)
+            return latest_day + timedelta(weeks=1) if latest_day < range_start else latest_day
     if day := _parse_full_date(text):
         return day if day.year in VALID_YEARS else None
     days = (_parse_full_date(f"{text} {year}") for year in (today.year, today.year - 1))
-    return next((day for day in days if day and day <= today), None)
+    day = next((day for day in days if day and day <= today), None)
+    return _parse_full_date(f"{text} {day.year + 1}") if day and day < range_start else day
 
 
 def _parse_full_date(text: str) -> date | None:

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Sequence
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -120,10 +120,15 @@ def _list_customer_tags(scope: Scope) -> list[str]:
 def _narrow_time_range(scope: Scope, date_filters: list[Filter]) -> None:
     """`before:` and `after:` exclude the day that they name."""
     zone = ZoneInfo(db.session.get_one(Org, scope.reader.org_id).time_zone)
-    for item in date_filters:
-        day = parse_date(item.value, today=get_utc_now().astimezone(zone).date())
+    today = get_utc_now().astimezone(zone).date()
+    range_start = date.min
+    for item in sorted(date_filters, key=lambda item: item.name != FilterName.AFTER):
+        is_end = item.name == FilterName.BEFORE
+        day = parse_date(item.value, today, range_start if is_end else date.min)
         if day is None:
             raise _build_filter_error(item)
+        if item.name == FilterName.AFTER:
+            range_start = day
         day_start = datetime.combine(day, time.min, zone)
         day_end = day_start + timedelta(days=1)
         start_time, end_time = {

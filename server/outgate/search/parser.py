@@ -28,11 +28,13 @@ STRAIGHT_QUOTES = str.maketrans(
     | {"\N{RIGHT SINGLE QUOTATION MARK}": "'"}
 )
 FILTER_NAMES = "|".join(FilterName)
+# A reefer setting such as `-10` or `-18C`, whose minus sign excludes nothing.
+TEMPERATURE = r"[0-9]{1,2} (?:\.[0-9])? °?[fc]? [.,]? (?!\S)"
 SYNTAX_PATTERN = re.compile(
     rf"""
     (?<!\S) (?P<negation>-?) (?P<name>(?a:{FILTER_NAMES})) : [ ]*+
         (?P<value> "[^"]*"? | (?!(?:{FILTER_NAMES}):) \S+ )?
-    | (?<!\S) -+ (?P<excluded> "[^"]*"? | [^\s-]\S* )
+    | (?<!\S) -+ (?!{TEMPERATURE}) (?P<excluded> "[^"]*"? | [^\s-]\S* )
     | (?<!\w) (?P<phrase> "[^"]*"? )
     """,
     re.VERBOSE | re.IGNORECASE,

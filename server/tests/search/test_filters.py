@@ -1,6 +1,7 @@
 from datetime import UTC, date, datetime
 
 import pytest
+import time_machine
 
 from outgate.files.models import FileKind
 from outgate.operators.models import ActionResult, OperatorDomain
@@ -184,6 +185,16 @@ def test_dates_use_the_org_time_zone(search, channel, user, query, expected_inde
 )
 def test_date_is_parsed_as_people_type_it(value, expected):
     assert parse_date(value, today=date(2025, 3, 12)) == expected
+
+
+@pytest.mark.parametrize(
+    "query", ["after:3/1 before:3/31", "before:4/1 after:12/31", "after:monday before:friday"]
+)
+def test_range_without_a_year_can_end_in_the_future(search, channel, user, query):
+    with time_machine.travel(datetime(2025, 3, 12, 15, tzinfo=UTC)):
+        message = create_message(channel, user)
+
+        assert search.list_ids(query) == list_record_ids(message)
 
 
 @pytest.mark.parametrize("name", FilterName)

@@ -42,3 +42,19 @@ def test_query_does_not_find_another_time(search, channel, user, query, body):
     create_message(channel, user, body)
 
     assert search.list_ids(query) == []
+
+
+@pytest.mark.parametrize("query", ["reefer -10", "reefer -10F", "-10°f reefer"])
+def test_negative_temperature_is_not_an_exclusion(search, channel, user, query):
+    message = create_message(channel, user, "Reefer set to -10F")
+    create_message(channel, user, "Reefer set to 34F")
+
+    assert search.list_ids(query) == [str(message.id)]
+
+
+@pytest.mark.parametrize("query", ['chassis -"20"', "chassis -20ft"])
+def test_short_number_is_excluded_with_quotes_or_a_unit(search, channel, user, query):
+    create_message(channel, user, "Need a 20ft chassis")
+    message = create_message(channel, user, "Need a 40ft chassis")
+
+    assert search.list_ids(query) == [str(message.id)]

@@ -16,6 +16,13 @@ test.each([
   expect(formatIsoDate(parseDay(text))).toBe(expectedDate);
 });
 
+test.each([
+  ['3/31', '2025-03-31'],
+  ['friday', '2025-03-21'],
+])('ends a range that starts on March 17 at the next %s', (text, expectedDate) => {
+  expect(formatIsoDate(parseDay(text, moment('2025-03-17')))).toBe(expectedDate);
+});
+
 test.each(['', '3/', '2/30', 'soon', 'march'])('rejects "%s"', text => {
   expect(parseDay(text)).toBeUndefined();
 });

@@ -19,7 +19,7 @@ test('separates words, phrases, exclusions and filters', () => {
   });
 });
 
-test.each(['2:30', 'pin:4471', 'DR-1001'])('reads %s as a word', text => {
+test.each(['2:30', 'pin:4471', 'DR-1001', '-10', '-18°C'])('reads %s as a word', text => {
   expect(parseQuery(text).terms).toEqual([text]);
 });
 

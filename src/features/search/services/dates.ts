@@ -35,16 +35,23 @@ function listNamedDays(): {dayName: string; day: Moment}[] {
   ];
 }
 
-/** As on the server, a weekday or a date without a year means its latest occurrence. */
-export function parseDay(text: string): Moment | undefined {
+/**
+ * As on the server, a weekday or a date without a year means its latest occurrence, or its next one
+ * if the latest precedes `rangeStart`.
+ */
+export function parseDay(text: string, rangeStart?: Moment): Moment | undefined {
+  const moveIntoRange = (day: Moment, unit: 'week' | 'year') =>
+    rangeStart?.isAfter(day, 'day') ? day.add(1, unit) : day;
   const words = (text.toLowerCase().match(/[1-9]\d*|[a-z]+/g) ?? []).join(' ');
   const namedDay = listNamedDays().find(({dayName}) => dayName.toLowerCase().startsWith(words));
   if (namedDay && words.length >= MIN_DAY_NAME_LENGTH) {
-    return namedDay.day;
+    const isWeekday = namedDay.dayName === namedDay.day.format('dddd');
+    return isWeekday ? moveIntoRange(namedDay.day, 'week') : namedDay.day;
   }
   const dayInThisYear = moment(words, FORMATS_WITHOUT_YEAR, true);
   if (dayInThisYear.isValid()) {
-    return dayInThisYear.isAfter() ? dayInThisYear.subtract(1, 'year') : dayInThisYear;
+    const latestDay = dayInThisYear.isAfter() ? dayInThisYear.subtract(1, 'year') : dayInThisYear;
+    return moveIntoRange(latestDay, 'year');
   }
   const day = moment(words, FORMATS_WITH_YEAR, true);
   return day.isValid() ? day : undefined;

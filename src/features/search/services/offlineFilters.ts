@@ -1,3 +1,5 @@
+import type {Moment} from 'moment';
+
 import {selectCurrentUser} from '@features/auth';
 import {
   selectConversation,
@@ -68,8 +70,7 @@ function compactName(name: string): string {
   return foldText(name).replace(/[-_#@ ]/g, '');
 }
 
-function createDayPredicate(name: DayFilterName, value: string): RecordPredicate {
-  const day = parseDay(value);
+function createDayPredicate(name: DayFilterName, day: Moment | undefined): RecordPredicate {
   if (!day) {
     return () => false;
   }
@@ -90,14 +91,18 @@ export function createPickedPredicate(
   {name, value}: QueryFilter,
 ): RecordPredicate {
   return isDayFilterName(name)
-    ? createDayPredicate(name, value)
+    ? createDayPredicate(name, parseDay(value))
     : record => listFilterValues(state, record, name).some(({id}) => id === value);
 }
 
-function createNamePredicate(state: RootState, {name, value}: QueryFilter): RecordPredicate {
+function createNamePredicate(
+  state: RootState,
+  {name, value}: QueryFilter,
+  rangeStart: Moment | undefined,
+): RecordPredicate {
   const typedName = compactName(value);
   if (isDayFilterName(name)) {
-    return createDayPredicate(name, value);
+    return createDayPredicate(name, parseDay(value, name === 'before' ? rangeStart : undefined));
   }
   if (name === 'from' && typedName === 'me') {
     return createPickedPredicate(state, {name, value: selectCurrentUser(state)?.id ?? ''});
@@ -108,7 +113,11 @@ function createNamePredicate(state: RootState, {name, value}: QueryFilter): Reco
       .some(fullName => fullName && compactName(fullName).includes(typedName));
 }
 
-export function createTypedPredicate(state: RootState, filter: QueryFilter): RecordPredicate {
-  const isMatch = createNamePredicate(state, filter);
-  return filter.isNegated ? record => !isMatch(record) : isMatch;
+export function createTypedPredicates(state: RootState, filters: QueryFilter[]): RecordPredicate[] {
+  const afterFilter = filters.find(filter => filter.name === 'after');
+  const rangeStart = afterFilter && parseDay(afterFilter.value);
+  return filters.map(filter => {
+    const isMatch = createNamePredicate(state, filter, rangeStart);
+    return filter.isNegated ? record => !isMatch(record) : isMatch;
+  });
 }

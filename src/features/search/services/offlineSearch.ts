@@ -16,7 +16,7 @@ import type {RootState} from '@store/types';
 import {selectCachedRecords, type CachedRecord} from '../state/cachedRecords';
 import type {SearchCriteria} from '../types';
 import {cutSnippet, foldForMatching, highlightTerms} from './highlights';
-import {createPickedPredicate, createTypedPredicate} from './offlineFilters';
+import {createPickedPredicate, createTypedPredicates} from './offlineFilters';
 import {parseQuery} from './parseQuery';
 import {expandFilter} from './pickedFilters';
 
@@ -67,7 +67,7 @@ export function searchCachedRecords(
   const terms = query.terms.map(foldForMatching);
   const excludedTerms = query.excludedTerms.map(foldForMatching).filter(Boolean);
   const predicates = [
-    ...query.filters.map(filter => createTypedPredicate(state, filter)),
+    ...createTypedPredicates(state, query.filters),
     ...criteria.filters.flatMap(expandFilter).map(filter => createPickedPredicate(state, filter)),
   ];
   const matches = selectCachedRecords(state).filter(

@@ -18,6 +18,8 @@ const TOKEN_PATTERN = new RegExp(
   `(?=\\S)(-?)(?:(${FILTER_NAMES}): *)?("[^"]*"?|(?!(?:${FILTER_NAMES}):)\\S+)?`,
   'gi',
 );
+/** A reefer setting such as `-10` or `-18C`, whose minus sign excludes nothing. */
+const NEGATIVE_TEMPERATURE = /^-\d{1,2}(\.\d)?°?[fc]?[.,]?$/i;
 
 function listTokens(text: string) {
   return Array.from(text.replace(/[“”„«»]/g, '"').matchAll(TOKEN_PATTERN), match => {
@@ -25,7 +27,7 @@ function listTokens(text: string) {
     return {
       name: name?.toLowerCase() as FilterName | undefined,
       value: value.replace(/^"|"$/g, '').trim(),
-      isNegated: minusSign !== '',
+      isNegated: minusSign !== '' && !NEGATIVE_TEMPERATURE.test(token),
       isOpen: match.index + token.length === text.length && !/^".*"$/.test(value),
       startIndex: match.index,
     };
