@@ -65,8 +65,7 @@ def get_or_create_load_channel(load: Load) -> Conversation:
     if channel := find_load_channel(load.org_id, load.id):
         return channel
     channel = _build_linked_channel(load.org_id, LinkType.LOAD, load.id, load.reference)
-    assigned_ids = [user_id for user_id in (load.dispatcher_id, load.driver_id) if user_id]
-    user_ids = filter_active_user_ids(load.org_id, assigned_ids)
+    user_ids = filter_active_user_ids(load.org_id, load.assignee_ids)
     return _insert_conversation(channel, Participants(user_ids, operator_ids=set()))
 
 

@@ -96,6 +96,10 @@ class Load(Model):
     # Short enough for an index entry, a page cursor and a channel's `link_id`.
     lane_name: Mapped[str] = mapped_column(Computed(func.left(column("lane"), 200), persisted=True))
 
+    @property
+    def assignee_ids(self) -> set[str]:
+        return {user_id for user_id in (self.dispatcher_id, self.driver_id) if user_id}
+
 
 class AttentionRequest(Model):
     """A message about a load, such as an escalation or an approval, that waits for a user."""

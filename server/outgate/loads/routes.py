@@ -6,7 +6,7 @@ from outgate.conversations.schemas import ConversationSchema
 from outgate.conversations.service import get_or_create_load_channel
 from outgate.conversations.summaries import get_conversation_summary
 from outgate.database_json import build_page_response
-from outgate.loads import listing, service
+from outgate.loads import directory, listing, service
 from outgate.loads.schemas import (
     CustomerPageSchema,
     LanePageSchema,
@@ -50,7 +50,7 @@ def open_load_channel(load_id: str) -> ConversationSchema:
 @blueprint.output(CustomerPageSchema)
 def list_customers(query: NameListQuery) -> CustomerPageSchema:
     """List the org's customers by name."""
-    items = service.list_customers(current_user.org_id, query)
+    items = directory.list_customers(current_user.org_id, query)
     return CustomerPageSchema.from_items(items, query, lambda customer: customer.id)
 
 
@@ -59,5 +59,5 @@ def list_customers(query: NameListQuery) -> CustomerPageSchema:
 @blueprint.output(LanePageSchema)
 def list_lanes(query: NameListQuery) -> LanePageSchema:
     """List the distinct lanes of the org's loads by name."""
-    items = service.list_lanes(current_user.org_id, query)
+    items = directory.list_lanes(current_user.org_id, query)
     return LanePageSchema.from_items(items, query, lambda lane: lane.name)

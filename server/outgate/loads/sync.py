@@ -32,6 +32,7 @@ from outgate.carrier_platform.records import (
 )
 from outgate.database import Model
 from outgate.extensions import db
+from outgate.loads.assignments import add_assignees_to_channels
 from outgate.loads.changes import LoadChange
 from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.loads.publish import publish_load_changes
@@ -42,6 +43,8 @@ CUSTOMER_COLUMNS = [name for name in CustomerRecord.model_fields if name != "id"
 RECORDS_ADAPTER = TypeAdapter(list[SerializeAsAny[RecordReference]])
 # Returned rows replace the stale instances that the session may hold.
 UPSERT_OPTIONS = {"populate_existing": True}
+
+LoadState = tuple[LoadStatus | None, bool | None, frozenset[str | None]]
 
 
 def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChange]:
@@ -55,8 +58,8 @@ def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChang
 
     changes = []
     for load in _upsert_loads(org_id, records):
-        previous_status, previous_at_risk = previous_states.get(load.id, (None, None))
-        changes.append(LoadChange(load, previous_status, previous_at_risk, is_first_import))
+        previous_state = previous_states.get(load.id, (None, None, frozenset()))
+        changes.append(LoadChange(load, *previous_state, is_first_import))
     _propagate_load_changes(org_id, changes)
     return changes
 
@@ -85,13 +88,20 @@ def _propagate_load_changes(org_id: str, changes: list[LoadChange]) -> None:
     index_loads(org_id, load_ids)
     publish_load_changes(org_id, load_ids)
     schedule_load_alerts(org_id, changes)
+    # Last, because its conversation locks block sending until the commit.
+    add_assignees_to_channels(org_id, changes)
 
 
-def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, tuple[LoadStatus, bool]]:
-    statement = select(Load.id, Load.status, Load.at_risk).where(
-        Load.org_id == org_id, Load.id == any_(literal(load_ids, ARRAY(Text)))
+def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, LoadState]:
+    rows = db.session.execute(
+        select(Load.id, Load.status, Load.at_risk, Load.dispatcher_id, Load.driver_id).where(
+            Load.org_id == org_id, Load.id == any_(literal(load_ids, ARRAY(Text)))
+        )
     )
-    return {row.id: (row.status, row.at_risk) for row in db.session.execute(statement)}
+    return {
+        load_id: (status, at_risk, frozenset([dispatcher_id, driver_id]))
+        for load_id, status, at_risk, dispatcher_id, driver_id in rows
+    }
 
 
 def _upsert_loads(org_id: str, records: list[LoadRecord]) -> Sequence[Load]:
