@@ -62,7 +62,8 @@ def send_new_message(
         body=request.body,
         parent_id=parent_id,
         mention_ids=resolve_mention_ids(conversation, request.body, request.mention_ids),
-        load_id=request.load_id,
+        # A file in a load's channel belongs to that load, even in a thread about another.
+        load_id=request.load_id or (conversation.load_id if request.file_ids else None),
         files=lock_unattached_files(user, request.file_ids),
         email=email,
     )

@@ -10,7 +10,7 @@ from outgate.extensions import celery, db
 from outgate.files.uploads import store_file
 from outgate.transaction import roll_back_transaction
 from tests.support.documents import build_pdf
-from tests.support.factories import create_message, get_operator, save_record
+from tests.support.factories import create_load, create_message, get_operator, save_record
 from tests.support.jobs import run_pending_jobs
 
 
@@ -57,6 +57,13 @@ def test_file_in_a_reply_follows_the_load_of_its_thread(send_file, channel, user
     parent = create_message(channel, user, load_id=load.id)
 
     assert send_file(channel, parentId=str(parent.id))["loadId"] == load.id
+
+
+def test_file_in_a_load_channel_ignores_the_load_of_its_thread(send_file, org, user, load):
+    load_channel = save_record(get_or_create_load_channel(load))
+    parent = create_message(load_channel, user, load_id=create_load(org).id)
+
+    assert send_file(load_channel, parentId=str(parent.id))["loadId"] == load.id
 
 
 def test_upload_of_another_user_cannot_be_attached(upload_file, connect_socket, teammate, channel):

@@ -50,3 +50,16 @@ def test_only_readers_are_mentioned(org, user, connect_socket):
     ack = connect_socket(user).send_message(channel, mentionIds=[member.id, non_member.id])
 
     assert ack["message"]["mentionIds"] == [member.id]
+
+
+@pytest.mark.parametrize(
+    ("body", "is_mentioned"), [("@Luis Gomez is late", False), ("@Luis", True)]
+)
+def test_first_name_shared_with_a_non_reader(org, user, connect_socket, body, is_mentioned):
+    member = create_user(org, display_name="Luis Ortega")
+    create_user(org, display_name="Luis Gomez")
+    channel = create_channel(user, [member], visibility="private")
+
+    ack = connect_socket(user).send_message(channel, body)
+
+    assert ack["message"]["mentionIds"] == ([member.id] if is_mentioned else [])
