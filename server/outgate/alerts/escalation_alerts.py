@@ -30,9 +30,11 @@ CONNECTION_RECHECK_DELAY = timedelta(seconds=60)
 
 def announce_escalation(message: Message, notice: Notice, recipients: Sequence[Candidate]) -> None:
     lock_message(message)
-    deliver_alerts(AlertKind.ESCALATION, notice, recipients)
     escalation = message.escalation
-    if escalation is None or escalation.state != EscalationState.OPEN:
+    if escalation is None or escalation.state == EscalationState.RESOLVED:
+        return
+    deliver_alerts(AlertKind.ESCALATION, notice, recipients)
+    if escalation.state != EscalationState.OPEN:
         return
     office_ids = [recipient.id for recipient in recipients if recipient.role != Role.DRIVER]
     _request_attention(message, [escalation.assignee_id] if escalation.assignee_id else office_ids)

@@ -15,7 +15,7 @@ from outgate.conversations.lookups import find_load_channel
 from outgate.extensions import db
 from outgate.loads.models import Load
 
-# In the org's time zone. A deadline a day away is no reason to wake anyone at midnight.
+# The earliest time of a deadline alert, in the org's time zone. It prevents a push at midnight.
 DEADLINE_ALERT_TIME = time(6)
 
 

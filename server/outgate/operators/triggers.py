@@ -53,11 +53,12 @@ def schedule_document_checks(files: Iterable[FileRecord]) -> None:
 
 
 def _list_addressed_ids(conversation: Conversation, message: Message) -> list[str]:
-    if message.email:
+    # An escalation quotes its source, which can be a customer's email or an answered request.
+    if message.email or message.escalation:
         return []
     if is_operator_dm(conversation):
         return conversation.operator_ids
-    if message.mention_ids or message.escalation or not message.parent_id:
+    if message.mention_ids or not message.parent_id:
         return message.mention_ids
     # A reply that directly follows an operator's answer to the same user needs no mention.
     last_reply = db.session.execute(

@@ -177,3 +177,18 @@ def test_private_escalation_is_not_emailed_to_outside_admins(
     run_jobs_after(minutes=15)
 
     assert admin.email not in [email["To"] for email in mail_sink.messages]
+
+
+def test_mention_in_an_escalation_starts_no_operator(load_channel, user):
+    message = deliver_escalation(load_channel, user, "@billing send invoice")
+
+    assert (message.pending_operator_ids, message.reply_count) == ([], 0)
+
+
+def test_escalation_resolved_before_its_job_alerts_nobody(client, load_channel, load, user, driver):
+    message = escalate_load(driver, load, reason="No chassis", assignee_id=None, client_id="1")
+    post_json(client, driver, f"/messages/{save_record(message).id}/escalation/resolve")
+
+    run_pending_jobs()
+
+    assert get_unread_count(client, user) == 0
