@@ -1,8 +1,13 @@
+from unittest.mock import patch
+
 import pytest
+from flask_jwt_extended import decode_token
 
 from outgate.accounts.models import Role
 from outgate.conversations.models import Conversation
 from outgate.extensions import db, get_socket_server
+from outgate.files import downloads
+from outgate.files.models import Variant
 from tests.support.access_rules import (
     CALLER_NAMES,
     EVENT_RULES,
@@ -82,6 +87,24 @@ def test_route_answers_each_caller_by_its_rule(call_route, route_name):
     statuses = tuple(call_route(route_name, name).status_code for name in CALLER_NAMES)
 
     assert statuses == ROUTE_RULES[route_name].expected
+
+
+def test_signed_url_answers_by_the_access_of_its_session(client, record_ids, tokens):
+    def download_file(caller_name):
+        with patch.object(downloads, "get_jwt", return_value=decode_token(tokens[caller_name])):
+            url = downloads.create_file_url(record_ids["file_id"], Variant.ORIGINAL)
+        with client.get(url) as response:
+            return response.status_code
+
+    statuses = {name: download_file(name) for name in CALLER_NAMES if name != "anonymous"}
+
+    assert statuses == {
+        "deactivated": 403,
+        "other_org": 404,
+        "non_member": 404,
+        "driver": 200,
+        "owner": 200,
+    }
 
 
 def test_public_channel_is_hidden_from_another_org(call_route, record_ids):

@@ -2,6 +2,7 @@
 
 import errno
 import shutil
+import socket
 import time
 from dataclasses import replace
 from io import BytesIO
@@ -11,6 +12,7 @@ import pytest
 from sqlalchemy import select
 from werkzeug import Response
 
+from outgate import mail
 from outgate.carrier_platform import sync
 from outgate.carrier_platform.client import BACKGROUND_POLICY, PlatformError
 from outgate.extensions import db
@@ -67,6 +69,21 @@ def test_escalation_email_arrives_once_after_a_temporary_refusal(mail_sink, org,
     with pytest.raises(MailError):
         deliver_escalation(create_channel(user, [driver]), driver)
     mail_sink.is_rejecting = False
+
+    run_pending_jobs()
+
+    assert [email["To"] for email in mail_sink.messages] == [user.email]
+
+
+def test_escalation_email_arrives_once_after_a_timeout(mail_sink, settings, org, user):
+    driver = create_user(org, role="driver")
+    with (
+        socket.create_server(("127.0.0.1", 0)) as silent_server,
+        patch.object(settings, "mail_port", silent_server.getsockname()[1]),
+        patch.object(mail, "SMTP_TIMEOUT_SECONDS", 0.05),
+        pytest.raises(MailError),
+    ):
+        deliver_escalation(create_channel(user, [driver]), driver)
 
     run_pending_jobs()
 
