@@ -11,6 +11,7 @@ from outgate.messages.service import record_message_change
 from outgate.operators.answering import lock_requests
 from outgate.operators.catalog import TOOLS
 from outgate.operators.directory import list_operators
+from outgate.operators.exhausted_actions import fail_action_if_exhausted
 from outgate.operators.interpreter.interface import Choices, Question, Referral, ToolCall
 from outgate.operators.models import ActionResult, Decision, OperatorAction, OperatorTurn
 from outgate.operators.quotes import DELETED_MESSAGE_TEXT, remove_quotes
@@ -45,6 +46,9 @@ def _erase_replies(request: Message) -> list[Message]:
     replies = [
         db.session.get_one(Message, turn.message_id, populate_existing=True) for turn in turns
     ]
+    for reply in replies:
+        for action in reply.operator_actions:
+            fail_action_if_exhausted(reply, action)
     if any(action.is_running for reply in replies for action in reply.operator_actions):
         raise ActionRunningError(f"An action of message_id={request.id} is running")
 

@@ -75,12 +75,12 @@ def _run_approved_action(context: ToolContext, message: Message, action: Operato
     except ProposalChangedError as error:
         reply = replies.build_tool_reply(replace(context, action_id=uuid4()), call)
         reply = replace(reply, body=f"{error.reason} {reply.body}")
-        _finish_action(message, action, error)
+        finish_action(message, action, error)
     except ToolError as error:
         body = f"{action.summary}: that didn't finish. {error.body}"
         suggestions = replies.suggest_calls(context, error.next_calls)
         reply = Reply(body, suggestions, load_id=action.load_id, interpretation=call)
-        _finish_action(message, action, error)
+        finish_action(message, action, error)
     else:
         reply = Reply(
             f"{confirmation.summary}.",
@@ -89,7 +89,7 @@ def _run_approved_action(context: ToolContext, message: Message, action: Operato
             load_id=action.load_id,
             interpretation=call,
         )
-        _finish_action(message, action, confirmation)
+        finish_action(message, action, confirmation)
     request_id = db.session.get_one(OperatorTurn, message.id).request_id
     replies.post_reply(context, reply, message.parent_id, request_id)
 
@@ -114,18 +114,20 @@ def _get_delivery_details(card: ActionCardSchema) -> tuple[object, ...]:
     return card.recipient, card.text, [attachment.file_id for attachment in card.attachments]
 
 
-def _finish_action(
+def finish_action(
     message: Message, action: OperatorAction, outcome: Confirmation | ToolError
 ) -> None:
     conversation = lock_message(message)
     card = ActionCardSchema.model_validate(action.card)
-    # The last step of a proposal is the one that runs on approval.
     if isinstance(outcome, ToolError):
-        card.steps[-1].state = StepState.FAILED
+        step_state = StepState.FAILED
         action.set_result(ActionResult.FAILED, outcome.reason, can_retry=outcome.can_retry)
     else:
-        card.steps[-1].state = StepState.DONE
+        step_state = StepState.DONE
         action.set_result(ActionResult.DONE)
         action.summary = outcome.summary
+    if action.decision == Decision.APPROVED:
+        # The last step of a proposal is the one that runs on approval.
+        card.steps[-1].state = step_state
     action.card_fields = card.model_dump(mode="json")
     record_message_change(conversation, message)

@@ -3,9 +3,13 @@ from sqlalchemy import Text, cast, func, select
 
 from outgate.database import get_utc_now
 from outgate.extensions import db
+from outgate.jobs.models import Job
+from outgate.jobs.queues import QueueName
+from outgate.jobs.service import MAX_JOB_ATTEMPTS, enqueue_due_jobs
 from outgate.messages.models import Message
 from outgate.operators.models import OperatorAction, OperatorTurn
 from outgate.operators.tasks import ERASURE_RETRY_DELAY
+from outgate.transaction import commit_transaction
 from tests.support.factories import create_dm
 from tests.support.jobs import run_pending_jobs
 from tests.support.operators import list_detention_amounts
@@ -30,6 +34,20 @@ def list_stored_copies(client):
 def send_proposal_request(client, text):
     request = client.send_request(text)
     [action] = client.list_replies()[-1]["operatorActions"]
+    return request, action
+
+
+def exhaust_action_job(action):
+    job = db.session.scalars(select(Job).filter_by(arguments={"action_id": action["id"]})).one()
+    job.attempt_count = MAX_JOB_ATTEMPTS
+    enqueue_due_jobs(QueueName.DEFAULT, due_at=job.next_enqueue_at)
+    commit_transaction()
+
+
+def create_exhausted_action(client, text):
+    request, action = send_proposal_request(client, text)
+    client.post_decision(action)
+    exhaust_action_job(action)
     return request, action
 
 
@@ -123,6 +141,14 @@ def test_waiting_approval_is_withdrawn(channel):
     assert channel.get_json("/loads/L1")["needsUserIds"] == []
 
 
+def test_withdrawn_action_has_the_reason_that_the_app_matches(channel):
+    request, action = send_proposal_request(channel, "@billing add detention")
+
+    channel.delete_message(request)
+
+    assert channel.get_updated_action(action)["failureReason"] == "The request was deleted."
+
+
 def test_withdrawn_action_cannot_be_approved(channel, ledger):
     request, action = send_proposal_request(channel, "@billing add detention")
     channel.delete_message(request)
@@ -166,6 +192,61 @@ def test_approved_action_finishes_before_its_text_is_erased(
 
     assert KEYWORD in recipient.list_replies()[-1]["body"]
     assert list_stored_copies(dm) == []
+
+
+def test_text_of_an_exhausted_action_is_erased(dm):
+    request, _ = create_exhausted_action(dm, TEAM_MESSAGE)
+
+    dm.delete_message(request)
+
+    assert list_stored_copies(dm) == []
+
+
+@pytest.mark.parametrize("text", [TEAM_MESSAGE, "add detention to 1001"])
+def test_erasing_an_exhausted_action_leaves_no_job(dm, text):
+    request, _ = create_exhausted_action(dm, text)
+
+    dm.delete_message(request)
+
+    assert db.session.scalars(select(Job.task_name)).all() == []
+
+
+def test_exhausted_action_fails_without_a_retry_once_its_text_is_erased(dm):
+    request, action = create_exhausted_action(dm, TEAM_MESSAGE)
+
+    dm.delete_message(request)
+
+    record = dm.get_updated_action(action)
+    assert (record["result"], record["isRunning"], record["canRetry"]) == ("failed", False, False)
+
+
+def test_exhausted_action_without_text_can_be_retried(channel, ledger):
+    request, action = create_exhausted_action(channel, "@billing add detention")
+    channel.delete_message(request)
+
+    channel.retry_action(action)
+
+    assert list_detention_amounts(ledger) == [17000]
+
+
+def test_exhausted_retry_before_approval_is_withdrawn(channel):
+    request, action = send_proposal_request(channel, "@billing send invoice")
+    channel.send_http_request("POST", f"/operator-actions/{action['id']}/retry")
+    exhaust_action_job(action)
+
+    channel.delete_message(request)
+
+    record = channel.get_updated_action(action)
+    assert (record["isRunning"], record["failureReason"]) == (False, "The request was deleted.")
+
+
+def test_exhausted_job_of_another_request_is_kept(dm):
+    request, _ = create_exhausted_action(dm, TEAM_MESSAGE)
+    _, other_action = create_exhausted_action(dm, "add detention to 1001")
+
+    dm.delete_message(request)
+
+    assert db.session.scalars(select(Job.arguments)).all() == [{"action_id": other_action["id"]}]
 
 
 def test_answer_without_the_requests_text_is_kept(dm):
