@@ -23,6 +23,8 @@ export interface DownloadRequest extends TransferOptions {
   url: string;
   /** Identifies the content across signed URLs. Ends with its extension: `<fileId>.pdf`. */
   cacheKey: string;
+  /** Returns the cache keys that must not be evicted. It is called after the transfer. */
+  listRetainedKeys?(): string[];
 }
 
 export type DownloadResult =

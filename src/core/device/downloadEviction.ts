@@ -9,20 +9,28 @@ export interface DownloadEntry {
   downloadedAtMs: number;
 }
 
-/** Returns the keys of the oldest entries over `MAX_DOWNLOAD_CACHE_BYTES` or `MAX_THUMBNAIL_COUNT`. */
-export function selectKeysToEvict(entries: DownloadEntry[]): string[] {
+/**
+ * Returns the keys of the oldest entries over `MAX_DOWNLOAD_CACHE_BYTES` or `MAX_THUMBNAIL_COUNT`.
+ * `retainedKeys` count toward both limits first, and are never returned.
+ */
+export function selectKeysToEvict(entries: DownloadEntry[], retainedKeys: string[] = []): string[] {
+  const retainedKeySet = new Set(retainedKeys);
   const newestFirst = [...entries].sort((a, b) => b.downloadedAtMs - a.downloadedAtMs);
-  const thumbnailKeys = newestFirst
+  const entriesByPriority = [
+    ...newestFirst.filter(({key}) => retainedKeySet.has(key)),
+    ...newestFirst.filter(({key}) => !retainedKeySet.has(key)),
+  ];
+  const thumbnailKeys = entriesByPriority
     .map(({key}) => key)
     .filter(key => key.endsWith(THUMBNAIL_KEY_SUFFIX));
-  const keysToEvict = new Set(thumbnailKeys.slice(MAX_THUMBNAIL_COUNT));
+  const keysOverLimit = new Set(thumbnailKeys.slice(MAX_THUMBNAIL_COUNT));
   let totalBytes = 0;
 
-  for (const entry of newestFirst) {
+  for (const entry of entriesByPriority) {
     totalBytes += entry.sizeBytes;
     if (totalBytes > MAX_DOWNLOAD_CACHE_BYTES) {
-      keysToEvict.add(entry.key);
+      keysOverLimit.add(entry.key);
     }
   }
-  return [...keysToEvict];
+  return [...keysOverLimit].filter(key => !retainedKeySet.has(key));
 }

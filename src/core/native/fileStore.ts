@@ -12,7 +12,7 @@ import {
 import {randomUUID} from 'expo-crypto';
 
 import {selectKeysToEvict} from '../device/downloadEviction';
-import type {FileStore} from '../device/FileStore';
+import type {DownloadRequest, FileStore} from '../device/FileStore';
 import {convertPathToUri, convertUriToPath} from './fileUris';
 import {downloadToPath, uploadFromPath} from './transfers';
 
@@ -41,14 +41,15 @@ async function prepareDestination(path: string): Promise<void> {
   await deletePath(path);
 }
 
-async function evictDownloads(): Promise<void> {
+async function evictDownloads({listRetainedKeys}: DownloadRequest): Promise<void> {
   const entries = (await readDir(DOWNLOAD_DIRECTORY)).map(({path, size, mtime}) => ({
     key: path,
     sizeBytes: size,
     downloadedAtMs: mtime?.getTime() ?? 0,
   }));
+  const retainedPaths = listRetainedKeys?.().map(getDownloadPath);
   // A concurrent download may evict the same file.
-  await Promise.allSettled(selectKeysToEvict(entries).map(deletePath));
+  await Promise.allSettled(selectKeysToEvict(entries, retainedPaths).map(deletePath));
 }
 
 /** Deletes the copies that the pickers and the photo resizer leave. Skips files in use. */
@@ -81,7 +82,7 @@ export const fileStore: FileStore = {
       await downloadToPath(partialPath, request);
       await prepareDestination(path);
       await moveFile(partialPath, path);
-      await evictDownloads();
+      await evictDownloads(request);
       return {status: 'downloaded', uri: convertPathToUri(path)};
     } catch {
       await deletePath(partialPath);

@@ -102,6 +102,18 @@ test('a download into a full cache evicts the oldest file', async () => {
   expect([...mockFiles.keys()]).toEqual(['/documents/downloads/f1.pdf']);
 });
 
+test('a download into a full cache keeps a retained file', async () => {
+  writeFile('/documents/downloads/visible.thumbnail.jpg', {mtime: new Date(0)});
+  writeFile('/documents/downloads/old.pdf', {size: MAX_DOWNLOAD_CACHE_BYTES, mtime: new Date(1)});
+
+  await fileStore.downloadFile({...DOWNLOAD, listRetainedKeys: () => ['visible.thumbnail.jpg']});
+
+  expect([...mockFiles.keys()]).toEqual([
+    '/documents/downloads/visible.thumbnail.jpg',
+    '/documents/downloads/f1.pdf',
+  ]);
+});
+
 test('clearing the downloads keeps the saved files', async () => {
   writeFile('/documents/saved/1.pdf');
   writeFile('/documents/downloads/2.pdf');

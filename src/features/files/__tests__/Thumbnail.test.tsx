@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createFakeServices} from '@dev/fakes/createFakeServices';
 import {buildFile} from '@dev/testing/builders';
@@ -7,6 +7,7 @@ import {renderWithProviders} from '@dev/testing/renderWithProviders';
 import {signedOut} from '@features/auth';
 
 import {Thumbnail} from '../components/Thumbnail';
+import {openFile} from '../services/downloads';
 
 const THUMBNAIL = <Thumbnail file={buildFile()} />;
 const DOWNLOAD_SOURCE = {uri: 'file:///downloads/file-1.thumbnail.jpg'};
@@ -23,6 +24,11 @@ function createServerOptions() {
 
 function findThumbnail() {
   return screen.findByTestId('thumbnail', {includeHiddenElements: true});
+}
+
+async function emitLoadError() {
+  const image = await findThumbnail();
+  await act(async () => fireEvent(image, 'error'));
 }
 
 test('the image loader gets a download, so that its own caches hold no copy', async () => {
@@ -70,6 +76,57 @@ test('a failed download starts again on reconnect', async () => {
   act(() => options.transport.setSocketReachable(true));
 
   expect(await findThumbnail()).toHaveProp('source', DOWNLOAD_SOURCE);
+});
+
+test('a thumbnail download retains every mounted thumbnail', async () => {
+  const options = createServerOptions();
+  options.services.fileStore.downloadUris.set('file-1.thumbnail.jpg', DOWNLOAD_SOURCE.uri);
+  const thumbnails = ['file-1', 'file-2'].map(id => <Thumbnail key={id} file={buildFile({id})} />);
+
+  await renderWithProviders(<>{thumbnails}</>, options);
+  await waitFor(() => expect(options.downloadFile).toHaveBeenCalled());
+
+  const [request] = options.downloadFile.mock.lastCall;
+  expect(request.listRetainedKeys()).toEqual(['file-1.thumbnail.jpg', 'file-2.thumbnail.jpg']);
+});
+
+test('opening a file retains a mounted thumbnail', async () => {
+  const options = createServerOptions();
+  options.transport.setHandler('GET /files/file-2', () =>
+    buildFile({id: 'file-2', viewUrl: 'https://outgate.test/view', viewMime: 'application/pdf'}),
+  );
+  const {store} = await renderWithProviders(THUMBNAIL, options);
+  await findThumbnail();
+
+  await act(() => store.dispatch(openFile('file-2')));
+
+  const [request] = options.downloadFile.mock.lastCall;
+  expect(request.cacheKey).toBe('file-2.pdf');
+  expect(request.listRetainedKeys()).toEqual(['file-1.thumbnail.jpg']);
+});
+
+test('a thumbnail whose file is missing is downloaded and loaded again', async () => {
+  const options = createServerOptions();
+  await renderWithProviders(THUMBNAIL, options);
+  const failedImage = await findThumbnail();
+  await options.services.fileStore.clearDownloads();
+
+  await emitLoadError();
+
+  await waitFor(() => expect(options.downloadFile).toHaveBeenCalledTimes(2));
+  expect(failedImage).not.toBeOnTheScreen();
+  expect(await findThumbnail()).toHaveProp('source', DOWNLOAD_SOURCE);
+});
+
+test('a second load error starts no download', async () => {
+  const options = createServerOptions();
+  jest.spyOn(options.services.fileStore, 'getDownloadUri').mockResolvedValue(null);
+  await renderWithProviders(THUMBNAIL, options);
+  await emitLoadError();
+
+  await emitLoadError();
+
+  expect(options.downloadFile).toHaveBeenCalledTimes(2);
 });
 
 test('a download that finishes after sign-out is deleted', async () => {

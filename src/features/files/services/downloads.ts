@@ -12,6 +12,7 @@ import {
   type OpenedFile,
 } from '../state/openedFilesSlice';
 import {getExtension} from './fileRules';
+import {selectThumbnailKeysInUse} from './thumbnails';
 
 /** `converting` is a HEIC photo whose JPEG preview is not ready. */
 export type FileContent =
@@ -53,7 +54,12 @@ function downloadContent(
       return {status: detail.previewState === 'pending' ? 'converting' : 'unreadable'};
     }
     const cacheKey = getCacheKey(detail);
-    const result = await fileStore.downloadFile({...options, url: detail.viewUrl, cacheKey});
+    const result = await fileStore.downloadFile({
+      ...options,
+      url: detail.viewUrl,
+      cacheKey,
+      listRetainedKeys: () => selectThumbnailKeysInUse(getState()),
+    });
     // The message was deleted, or the user signed out, during the download.
     if (!selectOpenedFile(getState(), detail.id)) {
       await fileStore.deleteDownload(cacheKey);
