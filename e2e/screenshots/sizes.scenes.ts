@@ -63,6 +63,12 @@ for (const {prefix, fontScale, viewport} of SIZES) {
     await getMessageRow(page, 'add detention').getByRole('button').click();
     await page.getByText('Needs your approval').waitFor();
     await captureSize(page, 'approval');
+
+    await page.getByRole('link', {name: 'DR-1012'}).click();
+    await clickButton(page, 'Ask operator');
+    await page.getByRole('radio', {name: 'Collections'}).click();
+    await page.getByLabel('Ask Collections').scrollIntoViewIfNeeded();
+    await captureSize(page, 'ask-operator');
   });
 
   test(`${prefix}: a driver’s screens`, async ({openApp}) => {

@@ -6,6 +6,7 @@ import {TextInput, View} from 'react-native';
 import {IconButton} from '@shared/components/IconButton';
 import {MIN_TOUCH_TARGET, RADIUS, SPACING, TYPOGRAPHY} from '@shared/constants/theme';
 import {createStylesHook} from '@shared/hooks/createStylesHook';
+import {useIsLargeText} from '@shared/hooks/useIsLargeText';
 import {useTheme} from '@shared/hooks/useTheme';
 
 interface OperatorRequestFieldProps {
@@ -31,12 +32,14 @@ export function OperatorRequestField({
 }: OperatorRequestFieldProps) {
   const styles = useStyles();
   const {colors, tones, isDark} = useTheme();
+  // With large text, the placeholder needs the icon's width.
+  const hasIcon = !useIsLargeText();
   const isEmpty = value.trim() === '';
   const canSubmit = !isEmpty && !isSubmitDisabled;
 
   return (
     <View style={styles.field}>
-      <Sparkles size={20} color={tones.operator.foreground} />
+      {hasIcon && <Sparkles size={20} color={tones.operator.foreground} />}
       <TextInput
         aria-label={label}
         placeholder={placeholder}
@@ -46,7 +49,7 @@ export function OperatorRequestField({
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={canSubmit ? () => onSubmit() : undefined}
-        style={styles.input}
+        style={[styles.input, hasIcon && styles.inputAfterIcon]}
       />
       {isEmpty && idleAction ? (
         idleAction
@@ -78,9 +81,10 @@ const useStyles = createStylesHook(({colors}) => ({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
-    paddingLeft: SPACING.sm,
+    paddingLeft: 0,
     paddingRight: 0,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
   },
+  inputAfterIcon: {paddingLeft: SPACING.sm},
 }));
