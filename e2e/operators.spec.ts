@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {clickButton} from './support/conversationActions';
 import {buildPdf, chooseFiles, createLoadChannel, getCard, openLoad} from './support/fileActions';
 import {expect, test} from './support/fixtures';
-import {getMessageRow, sendText} from './support/messagingActions';
+import {chooseMessageOption, getMessageRow, sendText} from './support/messagingActions';
 import {readStackUrls} from './support/stackUrls';
 
 async function openLoadChannel(page: Page) {
@@ -79,6 +79,20 @@ test('a proposal waits on the asker’s Home, and a teammate sees its outcome li
 
   await expect(getMessageRow(teammatePage, '$75.00')).toContainText('Rejected');
   await expect(askerPage.getByText('Waiting for your approval')).toHaveCount(0);
+});
+
+test('deleting a request shows its proposal as Withdrawn', async ({org, openApp}) => {
+  const request = 'Add a $75 lumper charge to 1001';
+  await org.createLoad();
+  const page = await openApp(org.billing);
+  await page.getByLabel('Ask the command assistant').fill(request);
+  await clickButton(page, 'Send request');
+  await expect(page.getByText('Needs your approval')).toBeVisible();
+
+  await chooseMessageOption(page, request, 'Delete');
+  await clickButton(page, 'Delete message');
+
+  await expect(getMessageRow(page, 'The request was deleted.')).toContainText('Withdrawn');
 });
 
 test('a suggestion on Home gets a report whose row opens the load', async ({org, openApp}) => {

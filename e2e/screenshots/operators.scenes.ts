@@ -6,7 +6,12 @@ import {rewriteListItems} from '../support/apiRoutes';
 import {disconnectNetwork} from '../support/appActions';
 import {clickButton, openConversationsTab} from '../support/conversationActions';
 import {buildPdf, createLoadChannel, getCard, uploadFile} from '../support/fileActions';
-import {getMessageRow, openConversation, sendText} from '../support/messagingActions';
+import {
+  chooseMessageOption,
+  getMessageRow,
+  openConversation,
+  sendText,
+} from '../support/messagingActions';
 import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
 
 async function openDetentionThread(page: Page): Promise<void> {
@@ -87,6 +92,20 @@ test('rejected, failed and offline cards', async ({org, connectUser, openApp}) =
   await expect(page.getByText('Needs your approval')).toBeVisible();
   await disconnectNetwork(page);
   await captureScene(page, 'operator-invoice-offline');
+});
+
+test('a withdrawn card', async ({org, openApp}) => {
+  const request = 'Add a $75 lumper charge to 1001';
+  await org.createLoad();
+  const page = await openApp(org.billing);
+  await page.getByLabel('Ask the command assistant').fill(request);
+  await clickButton(page, 'Send request');
+  await expect(page.getByText('Needs your approval')).toBeVisible();
+
+  await chooseMessageOption(page, request, 'Delete');
+  await clickButton(page, 'Delete message');
+  await expect(getMessageRow(page, 'Withdrawn')).toBeVisible();
+  await captureScene(page, 'operator-withdrawn');
 });
 
 test('working, overdue and answered requests', async ({org, connectUser, openApp}) => {

@@ -20,6 +20,8 @@ from outgate.search.index import index_message
 from outgate.voice.transcript_messages import replace_transcript_text
 
 ERASED_REPLY_BODY = "The request was deleted."
+# Stored in `failure_reason`. The app's actionStatus.ts matches it to show "Withdrawn".
+WITHDRAWN_REASON = "The request was deleted."
 
 
 class ActionRunningError(Exception):
@@ -91,4 +93,4 @@ def _erase_action(action: OperatorAction) -> None:
         action.summary = tool.label
         action.card_fields = {}
     if not _has_run(action):
-        action.set_result(ActionResult.FAILED, ERASED_REPLY_BODY)
+        action.set_result(ActionResult.FAILED, WITHDRAWN_REASON)

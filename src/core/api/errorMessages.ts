@@ -37,7 +37,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   message_deleted: 'That message was deleted.',
   nested_reply: 'A reply can’t have its own thread. Reply to the first message instead.',
 
-  action_already_decided: 'This was already approved or rejected.',
+  action_already_decided: 'This was already approved, rejected or withdrawn.',
   action_not_retryable: 'This can’t be tried again. Send the operator a new request.',
   requester_required: 'Only the person who asked can do this.',
 

@@ -10,6 +10,7 @@ const RETRY_ROUTE = 'POST /operator-actions/action/retry';
 
 const RUNNING = {decision: 'approved', isRunning: true};
 const FAILED = {result: 'failed', failureReason: 'The mail server didn’t answer.', canRetry: true};
+const WITHDRAWN = {result: 'failed', failureReason: 'The request was deleted.'};
 
 function getButton(name) {
   return screen.getByRole('button', {name});
@@ -34,12 +35,19 @@ test.each([
   ['Running', RUNNING],
   ['Done', {result: 'done', decision: 'approved'}],
   ['Rejected', {result: 'failed', decision: 'rejected'}],
+  ['Withdrawn', WITHDRAWN],
   ['Failed', {...FAILED, canRetry: false}],
 ])('the status %s has no buttons', async (label, fields) => {
   await renderActionCard(fields);
 
   expect(screen.getByText(label)).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
+});
+
+test('a rejected action stays Rejected after its request is deleted', async () => {
+  await renderActionCard({...WITHDRAWN, decision: 'rejected'});
+
+  expect(screen.getByText('Rejected')).toBeOnTheScreen();
 });
 
 test.each([

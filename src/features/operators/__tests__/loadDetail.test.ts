@@ -74,6 +74,14 @@ test('a load without actions says so', async () => {
   expect(screen.getByText('No actions yet')).toBeOnTheScreen();
 });
 
+test('the action of a deleted request is listed as Withdrawn', async () => {
+  const action = buildPostedAction({result: 'failed', failureReason: 'The request was deleted.'});
+
+  await renderLoadDetail({operatorActions: [action]});
+
+  expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
+});
+
 test('an action opens its card in its thread', async () => {
   const {navigation} = await renderLoadDetail({operatorActions: [buildPostedAction()]});
 

@@ -22,7 +22,7 @@ export const LOAD_STATUS_FILTERS = buildFilters('status', {
 export const ACTION_STATUS_FILTERS = buildFilters('status', {
   needs_approval: 'Needs approval',
   done: 'Done',
-  failed: 'Failed or rejected',
+  failed: 'Failed, rejected or withdrawn',
 });
 
 /** Lists the values that match `query`, for a filter whose values are not records. */
