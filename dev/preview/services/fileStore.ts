@@ -5,13 +5,13 @@ import {createBlobStore, type BlobStore} from './blobStore';
 import {readBlob} from './readBlob';
 import {sendRequest} from './sendRequest';
 
-async function evictDownloads(downloads: BlobStore): Promise<void> {
+async function evictDownloads(downloads: BlobStore, retainedKeys?: string[]): Promise<void> {
   const entries = (await downloads.listEntries()).map(([key, {blob, storedAtMs}]) => ({
     key,
     sizeBytes: blob.size,
     downloadedAtMs: storedAtMs,
   }));
-  await Promise.all(selectKeysToEvict(entries).map(downloads.deleteBlob));
+  await Promise.all(selectKeysToEvict(entries, retainedKeys).map(downloads.deleteBlob));
 }
 
 export function createFileStore(): FileStore {
@@ -43,14 +43,14 @@ export function createFileStore(): FileStore {
       }
     },
 
-    async downloadFile({cacheKey, ...request}) {
+    async downloadFile({cacheKey, listRetainedKeys, ...request}) {
       try {
         const {httpStatus, body} = await sendRequest(request);
         if (httpStatus !== 200) {
           return {status: 'failed'};
         }
         const uri = await downloads.putBlob(cacheKey, body);
-        await evictDownloads(downloads);
+        await evictDownloads(downloads, listRetainedKeys?.());
         return {status: 'downloaded', uri};
       } catch {
         return {status: request.signal?.aborted ? 'cancelled' : 'failed'};

@@ -16,7 +16,12 @@ from tests.support.factories import (
     create_user,
     get_operator,
 )
-from tests.support.search import create_indexed_action, create_indexed_file, list_record_ids
+from tests.support.search import (
+    SearchClient,
+    create_indexed_action,
+    create_indexed_file,
+    list_record_ids,
+)
 
 
 @pytest.mark.parametrize(
@@ -190,11 +195,11 @@ def test_date_is_parsed_as_people_type_it(value, expected):
 @pytest.mark.parametrize(
     "query", ["after:3/1 before:3/31", "before:4/1 after:12/31", "after:monday before:friday"]
 )
-def test_range_without_a_year_can_end_in_the_future(search, channel, user, query):
+def test_range_without_a_year_can_end_in_the_future(client, channel, user, query):
     with time_machine.travel(datetime(2025, 3, 12, 15, tzinfo=UTC)):
         message = create_message(channel, user)
 
-        assert search.list_ids(query) == list_record_ids(message)
+        assert SearchClient(client, user).list_ids(query) == list_record_ids(message)
 
 
 @pytest.mark.parametrize("name", FilterName)

@@ -24,10 +24,11 @@ const NEGATIVE_TEMPERATURE = /^-\d{1,2}(\.\d)?°?[fc]?[.,]?$/i;
 function listTokens(text: string) {
   return Array.from(text.replace(/[“”„«»]/g, '"').matchAll(TOKEN_PATTERN), match => {
     const [token, minusSign, name, value = ''] = match;
+    const isTemperature = NEGATIVE_TEMPERATURE.test(token);
     return {
       name: name?.toLowerCase() as FilterName | undefined,
-      value: value.replace(/^"|"$/g, '').trim(),
-      isNegated: minusSign !== '' && !NEGATIVE_TEMPERATURE.test(token),
+      value: isTemperature ? token : value.replace(/^"|"$/g, '').trim(),
+      isNegated: minusSign !== '' && !isTemperature,
       isOpen: match.index + token.length === text.length && !/^".*"$/.test(value),
       startIndex: match.index,
     };
