@@ -3,9 +3,8 @@
 from collections.abc import Iterator
 from typing import Any
 
-from sqlalchemy import Row
-
 from outgate.conversations.access import Reader
+from outgate.database import list_row_dicts
 from outgate.extensions import db
 from outgate.loads.summaries import list_load_summaries
 from outgate.search import sources
@@ -18,7 +17,7 @@ from outgate.search.schemas import HighlightedTextSchema, SearchResultSchema
 
 DETAIL_SEPARATOR = " · "
 
-SourceRow = Row[*tuple[Any, ...]]
+SourceRow = dict[str, Any]
 
 
 def build_results(
@@ -36,25 +35,25 @@ def build_results(
             SearchType.ACTIONS: (sources.SELECT_ACTIONS, _build_action_result),
         }[search_type]
         rows = db.session.execute(statement, {"source_ids": source_ids, "reader_id": reader.id})
-        results = (build_result(row, plan) for row in rows.all())
+        results = (build_result(row, plan) for row in list_row_dicts(rows))
     return sorted(results, key=lambda result: source_ids.index(result.id))
 
 
 def _build_message_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
     return SearchResultSchema(
-        id=str(row.message_id),
+        id=str(row["message_id"]),
         type=SearchType.MESSAGES,
-        title=HighlightedTextSchema(text=row.author_name, highlights=[]),
-        snippet=build_snippet(row.body, plan.highlight_patterns),
-        occurred_at=row.created_at,
-        load_id=row.load_id,
-        load_reference=row.load_reference,
+        title=HighlightedTextSchema(text=row["author_name"], highlights=[]),
+        snippet=build_snippet(row["body"], plan.highlight_patterns),
+        occurred_at=row["created_at"],
+        load_id=row["load_id"],
+        load_reference=row["load_reference"],
         source=row,
     )
 
 
 def _build_file_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
-    file = row.FileRecord
+    file = row["FileRecord"]
     page_number, snippet = find_page_snippet(file.pages, plan)
     return SearchResultSchema(
         id=str(file.id),
@@ -64,21 +63,21 @@ def _build_file_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
         page_number=page_number,
         occurred_at=file.created_at,
         load_id=file.load_id,
-        load_reference=row.load_reference,
+        load_reference=row["load_reference"],
         source=row,
         file=file,
     )
 
 
 def _build_action_result(row: SourceRow, plan: QueryPlan) -> SearchResultSchema:
-    action = row.OperatorAction
+    action = row["OperatorAction"]
     return SearchResultSchema(
         id=str(action.id),
         type=SearchType.ACTIONS,
         title=highlight_text(action.summary, plan.highlight_patterns),
         occurred_at=action.created_at,
         load_id=action.load_id,
-        load_reference=row.load_reference,
+        load_reference=row["load_reference"],
         source=row,
         action=action,
     )
