@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from outgate.accounts.authentication import current_user
-from outgate.alerts import customer_emails, escalations, listing, user_state
+from outgate.alerts import customer_emails, escalations, listing, switches, user_state
 from outgate.alerts.schemas import (
     AlertListQuery,
     AlertPageSchema,
@@ -48,7 +48,7 @@ def mark_all_alerts_read() -> str:
 @blueprint.output(NotificationSwitchesSchema)
 def get_notification_switches() -> NotificationSwitchesSchema:
     """Return the kinds of push that the current user has turned off."""
-    return user_state.get_switches(current_user)
+    return switches.get_switches(current_user)
 
 
 @blueprint.put("/notification-switches")
@@ -56,7 +56,7 @@ def get_notification_switches() -> NotificationSwitchesSchema:
 @blueprint.output(NotificationSwitchesSchema)
 def set_notification_switch(body: NotificationSwitchRequest) -> NotificationSwitchesSchema:
     """Turn one kind of push on or off. Escalations have no switch."""
-    return user_state.set_switch(current_user, body)
+    return switches.set_switch(current_user, body)
 
 
 @blueprint.post("/messages/<uuid:message_id>/escalation/acknowledge")

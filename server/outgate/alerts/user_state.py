@@ -1,17 +1,14 @@
-"""A user's read alerts and global notification switches."""
+"""Marks alerts read."""
 
 from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, update
 
-from outgate.alerts.models import Alert, SilencedKind
+from outgate.alerts.models import Alert
 from outgate.alerts.schemas import (
     AlertsReadSchema,
-    NotificationSwitchesSchema,
-    NotificationSwitchRequest,
 )
 from outgate.conversations.access import Reader
 from outgate.extensions import db
@@ -46,17 +43,3 @@ def mark_matching_alerts_read(*conditions: ColumnElement[bool]) -> None:
         alert_ids_by_user_id[user_id].append(alert_id)
     for user_id, alert_ids in alert_ids_by_user_id.items():
         publish_event("alert:read", AlertsReadSchema(alert_ids=alert_ids), [get_user_room(user_id)])
-
-
-def get_switches(user: Reader) -> NotificationSwitchesSchema:
-    kinds = db.session.scalars(select(SilencedKind.kind).where(SilencedKind.user_id == user.id))
-    return NotificationSwitchesSchema(silenced_kinds=sorted(kinds))
-
-
-def set_switch(user: Reader, request: NotificationSwitchRequest) -> NotificationSwitchesSchema:
-    key = {"user_id": user.id, "kind": request.kind}
-    if request.enabled:
-        db.session.execute(delete(SilencedKind).filter_by(**key))
-    else:
-        db.session.execute(insert(SilencedKind).values(key).on_conflict_do_nothing())
-    return get_switches(user)
