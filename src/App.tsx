@@ -18,7 +18,7 @@ interface AppProps {
 }
 
 export function App({services, transport}: AppProps) {
-  const {hasFailedRead, hasFailedWrite, wrapStorage, recover} = useStorageRecovery();
+  const {hasFailedRead, hasFailedWrite, wrapStorage, recoverStorage} = useStorageRecovery();
   const [{store, persistor}] = useState(() => {
     const storage = wrapStorage(services.storage);
     const secureStorage = wrapStorage(services.secureStorage);
@@ -31,7 +31,7 @@ export function App({services, transport}: AppProps) {
   return (
     <AppProviders services={services} store={store}>
       <AppNavigation
-        fallback={hasFailedRead ? <StorageFailureScreen onRecover={recover} /> : null}
+        fallback={hasFailedRead ? <StorageFailureScreen onRecover={recoverStorage} /> : null}
       />
       {hasFailedWrite && <StorageWriteWarning />}
     </AppProviders>

@@ -7,7 +7,7 @@ export type RecoveryAction = 'retry' | 'discard';
 type ResumeRead = (action: RecoveryAction) => void;
 
 /**
- * Suspends each failed storage read until `recover` is called. If the read rejected instead,
+ * Suspends each failed storage read until `recoverStorage` is called. If the read rejected instead,
  * redux-persist would overwrite the unread entry with its slice's initial state.
  * A failed write only sets `hasFailedWrite`, because the slice's next change writes it again.
  */
@@ -35,10 +35,10 @@ export function useStorageRecovery() {
     return {...storage, getItem, setItem};
   }
 
-  function recover(action: RecoveryAction): void {
+  function recoverStorage(action: RecoveryAction): void {
     setSuspendedReads(reads => reads.slice(suspendedReads.length));
     suspendedReads.forEach(resumeRead => resumeRead(action));
   }
 
-  return {hasFailedRead: suspendedReads.length > 0, hasFailedWrite, wrapStorage, recover};
+  return {hasFailedRead: suspendedReads.length > 0, hasFailedWrite, wrapStorage, recoverStorage};
 }

@@ -5,17 +5,17 @@ export function createPressChannel(): Emitter<string> {
   let activeListener: ((deepLinkUrl: string) => void) | null = null;
   let bufferedUrl: string | null = null;
 
-  function emit(deepLinkUrl: string): void {
+  function emitPress(deepLinkUrl: string): void {
     bufferedUrl = activeListener ? null : deepLinkUrl;
     activeListener?.(deepLinkUrl);
   }
 
   return {
-    emit,
+    emit: emitPress,
     subscribe(listener) {
       activeListener = listener;
       if (bufferedUrl) {
-        emit(bufferedUrl);
+        emitPress(bufferedUrl);
       }
       return () => {
         if (activeListener === listener) {

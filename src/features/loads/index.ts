@@ -19,7 +19,7 @@ export {isOpen} from './services/deadlines';
 export {findLoadIdentifiers, type TextRange} from './services/identifiers';
 export {registerLoadListeners} from './services/loadListeners';
 export {syncLoads} from './services/loadSync';
-export {loadDetailsReducer, selectLoadDetail} from './state/loadDetailsSlice';
+export {loadDetailsReducer} from './state/loadDetailsSlice';
 export {selectLoadIndex} from './state/loadIndexSelector';
 export {
   loadsReducer,

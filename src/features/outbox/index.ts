@@ -23,7 +23,6 @@ export {
   OUTBOX_PERSISTENCE,
   outboxReducer,
   selectDestinationItems,
-  selectFailedCount,
   selectOutboxItems,
   selectUnsentCount,
   selectUploadProgress,

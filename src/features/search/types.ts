@@ -43,5 +43,5 @@ export interface SearchResults {
   correctedQuery?: string | null;
   error?: unknown;
   nextPage?: {isLoading: boolean; hasError: boolean; fetch: () => void};
-  refresh: () => unknown;
+  refreshResults: () => unknown;
 }

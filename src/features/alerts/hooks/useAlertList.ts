@@ -21,7 +21,7 @@ const pagedApi = api.enhanceEndpoints({addTagTypes: ['AlertPages']}).injectEndpo
   }),
 });
 
-/** Returns the server's pages, unread alerts first. The cached alerts stand in until they load. */
+/** Returns the server's pages, or the cached alerts until those load. Unread alerts are first. */
 export function useAlertList(kind: AlertKind | undefined) {
   const dispatch = useAppDispatch();
   const latestPage = useAppSelector(selectLatestPage);

@@ -7,12 +7,12 @@ import {selectConversation} from '@features/conversations';
 import {
   selectAreLoadsFetched,
   selectLoad,
-  selectLoadDetail,
   selectLoadIndex,
   selectLoadsByFilter,
   syncLoads,
 } from '..';
 import {refreshLoadDetail} from '../services/loadSync';
+import {selectLoadDetail} from '../state/loadDetailsSlice';
 import {createLoadServer} from './createLoadServer';
 
 const LOAD_CHANNEL = {linkType: 'load', linkId: 'L1001'};

@@ -5,13 +5,7 @@ import {createTestStore, measureStoredBytes, waitForState} from '@dev/testing/cr
 import {sessionStarted, signedOut} from '@features/auth';
 import {syncConversations} from '@features/conversations';
 
-import {
-  itemRetried,
-  queueMessage,
-  selectFailedCount,
-  selectOutboxItems,
-  storedMessagesFetched,
-} from '..';
+import {itemRetried, queueMessage, selectOutboxItems, storedMessagesFetched} from '..';
 import {ACK_TIMEOUT_MS} from '../services/sendSteps';
 
 const CHANNEL = {target: {conversationId: 'dispatch'}, parentId: null};
@@ -203,7 +197,7 @@ describe('a load target', () => {
     );
 
     outbox.queueText('Arrived', LOAD_CHANNEL);
-    await waitForState(outbox.store, state => selectFailedCount(state, 'load:L1') === 1);
+    await waitForState(outbox.store, state => selectOutboxItems(state)[0].sendState === 'failed');
 
     expect(outbox.listItems()).toMatchObject([{errorCode: 'not_found'}]);
   });

@@ -141,10 +141,6 @@ const outboxSlice = createSlice({
       state.items.filter(item => getDestinationKey(item) === getDestinationKey(destination)),
     selectUploadProgress: (state, clientId: string) => state.uploadProgress[clientId],
     selectUnsentCount: state => state.items.length,
-    selectFailedCount: (state, conversationId: string) =>
-      state.items.filter(
-        item => item.sendState === 'failed' && getTargetKey(item.target) === conversationId,
-      ).length,
   },
 });
 
@@ -164,7 +160,6 @@ export const {
 
 export const {
   selectDestinationItems,
-  selectFailedCount,
   selectOutboxItem,
   selectOutboxItems,
   selectUnsentCount,

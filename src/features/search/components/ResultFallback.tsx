@@ -31,7 +31,7 @@ function isUnfinishedDate(filter?: QueryFilter): boolean {
 /** The loading, error and no-results states of the result list. */
 export function ResultFallback({
   form,
-  results: {items, counts, error, refresh},
+  results: {items, counts, error, refreshResults},
 }: ResultFallbackProps) {
   const {type: selectedType, filters} = form.criteria;
 
@@ -45,7 +45,7 @@ export function ResultFallback({
       <ErrorNotice
         title="Search didn’t finish"
         message={getErrorMessage(error)}
-        onRetry={refresh}
+        onRetry={refreshResults}
       />
     );
   }

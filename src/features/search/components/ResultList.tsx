@@ -54,7 +54,7 @@ function ResultListHeader({form, results: {items, nameMatches, correctedQuery}}:
 export function ResultList({form, results}: ResultListProps) {
   const listRef = useRef<FlatList<SearchResult>>(null);
   const contentPadding = useContentPadding();
-  const refreshControl = usePullToRefresh(results.refresh);
+  const refreshControl = usePullToRefresh(results.refreshResults);
   const openResult = useOpenResult();
   const {items, nextPage} = results;
 

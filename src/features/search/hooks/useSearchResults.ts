@@ -19,5 +19,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
     usesCache ? searchCachedRecordsMemoized(state, criteria) : undefined,
   );
 
-  return cachedResults ? {...cachedResults, refresh: serverResults.refresh} : serverResults;
+  return cachedResults
+    ? {...cachedResults, refreshResults: serverResults.refreshResults}
+    : serverResults;
 }

@@ -47,7 +47,7 @@ export function useServerSearch(criteria: SearchCriteria): SearchResults & {isCu
   const counts = useRetainedValue(countQuery.currentData, params && countQuery.isError);
   const nameMatches = useRetainedValue(nameQuery.currentData, hasNameMatches && !nameQuery.isError);
 
-  function refresh() {
+  function refreshResults() {
     const startedQueries = [pageQuery, countQuery, nameQuery].filter(
       query => !query.isUninitialized,
     );
@@ -55,7 +55,7 @@ export function useServerSearch(criteria: SearchCriteria): SearchResults & {isCu
   }
 
   // A result may have been edited or deleted on the screen that it opened.
-  useEffect(() => navigation.addListener('focus', refresh));
+  useEffect(() => navigation.addListener('focus', refreshResults));
 
   return {
     items,
@@ -72,6 +72,6 @@ export function useServerSearch(criteria: SearchCriteria): SearchResults & {isCu
             fetch: pageQuery.fetchNextPage,
           }
         : undefined,
-    refresh,
+    refreshResults,
   };
 }
