@@ -46,6 +46,7 @@ class ErrorCode(StrEnum):
 
     ASSIGNEE_INVALID = auto()
     EMAIL_NOT_EDITABLE = auto()
+    ESCALATION_RECIPIENT_REQUIRED = auto()
 
     FILE_ALREADY_ATTACHED = auto()
     FILE_EMPTY = auto()

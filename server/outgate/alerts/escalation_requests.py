@@ -1,6 +1,6 @@
 """Validates the escalation that a new message carries."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select
 
 from outgate.accounts.models import User
 from outgate.alerts.message_schemas import EscalationRequest
@@ -16,6 +16,8 @@ def attach_escalation(
     conversation: Conversation, message: Message, request: EscalationRequest
 ) -> None:
     """Make an unsaved message an escalation. It inherits the escalated message's load."""
+    if not conversation.is_public:
+        _require_other_reader(conversation, message.author_id)
     if request.assignee_id:
         _require_active_reader(conversation, request.assignee_id)
     message.escalation = Escalation(assignee_id=request.assignee_id)
@@ -28,12 +30,24 @@ def attach_escalation(
         message.load_id = message.load_id or source.load_id
 
 
+def _require_other_reader(conversation: Conversation, author_id: str) -> None:
+    if not _has_active_reader(conversation, User.id != author_id):
+        raise InvalidRequestError(
+            ErrorCode.ESCALATION_RECIPIENT_REQUIRED,
+            f"author_id={author_id} is the only active reader of conversation_id={conversation.id}",
+        )
+
+
 def _require_active_reader(conversation: Conversation, user_id: str) -> None:
-    is_reader = exists().where(
-        User.id == user_id, User.active, Conversation.id == conversation.id, is_readable_by(User)
-    )
-    if not db.session.scalar(select(is_reader)):
+    if not _has_active_reader(conversation, User.id == user_id):
         raise InvalidRequestError(
             ErrorCode.ASSIGNEE_INVALID,
             f"assignee_id={user_id} is not an active reader of conversation_id={conversation.id}",
         )
+
+
+def _has_active_reader(conversation: Conversation, condition: ColumnElement[bool]) -> bool:
+    has_reader = exists().where(
+        condition, User.active, Conversation.id == conversation.id, is_readable_by(User)
+    )
+    return db.session.scalars(select(has_reader)).one()

@@ -19,7 +19,14 @@ from tests.support.alerts import (
     list_alerts,
     post_json,
 )
-from tests.support.factories import create_channel, create_load, create_user, save_record
+from tests.support.factories import (
+    create_channel,
+    create_dm,
+    create_load,
+    create_user,
+    get_operator,
+    save_record,
+)
 from tests.support.jobs import run_pending_jobs
 
 
@@ -192,3 +199,22 @@ def test_escalation_resolved_before_its_job_alerts_nobody(client, load_channel, 
     run_pending_jobs()
 
     assert get_unread_count(client, user) == 0
+
+
+def test_escalation_is_refused_in_an_operator_dm(connect_socket, org, user):
+    conversation = create_dm(user, get_operator(org, "billing"))
+
+    ack = connect_socket(user).send_message(conversation, escalation={})
+
+    assert ack["error"]["code"] == "escalation_recipient_required"
+
+
+def test_escalation_is_refused_when_the_other_members_are_inactive(
+    connect_socket, private_channel, user, driver
+):
+    driver.active = False
+    save_record(driver)
+
+    ack = connect_socket(user).send_message(private_channel, escalation={})
+
+    assert ack["error"]["code"] == "escalation_recipient_required"

@@ -29,7 +29,7 @@ def test_open_escalations_come_first_and_resolved_ones_are_omitted(client, user)
 
 
 def test_private_escalation_is_hidden_from_a_non_member(client, org, user):
-    deliver_escalation(create_channel(user, visibility="private"), user)
+    deliver_escalation(create_channel(user, [create_user(org)], visibility="private"), user)
 
     assert list_reasons(client, create_user(org, role=Role.ADMIN)) == []
 
