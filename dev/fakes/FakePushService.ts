@@ -44,6 +44,7 @@ export class FakePushService implements PushService {
       deepLinkUrl: 'outgate://alerts',
       kind,
       conversationId: null,
+      isOperatorAnswer: false,
       userId: jwtDecode<{sub: string}>(this.token).sub,
     });
   }

@@ -7,6 +7,7 @@ export function buildPushMessage(overrides: Partial<PushMessage> = {}): PushMess
     deepLinkUrl: 'outgate://conversations/c1',
     kind: 'message',
     conversationId: 'c1',
+    isOperatorAnswer: false,
     userId: 'u1',
     ...overrides,
   };

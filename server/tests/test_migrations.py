@@ -23,10 +23,22 @@ INSERT_REVISION_0001_ROWS = """
     SELECT id, 'U1', 5 FROM conversations
 """
 
+INSERT_REVISION_0002_THREAD = """
+    INSERT INTO messages (
+        id, parent_id, conversation_id, author_id, author_kind, client_id, body, mention_ids,
+        sequence, revision, reply_count, created_at, deleted
+    )
+    SELECT md5(body)::uuid, md5(parent_body)::uuid, id, 'U1', 'user', body, body, '{}',
+        sequence, sequence, reply_count, now(), false
+    FROM conversations, (
+        VALUES ('Where do I drop?', NULL, 1, 1), ('Door 12', 'Where do I drop?', 2, 0)
+    ) AS thread (body, parent_body, sequence, reply_count)
+"""
 
-def read_tables(engine):
+
+def read_tables(engine, table_names=TABLE_NAMES):
     with engine.connect() as connection:
-        return [connection.execute(text(f"TABLE {name}")).one() for name in TABLE_NAMES]
+        return [connection.execute(text(f"TABLE {name}")).all() for name in table_names]
 
 
 def test_upgrade_keeps_the_rows_of_revision_0001():
@@ -40,3 +52,19 @@ def test_upgrade_keeps_the_rows_of_revision_0001():
         run_alembic(database_url, "upgrade", "head")
 
         assert read_tables(engine) == expected_rows
+
+
+def test_upgrade_keeps_a_thread_of_revision_0002_and_leaves_it_read():
+    table_names = [*TABLE_NAMES, "messages"]
+    with open_temporary_database() as database_url:
+        engine = create_engine(database_url, poolclass=NullPool)
+        run_alembic(database_url, "downgrade", "0002")
+        with engine.begin() as connection:
+            connection.execute(text(INSERT_REVISION_0001_ROWS))
+            connection.execute(text(INSERT_REVISION_0002_THREAD))
+        expected_rows = read_tables(engine, table_names)
+
+        run_alembic(database_url, "upgrade", "head")
+
+        assert read_tables(engine, table_names) == expected_rows
+        assert read_tables(engine, ["thread_positions"]) == [[]]

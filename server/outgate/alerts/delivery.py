@@ -29,6 +29,7 @@ def publish_pushes(kind: PushKind, notice: Notice, recipients: Sequence[Candidat
         deep_link_url=notice.deep_link_url,
         kind=kind,
         conversation_id=notice.message.conversation_id if notice.message else None,
+        is_operator_answer=notice.is_operator_answer,
     )
     publish_event("push:message", push_message, map(get_user_room, user_ids))
     return user_ids

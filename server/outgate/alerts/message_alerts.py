@@ -12,6 +12,7 @@ from outgate.alerts.escalation_alerts import announce_escalation
 from outgate.alerts.models import AlertKind, PushKind
 from outgate.alerts.notices import build_message_notice
 from outgate.alerts.rules import AlertEvent, Candidate, select_recipients
+from outgate.alerts.threads import record_reply
 from outgate.conversations.models import Conversation
 from outgate.extensions import db
 from outgate.messages.access import LAZY_COLLECTIONS
@@ -61,13 +62,16 @@ def notify_message(message_id: UUID) -> None:
         recipients = list_recipients(PushKind.ESCALATION, [assignee_id] if assignee_id else [])
         announce_escalation(message, notice, recipients)
         deliver_alerts(AlertKind.MENTION, notice, mentioned_users)
-        return
+    else:
+        pushed_ids = deliver_alerts(AlertKind.MENTION, notice, mentioned_users)
+        recipients = list_recipients(PushKind.MESSAGE, participant_ids)
+        # A push travels over the socket, and most members of a large channel have none open.
+        reachable = [user for user in recipients if user.is_connected and user.id not in pushed_ids]
+        publish_pushes(PushKind.MESSAGE, notice, reachable)
 
-    pushed_ids = deliver_alerts(AlertKind.MENTION, notice, mentioned_users)
-    recipients = list_recipients(PushKind.MESSAGE, participant_ids)
-    # A push travels over the socket, and most members of a large channel have none open.
-    reachable = [user for user in recipients if user.is_connected and user.id not in pushed_ids]
-    publish_pushes(PushKind.MESSAGE, notice, reachable)
+    if message.parent_id:
+        participants = list_recipients(PushKind.MESSAGE, participant_ids)
+        record_reply(message.parent_id, message, [*participants, *mentioned_users])
 
 
 def _list_thread_participant_ids(message: Message) -> Sequence[str]:

@@ -69,6 +69,32 @@ class Alert(Model):
     created_at: Mapped[CreatedAt]
 
 
+class ThreadPosition(Model):
+    """A user's read position in a thread. Without a row, the thread is read."""
+
+    __tablename__ = "thread_positions"
+    __table_args__ = (
+        Index(
+            "ix_thread_positions_unread",
+            "user_id",
+            "last_reply_at",
+            postgresql_where=text("last_reply_sequence > last_read_sequence"),
+        ),
+    )
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    parent_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), primary_key=True)
+    last_read_sequence: Mapped[int]
+    # The range of replies that the user was a recipient of. None until there is one.
+    first_reply_sequence: Mapped[int | None]
+    last_reply_sequence: Mapped[int | None]
+    last_reply_at: Mapped[datetime | None]
+
+    @property
+    def has_unread(self) -> bool:
+        return (self.last_reply_sequence or 0) > self.last_read_sequence
+
+
 class SilencedKind(Model):
     """A global notification switch that a user has turned off."""
 

@@ -3,6 +3,8 @@
 from dataclasses import dataclass, replace
 from datetime import datetime
 
+from sqlalchemy import select
+
 from outgate.accounts.models import User
 from outgate.alerts.links import build_load_link, build_message_link
 from outgate.alerts.listing import MAX_PREVIEW_LENGTH
@@ -34,6 +36,7 @@ class Notice:
     occurred_at: datetime
     message: Message | None = None
     load_id: str | None = None
+    is_operator_answer: bool = False
 
 
 def build_load_notice(load: Load, reason: LoadAlertReason, occurrence_key: str) -> Notice:
@@ -58,6 +61,7 @@ def build_message_notice(conversation: Conversation, message: Message) -> Notice
         deep_link_url=build_message_link(message.conversation_id, message.parent_id, message.id),
         occurred_at=message.created_at,
         message=message,
+        is_operator_answer=_is_operator_answer(message),
     )
 
 
@@ -82,6 +86,13 @@ def _build_message_title(conversation: Conversation, message: Message) -> str:
     if message.escalation:
         return f"{author_name} escalated{location or ' a message'}"
     return f"{author_name} replied{location}" if message.parent_id else f"{author_name}{location}"
+
+
+def _is_operator_answer(message: Message) -> bool:
+    if message.parent_id is None or message.author_kind != AuthorKind.OPERATOR:
+        return False
+    statement = select(Message.mention_ids).where(Message.id == message.parent_id)
+    return message.author_id in db.session.scalars(statement).one()
 
 
 def _get_author_name(message: Message) -> str:

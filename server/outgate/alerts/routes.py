@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from outgate.accounts.authentication import current_user
-from outgate.alerts import customer_emails, escalations, listing, switches, user_state
+from outgate.alerts import customer_emails, escalations, listing, switches, threads, user_state
 from outgate.alerts.schemas import (
     AlertListQuery,
     AlertPageSchema,
@@ -12,6 +12,7 @@ from outgate.alerts.schemas import (
     EmailBodySchema,
     NotificationSwitchesSchema,
     NotificationSwitchRequest,
+    ThreadReadRequest,
 )
 from outgate.messages.schemas import MessageSchema
 from outgate.schemas import NO_CONTENT
@@ -31,8 +32,8 @@ def list_alerts(query: AlertListQuery) -> AlertPageSchema:
 @blueprint.input(AlertReadRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
 def mark_alerts_read(body: AlertReadRequest) -> str:
-    """Mark some of the current user's alerts read."""
-    user_state.mark_alerts_read(current_user, body.alert_ids)
+    """Mark some of the current user's alerts read, by id or by source."""
+    user_state.mark_alerts_read(current_user, body)
     return NO_CONTENT
 
 
@@ -41,6 +42,15 @@ def mark_alerts_read(body: AlertReadRequest) -> str:
 def mark_all_alerts_read() -> str:
     """Mark all of the current user's alerts read."""
     user_state.mark_all_alerts_read(current_user)
+    return NO_CONTENT
+
+
+@blueprint.put("/messages/<uuid:message_id>/read-position")
+@blueprint.input(ThreadReadRequest, arg_name="body")
+@blueprint.output(EmptySchema, status_code=204)
+def mark_thread_read(message_id: UUID, body: ThreadReadRequest) -> str:
+    """Advance the current user's read position in a message's thread."""
+    threads.mark_thread_read(current_user, message_id, body.sequence)
     return NO_CONTENT
 
 

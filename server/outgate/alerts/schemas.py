@@ -2,14 +2,15 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from outgate.alerts.models import AlertKind, EscalationState, PushKind
 from outgate.messages.schemas import MessageBody
 from outgate.paging import Page, PageSizeQuery
-from outgate.schemas import Identifier, InputSchema, OutputSchema
+from outgate.schemas import Identifier, InputSchema, OutputSchema, Revision
 
 MAX_READ_COUNT = 500
+MAX_SOURCE_COUNT = 50
 
 
 class AlertListQuery(PageSizeQuery):
@@ -19,8 +20,18 @@ class AlertListQuery(PageSizeQuery):
     unread_only: bool = False
 
 
+class SourceReadRequest(InputSchema):
+    source_id: Identifier = Field(description="A conversation's, thread parent's or load's id")
+    created_until: AwareDatetime = Field(description="Later alerts stay unread")
+
+
 class AlertReadRequest(InputSchema):
     alert_ids: list[UUID] = Field(max_length=MAX_READ_COUNT)
+    sources: list[SourceReadRequest] = Field(default=[], max_length=MAX_SOURCE_COUNT)
+
+
+class ThreadReadRequest(InputSchema):
+    sequence: Revision
 
 
 class NotificationSwitchRequest(InputSchema):
@@ -58,12 +69,23 @@ class AlertsReadSchema(OutputSchema):
     alert_ids: list[UUID]
 
 
+class ThreadChangeSchema(OutputSchema):
+    """The user's unread replies in a thread have changed."""
+
+    conversation_id: UUID
+    parent_id: UUID
+    has_unread: bool
+
+
 class PushMessageSchema(OutputSchema):
     title: str
     body: str
     deep_link_url: str
     kind: PushKind
     conversation_id: UUID | None
+    is_operator_answer: bool = Field(
+        description="Whether it is a reply by an operator that the thread's parent mentions"
+    )
 
 
 class NotificationSwitchesSchema(OutputSchema):

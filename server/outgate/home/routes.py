@@ -10,5 +10,5 @@ blueprint = APIBlueprint("home", __name__)
 @blueprint.get("/home")
 @blueprint.output(HomeSchema)
 def get_home() -> HomeSchema:
-    """Return the current user's load counts and unresolved escalations."""
+    """Return the current user's load counts, unresolved escalations and unread threads."""
     return service.get_home(current_user)

@@ -13,6 +13,7 @@ from outgate.conversations.access import ReaderParameters, bind_reader, is_reada
 from outgate.conversations.models import Conversation
 from outgate.extensions import db
 from outgate.home.schemas import HomeSchema
+from outgate.home.unread_threads import list_unread_threads
 from outgate.loads.models import Load
 from outgate.loads.predicates import is_at_risk, is_stuck, needs_attention, needs_user
 from outgate.messages.models import Message
@@ -31,7 +32,9 @@ def get_home(user: User) -> HomeSchema:
     counts = db.session.execute(_SELECT_COUNTS, parameters).one()
     statement = _select_unresolved_escalations(is_driver=user.role == Role.DRIVER)
     escalations = db.session.execute(statement, parameters).all()
-    return HomeSchema(**counts._asdict(), escalations=escalations)
+    return HomeSchema(
+        **counts._asdict(), escalations=escalations, unread_threads=list_unread_threads(user)
+    )
 
 
 @cache

@@ -2,7 +2,12 @@
 
 from pydantic import BaseModel, Field
 
-from outgate.alerts.schemas import AlertSchema, AlertsReadSchema, PushMessageSchema
+from outgate.alerts.schemas import (
+    AlertSchema,
+    AlertsReadSchema,
+    PushMessageSchema,
+    ThreadChangeSchema,
+)
 from outgate.conversations.schemas import (
     ConversationChangeSchema,
     ReadMarkRequest,
@@ -41,6 +46,7 @@ class ServerEventsSchema(BaseModel):
     operator_reply: MessageSchema = Field(alias="operator:reply")
     conversation_update: ConversationChangeSchema = Field(alias="conversation:update")
     read_update: ReadPositionSchema = Field(alias="read:update")
+    thread_update: ThreadChangeSchema = Field(alias="thread:update")
     load_update: LoadSchema = Field(alias="load:update")
     loads_refresh: LoadsRefreshSchema = Field(alias="loads:refresh")
     alert_new: AlertSchema = Field(alias="alert:new")

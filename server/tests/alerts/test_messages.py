@@ -26,6 +26,7 @@ def test_message_is_pushed_to_members_without_an_alert(
             "deepLinkUrl": f"outgate://conversations/{channel.id}?messageId={message.id}",
             "kind": "message",
             "conversationId": str(channel.id),
+            "isOperatorAnswer": False,
         }
     ]
     assert list_alerts(client, user) == []

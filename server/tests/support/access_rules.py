@@ -78,6 +78,7 @@ ROUTE_RULES = {
     "list_waiting_approvals": Rule(SIGNED_IN),
     "mark_alerts_read": Rule(SIGNED_IN_NO_CONTENT, {"alertIds": ["$message_id"]}),
     "mark_all_alerts_read": Rule(SIGNED_IN_NO_CONTENT),
+    "mark_thread_read": Rule((401, 401, 404, 404, 204, 204), {"sequence": 1}),
     "open_load_channel": Rule(SAME_ORG),
     "receive_platform_event": Rule(repeat_for_callers(401), {}),
     "remove_member": Rule((401, 401, 404, 404, 403, 204)),

@@ -282,6 +282,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.reactionRequest,
       }),
     }),
+    markThreadRead: build.mutation<MarkThreadReadApiResponse, MarkThreadReadApiArg>({
+      query: queryArg => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/read-position`,
+        method: 'PUT',
+        body: queryArg.threadReadRequest,
+      }),
+    }),
     listReplies: build.query<ListRepliesApiResponse, ListRepliesApiArg>({
       query: queryArg => ({
         url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/replies`,
@@ -569,6 +576,11 @@ export type SetReactionApiArg = {
   messageId: string;
   reactionRequest: ReactionRequest;
 };
+export type MarkThreadReadApiResponse = unknown;
+export type MarkThreadReadApiArg = {
+  messageId: string;
+  threadReadRequest: ThreadReadRequest;
+};
 export type ListRepliesApiResponse = /** status 200 Successful response */ MessagePage;
 export type ListRepliesApiArg = {
   messageId: string;
@@ -677,6 +689,7 @@ export type ErrorCode =
   | 'nested_reply'
   | 'assignee_invalid'
   | 'email_not_editable'
+  | 'escalation_recipient_required'
   | 'file_already_attached'
   | 'file_empty'
   | 'file_expired'
@@ -710,8 +723,15 @@ export type ErrorDetail = {
 export type ErrorResponse = {
   error: ErrorDetail;
 };
+export type SourceReadRequest = {
+  /** Later alerts stay unread */
+  createdUntil: string;
+  /** A conversation's, thread parent's or load's id */
+  sourceId: string;
+};
 export type AlertReadRequest = {
   alertIds: string[];
+  sources?: SourceReadRequest[];
 };
 export type Org = {
   id: string;
@@ -1071,12 +1091,26 @@ export type HomeEscalation = {
   parentId: string | null;
   reason: string;
 };
+export type UnreadThread = {
+  authorId: string;
+  body: string;
+  conversationId: string;
+  conversationName: string | null;
+  createdAt: string;
+  messageId: string;
+  parentId: string;
+  sequence: number;
+  /** At most 100 */
+  unreadCount: number;
+};
 export type Home = {
   atRiskCount: number;
   /** Unresolved; open ones first */
   escalations: HomeEscalation[];
   needsMeCount: number;
   stuckCount: number;
+  /** Latest reply first */
+  unreadThreads: UnreadThread[];
 };
 export type Lane = {
   name: string;
@@ -1179,6 +1213,9 @@ export type EmailAnswerRequest = {
 export type ReactionRequest = {
   kind: ReactionKind;
   selected: boolean;
+};
+export type ThreadReadRequest = {
+  sequence: number;
 };
 export type PushKind = 'escalation' | 'customer_reply' | 'load_at_risk' | 'mention' | 'message';
 export type NotificationSwitches = {
@@ -1337,6 +1374,7 @@ export const {
   useAcknowledgeEscalationMutation,
   useResolveEscalationMutation,
   useSetReactionMutation,
+  useMarkThreadReadMutation,
   useListRepliesQuery,
   useGetNotificationSwitchesQuery,
   useSetNotificationSwitchMutation,
