@@ -1,4 +1,5 @@
 import {createPressChannel} from '@core/device/createPressChannel';
+import {getThreadParentId} from '@core/device/getThreadParentId';
 import type {NotificationService} from '@core/device/NotificationService';
 import type {PushMessage} from '@core/device/PushService';
 
@@ -22,6 +23,13 @@ export function createFakeNotifications(): FakeNotifications {
     async clearConversation(conversationId) {
       fake.displayedMessages = fake.displayedMessages.filter(
         message => message.conversationId !== conversationId,
+      );
+    },
+    async clearMessageList(conversationId, parentId) {
+      fake.displayedMessages = fake.displayedMessages.filter(
+        message =>
+          message.conversationId !== conversationId ||
+          getThreadParentId(message.deepLinkUrl) !== parentId,
       );
     },
     async clearLinks(deepLinkUrls) {

@@ -1,4 +1,5 @@
 import {createPressChannel} from '@core/device/createPressChannel';
+import {getThreadParentId} from '@core/device/getThreadParentId';
 import type {NotificationService} from '@core/device/NotificationService';
 import type {PushMessage} from '@core/device/PushService';
 
@@ -50,6 +51,15 @@ export function createNotifications(): NotificationService {
     subscribeToPresses: presses.subscribe,
     async clearConversation(conversationId) {
       if (region.querySelector('button')?.dataset.conversationId === conversationId) {
+        region.replaceChildren();
+      }
+    },
+    async clearMessageList(conversationId, parentId) {
+      const dataset = region.querySelector('button')?.dataset;
+      if (
+        dataset?.conversationId === conversationId &&
+        getThreadParentId(dataset.deepLinkUrl ?? '') === parentId
+      ) {
         region.replaceChildren();
       }
     },

@@ -9,7 +9,10 @@ export interface NotificationService {
    * the app, is delivered once to the next listener.
    */
   subscribeToPresses(listener: (deepLinkUrl: string) => void): Unsubscribe;
+  /** Removes the notifications of a conversation and of all its threads. */
   clearConversation(conversationId: string): Promise<void>;
+  /** Removes the notifications of one thread's replies, or with null, of the top-level messages. */
+  clearMessageList(conversationId: string, parentId: string | null): Promise<void>;
   /** Removes the notifications that open one of `deepLinkUrls`. */
   clearLinks(deepLinkUrls: string[]): Promise<void>;
   /** Removes every notification and the icon badge. */

@@ -9,6 +9,7 @@ import {Platform} from 'react-native';
 
 import {LIGHT_THEME} from '@shared/constants/theme';
 
+import {getThreadParentId} from '../device/getThreadParentId';
 import type {PushMessage} from '../device/PushService';
 
 /** Below `HIGH`, Android shows a status bar icon and no banner. */
@@ -36,6 +37,10 @@ export function buildIdPrefix(conversationId: string): string {
   return `${conversationId}:`;
 }
 
+export function buildListIdPrefix(conversationId: string, parentId: string | null): string {
+  return `${buildIdPrefix(conversationId)}${parentId ?? ''}:`;
+}
+
 export function buildNotification(message: PushMessage): Notification {
   const {kind, deepLinkUrl} = message;
   const conversationId = message.conversationId ?? '';
@@ -44,10 +49,10 @@ export function buildNotification(message: PushMessage): Notification {
 
   return {
     // Android drops an app's notifications past about 50, escalations included, so an ordinary
-    // message replaces the previous one of its conversation. An alert's id ends with its link,
-    // which `clearLinks` matches.
+    // message replaces the previous one of its conversation or thread. An alert's id ends with
+    // its link, which `clearLinks` matches.
     id:
-      buildIdPrefix(conversationId) +
+      buildListIdPrefix(conversationId, getThreadParentId(deepLinkUrl)) +
       (kind === 'message' ? 'message' : `${displayId}:${deepLinkUrl}`),
     title: escapeText(message.title),
     body,

@@ -2,7 +2,12 @@ import notifee, {EventType, type Event, type Notification} from '@notifee/react-
 
 import {createPressChannel} from '../device/createPressChannel';
 import type {NotificationService} from '../device/NotificationService';
-import {buildIdPrefix, buildNotification, getAndroidChannel} from './notificationContent';
+import {
+  buildIdPrefix,
+  buildListIdPrefix,
+  buildNotification,
+  getAndroidChannel,
+} from './notificationContent';
 
 async function cancelNotifications(isMatch: (id: string) => boolean): Promise<void> {
   const ids = (await notifee.getDisplayedNotifications()).flatMap(({id}) => id ?? []);
@@ -47,6 +52,10 @@ export function createNotifications(): NotificationService {
 
     async clearConversation(conversationId) {
       await cancelNotifications(id => id.startsWith(buildIdPrefix(conversationId)));
+    },
+
+    async clearMessageList(conversationId, parentId) {
+      await cancelNotifications(id => id.startsWith(buildListIdPrefix(conversationId, parentId)));
     },
 
     async clearLinks(deepLinkUrls) {

@@ -114,6 +114,24 @@ test('clearing a conversation keeps the notifications of others', async () => {
   expect(notifee.cancelDisplayedNotifications).toHaveBeenLastCalledWith([NOTIFICATION.id]);
 });
 
+test.each([
+  [null, 0],
+  ['p1', 1],
+])('clearing the list with parentId=%s keeps the other lists', async (parentId, expectedIndex) => {
+  const displayed = ['', '/threads/p1', '/threads/p12'].map(path =>
+    buildNotification(
+      buildPushMessage({deepLinkUrl: `outgate://conversations/c1${path}?messageId=m1`}),
+    ),
+  );
+  notifee.getDisplayedNotifications.mockResolvedValue(displayed);
+
+  await createNotifications().clearMessageList('c1', parentId);
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenLastCalledWith([
+    displayed[expectedIndex].id,
+  ]);
+});
+
 test('clearing a link cancels only the notifications that open it', async () => {
   const displayed = ['outgate://loads/L1', 'outgate://loads/L12'].map(deepLinkUrl =>
     buildNotification(buildPushMessage({kind: 'load_at_risk', conversationId: null, deepLinkUrl})),

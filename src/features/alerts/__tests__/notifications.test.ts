@@ -16,6 +16,13 @@ import {selectLatestPage, selectUnreadAlertCount, sourceFocused} from '../state/
 import {buildAlert, createAlertServer} from './createAlertServer';
 
 const DISPATCH = {conversationId: 'dispatch', parentId: null};
+const THREAD = {conversationId: 'dispatch', parentId: 'parent'};
+const REPLY_PUSH = {deepLinkUrl: 'outgate://conversations/dispatch/threads/parent?messageId=reply'};
+const PARENT_PUSH = {deepLinkUrl: 'outgate://conversations/dispatch?messageId=parent'};
+const ESCALATION_PUSH = {
+  kind: 'escalation',
+  deepLinkUrl: 'outgate://conversations/dispatch?messageId=escalation',
+};
 
 async function startSession(alerts = []) {
   const context = await createTestStore({transport: createAlertServer(alerts)});
@@ -63,6 +70,47 @@ test('displays an escalation that an open thread hides', async () => {
   emitPush({kind: 'escalation'});
 
   expect(notifications.displayedMessages).toHaveLength(1);
+});
+
+test.each([
+  ['a reply', 'conversation', 1, DISPATCH, false],
+  ['an operator’s answer', 'conversation', 0, DISPATCH, true],
+  ['a reply', 'thread', 0, THREAD, false],
+])(
+  '%s in the open %s displays %i notifications',
+  async (_push, _screen, expectedCount, source, isOperatorAnswer) => {
+    const {store, notifications, emitPush} = await startSession();
+    store.dispatch(sourceFocused(source));
+
+    emitPush({...REPLY_PUSH, isOperatorAnswer});
+
+    expect(notifications.displayedMessages).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  [THREAD, ESCALATION_PUSH],
+  [DISPATCH, REPLY_PUSH],
+])('opening %j keeps only the notification that it hides', async (source, hiddenPush) => {
+  const {store, notifications, emitPush} = await startSession();
+  [PARENT_PUSH, REPLY_PUSH, ESCALATION_PUSH].forEach(emitPush);
+
+  store.dispatch(sourceFocused(source));
+
+  await waitFor(() => expect(notifications.displayedMessages).toMatchObject([hiddenPush]));
+});
+
+test.each([
+  ['read:update', {...DISPATCH, userId: 'maria', lastReadSequence: 9}, [REPLY_PUSH]],
+  ['thread:update', {...THREAD, hasUnread: false}, [ESCALATION_PUSH]],
+  ['thread:update', {...THREAD, hasUnread: true}, [REPLY_PUSH, ESCALATION_PUSH]],
+])('%s with %j keeps the unread notifications', async (eventName, payload, expected) => {
+  const {transport, notifications, emitPush} = await startSession();
+  [REPLY_PUSH, ESCALATION_PUSH].forEach(emitPush);
+
+  transport.emitServerEvent(eventName, payload);
+
+  expect(notifications.displayedMessages).toMatchObject(expected);
 });
 
 test('displays nothing that is addressed to another user', async () => {

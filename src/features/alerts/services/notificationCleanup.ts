@@ -8,9 +8,14 @@ import {selectVisibleSource} from './sources';
 
 const messageUpdated = getServerEventAction('message:update');
 const readPositionUpdated = getServerEventAction('read:update');
+const threadUpdated = getServerEventAction('thread:update');
 
 /** Equals the `deepLinkUrl` of the server's push for the message. */
-function buildMessageLink({id, conversationId, parentId}: Message): string {
+function buildMessageLink({
+  id,
+  conversationId,
+  parentId,
+}: Pick<Message, 'id' | 'conversationId' | 'parentId'>): string {
   const threadPath = parentId ? `/threads/${parentId}` : '';
   return `outgate://conversations/${conversationId}${threadPath}?messageId=${id}`;
 }
@@ -22,8 +27,14 @@ export function registerNotificationCleanup(startListening: StartListening): voi
       selectVisibleSource(state) !== selectVisibleSource(previousState),
     effect: async (_action, {getState, extra: {services}}) => {
       const source = selectVisibleSource(getState());
-      if (source && 'conversationId' in source) {
-        await services.notifications.clearConversation(source.conversationId);
+      if (!source || 'loadId' in source) {
+        return;
+      }
+      const {conversationId, parentId} = source;
+      await services.notifications.clearMessageList(conversationId, parentId);
+      if (parentId) {
+        const parentLink = buildMessageLink({id: parentId, conversationId, parentId: null});
+        await services.notifications.clearLinks([parentLink]);
       }
     },
   });
@@ -47,7 +58,16 @@ export function registerNotificationCleanup(startListening: StartListening): voi
     actionCreator: readPositionUpdated,
     effect: async ({payload}, {getState, extra: {services}}) => {
       if (payload.userId === selectCurrentUser(getState())?.id) {
-        await services.notifications.clearConversation(payload.conversationId);
+        await services.notifications.clearMessageList(payload.conversationId, null);
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: threadUpdated,
+    effect: async ({payload}, {extra: {services}}) => {
+      if (!payload.hasUnread) {
+        await services.notifications.clearMessageList(payload.conversationId, payload.parentId);
       }
     },
   });
