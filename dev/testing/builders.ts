@@ -6,6 +6,7 @@ import type {
   Operator,
   PostedFile,
   Session,
+  UnreadThread,
   User,
 } from '@core/api/generated';
 
@@ -105,6 +106,21 @@ export function buildMessage({sequence = 1, ...fields}: Partial<Message> = {}): 
 }
 
 /** Has only the nine fields that the platform must send, and the server's defaults. */
+export function buildUnreadThread(fields?: Partial<UnreadThread>): UnreadThread {
+  return {
+    conversationId: 'dispatch',
+    conversationName: 'dispatch',
+    parentId: 'message-1',
+    messageId: 'message-2',
+    sequence: 2,
+    authorId: 'luis',
+    body: 'Door 12',
+    createdAt: CREATED_AT,
+    unreadCount: 1,
+    ...fields,
+  };
+}
+
 export function buildLoad({id = 'L1001', ...fields}: Partial<Load> = {}): Load {
   return {
     id,

@@ -3,7 +3,12 @@ import {combineReducers} from '@reduxjs/toolkit';
 import {api} from '@core/api/generated';
 import type {KeyValueStorage} from '@core/device/KeyValueStorage';
 import {connectionSlice} from '@core/realtime/connectionSlice';
-import {ALERTS_PERSISTENCE, alertsReducer} from '@features/alerts';
+import {
+  ALERTS_PERSISTENCE,
+  alertsReducer,
+  THREADS_PERSISTENCE,
+  threadsReducer,
+} from '@features/alerts';
 import {AUTH_PERSISTENCE, authReducer} from '@features/auth';
 import {
   CONVERSATIONS_PERSISTENCE,
@@ -52,6 +57,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     readReceipts: readReceiptsReducer,
     recentSearches: persistSlice(storage, recentSearchesReducer, RECENT_SEARCHES_PERSISTENCE),
     settings: persistSlice(storage, settingsReducer, SETTINGS_PERSISTENCE),
+    threads: persistSlice(storage, threadsReducer, THREADS_PERSISTENCE),
     voice: voiceReducer,
   });
 }

@@ -8,3 +8,10 @@ export {ALERT_APPEARANCES, ESCALATION_APPEARANCES} from './services/alertLabels'
 export {registerAlertListeners} from './services/alertListeners';
 export {syncAlerts} from './services/alertSync';
 export {ALERTS_PERSISTENCE, alertsReducer} from './state/alertsSlice';
+export {
+  selectUnreadReplyCount,
+  selectUnreadThreads,
+  threadRead,
+  THREADS_PERSISTENCE,
+  threadsReducer,
+} from './state/threadsSlice';

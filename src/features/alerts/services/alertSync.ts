@@ -3,7 +3,7 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {coalesceSync} from '@core/api/coalesceSync';
-import {api} from '@core/api/generated';
+import {api, type AlertReadRequest} from '@core/api/generated';
 import {conversationRemoved, getServerEventAction, syncRequested} from '@core/realtime/actions';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
@@ -12,7 +12,12 @@ import {
   alertsReceived,
   selectLatestPage,
   selectPendingReadIds,
+  selectPendingSourceReads,
+  sourceRead,
 } from '../state/alertsSlice';
+
+/** The server's limit for one request. */
+const MAX_SOURCE_COUNT = 50;
 
 const conversationUpdated = getServerEventAction('conversation:update');
 const messageUpdated = getServerEventAction('message:update');
@@ -20,30 +25,35 @@ const messageUpdated = getServerEventAction('message:update');
 const isAlertChange = isAnyOf(
   syncRequested,
   alertsRead,
+  sourceRead,
   conversationRemoved,
   getServerEventAction('alert:new'),
   getServerEventAction('alert:read'),
   api.endpoints.markAllAlertsRead.matchFulfilled,
 );
 
-/** Returns whether the server stored the reads. */
-function sendReads(alertIds: string[]): AppThunk<Promise<boolean>> {
-  return async dispatch => {
-    const request = {alertReadRequest: {alertIds}};
+/** Returns the reads that the server stored. */
+function sendPendingReads(): AppThunk<Promise<AlertReadRequest | undefined>> {
+  return async (dispatch, getState) => {
+    const alertIds = selectPendingReadIds(getState());
+    const sources = selectPendingSourceReads(getState()).slice(0, MAX_SOURCE_COUNT);
+    if (alertIds.length + sources.length === 0) {
+      return undefined;
+    }
+    const request = {alertReadRequest: {alertIds, sources}};
     const {error} = await dispatch(api.endpoints.markAlertsRead.initiate(request, {track: false}));
-    return !error;
+    return error ? undefined : request.alertReadRequest;
   };
 }
 
 /** Sends pending reads, then refetches the latest alerts. The next sync repeats what fails. */
 export function syncAlerts(): AppThunk<Promise<void>> {
   return coalesceSync('alerts', async (dispatch, getState) => {
-    const pendingIds = selectPendingReadIds(getState());
-    const wereReadsSent = pendingIds.length > 0 && (await dispatch(sendReads(pendingIds)));
+    const sentReads = await dispatch(sendPendingReads());
     const {data, error} = await dispatch(api.endpoints.listAlerts.initiate({}, UNCACHED_QUERY));
     if (data && !error) {
       const page = copyWithStructuralSharing(selectLatestPage(getState()), data);
-      dispatch(alertsReceived({page, sentReadIds: wereReadsSent ? pendingIds : []}));
+      dispatch(alertsReceived({page, sentReads}));
     }
   });
 }

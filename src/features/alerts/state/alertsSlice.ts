@@ -1,7 +1,14 @@
 import {createSelector, createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
-import {api, type Alert, type AlertPage, type PushKind} from '@core/api/generated';
+import {
+  api,
+  type Alert,
+  type AlertPage,
+  type AlertReadRequest,
+  type PushKind,
+  type SourceReadRequest,
+} from '@core/api/generated';
 import {conversationRemoved} from '@core/realtime/actions';
 import {signedOut} from '@features/auth';
 import type {PersistOptions} from '@store/persistSlice';
@@ -13,6 +20,8 @@ interface AlertsState {
   latestPage: AlertPage | null;
   /** Alerts read on this device, until `latestPage` reflects it. */
   pendingReadIds: string[];
+  /** Reads of uncached alerts, until the server has stored them. */
+  pendingSourceReads: SourceReadRequest[];
   /** Null until fetched. */
   silencedKinds: PushKind[] | null;
   focusedSource: AlertSource | null;
@@ -21,14 +30,16 @@ interface AlertsState {
 const initialState: AlertsState = {
   latestPage: null,
   pendingReadIds: [],
+  pendingSourceReads: [],
   silencedKinds: null,
   focusedSource: null,
 };
 
 export const ALERTS_PERSISTENCE: PersistOptions<AlertsState> = {
   key: 'alerts',
-  version: 1,
-  whitelist: ['latestPage', 'pendingReadIds', 'silencedKinds'],
+  version: 2,
+  migrations: {2: state => state && {...state, pendingSourceReads: []}},
+  whitelist: ['latestPage', 'pendingReadIds', 'pendingSourceReads', 'silencedKinds'],
 };
 
 const isSwitchesResponse = isAnyOf(
@@ -46,12 +57,23 @@ const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
-    alertsReceived(state, {payload}: PayloadAction<{page: AlertPage; sentReadIds: string[]}>) {
+    alertsReceived(
+      state,
+      {payload}: PayloadAction<{page: AlertPage; sentReads?: AlertReadRequest}>,
+    ) {
+      const {alertIds = [], sources = []} = payload.sentReads ?? {};
       state.latestPage = payload.page;
-      state.pendingReadIds = state.pendingReadIds.filter(id => !payload.sentReadIds.includes(id));
+      state.pendingReadIds = state.pendingReadIds.filter(id => !alertIds.includes(id));
+      state.pendingSourceReads = state.pendingSourceReads.filter(
+        read => !sources.some(sentRead => shallowEqual(sentRead, read)),
+      );
     },
     alertsRead(state, {payload: alertIds}: PayloadAction<string[]>) {
       state.pendingReadIds = [...new Set([...state.pendingReadIds, ...alertIds])];
+    },
+    sourceRead(state, {payload}: PayloadAction<SourceReadRequest>) {
+      const others = state.pendingSourceReads.filter(read => read.sourceId !== payload.sourceId);
+      state.pendingSourceReads = [...others, payload];
     },
     sourceFocused(state, action: PayloadAction<AlertSource>) {
       state.focusedSource = action.payload;
@@ -78,21 +100,35 @@ const alertsSlice = createSlice({
     selectFocusedSource: state => state.focusedSource,
     selectLatestPage: state => state.latestPage,
     selectPendingReadIds: state => state.pendingReadIds,
+    selectPendingSourceReads: state => state.pendingSourceReads,
     selectSilencedKinds: state => state.silencedKinds,
   },
 });
 
 export const alertsReducer = alertsSlice.reducer;
 
-export const {alertsRead, alertsReceived, sourceBlurred, sourceFocused} = alertsSlice.actions;
+export const {alertsRead, alertsReceived, sourceBlurred, sourceFocused, sourceRead} =
+  alertsSlice.actions;
 
-export const {selectFocusedSource, selectLatestPage, selectPendingReadIds, selectSilencedKinds} =
-  alertsSlice.selectors;
+export const {
+  selectFocusedSource,
+  selectLatestPage,
+  selectPendingReadIds,
+  selectPendingSourceReads,
+  selectSilencedKinds,
+} = alertsSlice.selectors;
 
 export const selectCachedUnreadAlerts = createSelector(
   [selectLatestPage, selectPendingReadIds],
   (page, pendingIds): Alert[] =>
     page?.items.filter(alert => !alert.read && !pendingIds.includes(alert.id)) ?? [],
+);
+
+/** Returns the time of the oldest cached alert, if an older alert is unread. */
+export const selectUncachedUnreadUntil = createSelector([selectLatestPage], page =>
+  page && page.unreadCount > page.items.filter(alert => !alert.read).length
+    ? page.items.at(-1)?.createdAt
+    : undefined,
 );
 
 /** Includes unread alerts that are too old to be cached. */

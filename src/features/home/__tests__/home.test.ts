@@ -21,7 +21,7 @@ const ZERO_COUNTS = {
 async function createStoreWithEscalation() {
   const transport = createFakeTransport();
   const escalations = [{messageId: 'message-1', conversationId: 'dispatch'}];
-  transport.setHandler('GET /home', () => ({escalations}));
+  transport.setHandler('GET /home', () => ({escalations, unreadThreads: []}));
   const {store} = await createTestStore({transport});
   await waitForState(store, state => selectEscalations(state) !== null);
   return {store, transport};
@@ -57,7 +57,7 @@ test('an escalation leaves with its conversation', async () => {
 test('an escalation leaves when its message is deleted', async () => {
   const {store, transport} = await createStoreWithEscalation();
   const cachedEscalations = selectEscalations(store.getState());
-  transport.setHandler('GET /home', () => ({escalations: []}));
+  transport.setHandler('GET /home', () => ({escalations: [], unreadThreads: []}));
 
   transport.emitServerEvent('message:update', buildMessage({deleted: true}));
 

@@ -14,7 +14,7 @@ async function renderHome({waitingActions = [], conversationFields = COMMAND_DM}
   const {transport} = createFakeChannel(conversationFields);
   transport.setHandler('GET /operators', () => buildPage([COMMAND, buildOperator()]));
   transport.setHandler('GET /loads', () => buildPage([]));
-  transport.setHandler('GET /home', () => ({escalations: []}));
+  transport.setHandler('GET /home', () => ({escalations: [], unreadThreads: []}));
   transport.setHandler(WAITING_ROUTE, () => buildPage(waitingActions));
   const context = await renderScreen('Tabs', {screen: 'Home'}, {transport});
   return {...context, field: await screen.findByLabelText('Ask the command assistant')};
