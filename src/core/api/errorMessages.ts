@@ -44,7 +44,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   assignee_invalid: 'That person can’t see this conversation. Escalate to someone else.',
   email_not_editable: 'This was emailed to the customer, so it can’t be changed.',
   escalation_recipient_required:
-    'No one else can see this conversation. Escalate in a channel or on the load instead.',
+    'No one else can see this conversation. Escalate on the load or in a public channel.',
 
   file_already_attached: 'That file was already sent. Attach it again to send another copy.',
   file_empty: 'That file is empty. Choose another one.',

@@ -40,6 +40,7 @@ export {
 export {
   isLoadChannel,
   selectConversation,
+  selectIsOnlyReader,
   selectJoinedConversations,
   selectLoadChannel,
   selectUnreadConversationCount,

@@ -6,6 +6,7 @@ import type {RootState} from '@store/types';
 import {mergePendingRead} from './liveUpdates';
 import {sortByActivity} from './ordering';
 
+import {selectActiveUsers} from './directorySlice';
 export const selectUserId = (state: RootState) => state.conversations.userId;
 export const selectIsListLoaded = (state: RootState) => state.conversations.isListLoaded;
 export const selectListError = (state: RootState) => state.conversations.listError;
@@ -80,5 +81,18 @@ export function selectDirectMessage(state: RootState, otherMemberIds: string[]) 
       kind === 'dm' &&
       memberIds.length === participantIds.size &&
       memberIds.every(memberId => participantIds.has(memberId)),
+  );
+}
+
+/** Returns whether `conversation` is private and no other active person is a member. */
+export function selectIsOnlyReader(
+  state: RootState,
+  conversation: Conversation | undefined,
+): boolean {
+  return (
+    conversation?.visibility === 'private' &&
+    !selectActiveUsers(state).some(
+      ({id}) => id !== selectUserId(state) && conversation.memberIds.includes(id),
+    )
   );
 }

@@ -3,7 +3,7 @@ import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {foregroundChanged} from '@core/realtime/connectionSlice';
-import {buildConversation} from '@dev/testing/builders';
+import {buildConversation, buildOperator} from '@dev/testing/builders';
 import {createFakeChannel} from '@dev/testing/createFakeChannel';
 import {renderScreen} from '@dev/testing/renderWithProviders';
 
@@ -27,6 +27,20 @@ describe('message actions', () => {
 
     const {accessibilityActions} = screen.getByText('Message 1').props;
     expect(accessibilityActions.map(action => action.label)).toEqual(expectedLabels);
+  });
+
+  test.each([
+    [['maria'], false],
+    [['maria', buildOperator().id], false],
+    [['maria', 'luis'], true],
+  ])('a private conversation of %j offers Escalate: %s', async (memberIds, expected) => {
+    const channel = createFakeChannel({visibility: 'private', memberIds});
+    channel.addMessage({authorId: 'maria'});
+
+    await renderConversation(channel);
+
+    const {accessibilityActions} = screen.getByText('Message 1').props;
+    expect(accessibilityActions.some(action => action.label === 'Escalate')).toBe(expected);
   });
 
   test('Copy and a screen reader get the typed text of references that cannot wrap', async () => {

@@ -11,6 +11,7 @@ import {MessageMenu} from './MessageMenu';
 interface MessageActionsProviderProps {
   isInThread: boolean;
   isReadOnly: boolean;
+  canEscalate: boolean;
   /** Must keep its identity, or every row renders again. */
   onEdit: (message: Message) => void;
   children: ReactNode;
@@ -20,6 +21,7 @@ interface MessageActionsProviderProps {
 export function MessageActionsProvider({
   isInThread,
   isReadOnly,
+  canEscalate,
   onEdit,
   children,
 }: MessageActionsProviderProps) {
@@ -32,6 +34,7 @@ export function MessageActionsProvider({
       ...commands,
       isInThread,
       isReadOnly,
+      canEscalate,
       openMenu: setMenuEntry,
       openThread: ({conversationId, id}) =>
         navigation.navigate('Thread', {conversationId, parentId: id}),
@@ -39,7 +42,7 @@ export function MessageActionsProvider({
       startEscalation: ({conversationId, id}) =>
         navigation.navigate('Escalate', {conversationId, messageId: id}),
     }),
-    [commands, isInThread, isReadOnly, navigation, onEdit],
+    [canEscalate, commands, isInThread, isReadOnly, navigation, onEdit],
   );
 
   return (

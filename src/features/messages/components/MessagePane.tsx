@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {getErrorCode} from '@core/api/errorMessages';
 import type {Conversation, Message} from '@core/api/generated';
 import {useMessageAlertSource} from '@features/alerts';
-import {selectPeerOperator} from '@features/conversations';
+import {selectIsOnlyReader, selectPeerOperator} from '@features/conversations';
 import type {Destination} from '@features/outbox';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 
@@ -11,6 +11,7 @@ import {useListRows} from '../hooks/useListRows';
 import {useListScroll} from '../hooks/useListScroll';
 import {useMessageList} from '../hooks/useMessageList';
 import {useReadMarking} from '../hooks/useReadMarking';
+import {useThreadReadMarking} from '../hooks/useThreadReadMarking';
 import {ComposerArea} from './composer/ComposerArea';
 import {ListPlaceholder} from './list/ListPlaceholder';
 import {MessageList} from './list/MessageList';
@@ -47,6 +48,7 @@ export function MessagePane({
   const latestSequence = latestMessage?.sequence ?? 0;
   const visibleSequence = list.isLoaded && scroll.isAtLatest ? latestSequence : undefined;
   const unreadAfter = useReadMarking(isInThread ? undefined : conversation, visibleSequence);
+  useThreadReadMarking(parentId, visibleSequence);
   const rows = useListRows(destination, list, unreadAfter);
   const endsWithLatest = !list.hasNewer && rows.at(-1)?.entry === latestMessage;
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
@@ -54,6 +56,7 @@ export function MessagePane({
     error => getErrorCode(error) === 'not_found',
   );
   const operator = useAppSelector(state => selectPeerOperator(state, conversation));
+  const isOnlyReader = useAppSelector(state => selectIsOnlyReader(state, conversation));
   const introduction =
     operator && !isInThread ? (
       <OperatorIntroduction
@@ -67,6 +70,7 @@ export function MessagePane({
     <MessageActionsProvider
       isInThread={isInThread}
       isReadOnly={Boolean(conversation?.archived)}
+      canEscalate={!isOnlyReader}
       onEdit={setEditedMessage}>
       {rows.length > 0 ? (
         <MessageList

@@ -8,6 +8,8 @@ import type {MessageCommands} from './useMessageCommands';
 export interface MessageActions extends MessageCommands {
   isInThread: boolean;
   isReadOnly: boolean;
+  /** False where an escalation would alert nobody. */
+  canEscalate: boolean;
   openMenu: (entry: ListEntry) => void;
   openThread: (parent: Message) => void;
   startEditing: (message: Message) => void;

@@ -45,7 +45,13 @@ export function listMenuOptions(
   if (entry.body) {
     options.push({label: 'Copy', icon: Copy, onPress: () => actions.copyText(entry)});
   }
-  if (isStored && !entry.deleted && !entry.escalation && !actions.isReadOnly) {
+  if (
+    isStored &&
+    !entry.deleted &&
+    !entry.escalation &&
+    actions.canEscalate &&
+    !actions.isReadOnly
+  ) {
     options.push({label: 'Escalate', icon: Siren, onPress: () => actions.startEscalation(entry)});
   }
   if (isChangeable && !entry.email && !actions.isReadOnly) {

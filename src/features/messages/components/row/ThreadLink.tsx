@@ -1,4 +1,5 @@
 import type {Message} from '@core/api/generated';
+import {selectUnreadReplyCount} from '@features/alerts';
 import {selectEnabledOperators} from '@features/conversations';
 import {OperatorAnswerLink} from '@features/operators';
 import {useAppSelector} from '@shared/hooks/useAppStore';
@@ -32,13 +33,15 @@ function selectAnsweringOperator(state: RootState, message: Message) {
 export function ThreadLink({message}: ThreadLinkProps) {
   const {openThread} = useMessageActions();
   const operator = useAppSelector(state => selectAnsweringOperator(state, message));
+  const unreadCount = useAppSelector(state => selectUnreadReplyCount(state, message.id));
+  const countText = formatCount(message.replyCount, 'reply', 'replies');
   const handlePress = () => openThread(message);
 
   return operator ? (
     <OperatorAnswerLink request={message} operatorName={operator.name} onPress={handlePress} />
   ) : (
     <InlineAction
-      label={formatCount(message.replyCount, 'reply', 'replies')}
+      label={unreadCount > 0 ? `${countText} · ${unreadCount} new` : countText}
       detail={message.lastReplyAt ? describeLastReply(message.lastReplyAt) : undefined}
       onPress={handlePress}
     />
