@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test';
 
 import {openAlerts} from './support/alertActions';
-import {disconnectNetwork, waitForStoredText} from './support/appActions';
+import {disconnectNetwork, reconnectNetwork, waitForStoredText} from './support/appActions';
 import {expect, test} from './support/fixtures';
+import {getMessageRow} from './support/messagingActions';
 
 function getLoadCards(page: Page) {
   return page.getByRole('button', {name: /^DR-\d+ /});
@@ -75,4 +76,27 @@ test('Home and Alerts are readable after an offline restart', async ({
   await expect(page.getByRole('heading', {name: '1 open escalation'})).toBeVisible();
   await openAlerts(page);
   await expect(page.getByRole('button', {name: /^Aisha Bello escalated/})).toBeVisible();
+});
+
+test('a reply sent while the app is offline waits on Home until its thread is viewed', async ({
+  org,
+  connectUser,
+  openApp,
+}) => {
+  const dispatcher = await connectUser(org.dispatcher);
+  const driver = await connectUser(org.driver);
+  const channel = await dispatcher.createChannel({memberIds: [org.driver.id]});
+  const question = await driver.sendMessage(channel.id, 'Where do I drop?');
+  const phone = await openApp(org.driver);
+  const tablet = await openApp(org.driver);
+  const name = /^Maria Chen replied in dispatch, 1 unread, Door 12/;
+  await disconnectNetwork(phone);
+  await dispatcher.sendMessage(channel.id, 'Door 12', {parentId: question.id});
+  await expect(tablet.getByRole('button', {name})).toBeVisible();
+
+  await reconnectNetwork(phone);
+  await phone.getByRole('button', {name}).click();
+
+  await expect(getMessageRow(phone, 'Door 12')).toBeVisible();
+  await expect(tablet.getByRole('heading', {name: 'All clear'})).toBeVisible();
 });

@@ -4,7 +4,12 @@ import {openAlerts, sendCustomerReply} from '../support/alertActions';
 import {rewriteListItems} from '../support/apiRoutes';
 import {disconnectNetwork} from '../support/appActions';
 import {clickButton} from '../support/conversationActions';
-import {getMessageRow, openConversation} from '../support/messagingActions';
+import {
+  chooseMessageOption,
+  getMessageRow,
+  openConversation,
+  openMessageMenu,
+} from '../support/messagingActions';
 import {captureScene, expect, getDemoLogin, test} from '../support/sceneFixtures';
 
 test('dispatcher home, alerts and switches', async ({openApp}) => {
@@ -38,6 +43,48 @@ test('all clear', async ({org, openApp}) => {
   await openAlerts(page);
   await expect(page.getByText('No alerts yet')).toBeVisible();
   await captureScene(page, 'alerts-empty');
+});
+
+test('new replies', async ({org, connectUser, openApp}) => {
+  const dispatcher = await connectUser(org.dispatcher);
+  const driver = await connectUser(org.driver);
+  const channel = await dispatcher.createChannel({memberIds: [org.driver.id]});
+  const directMessage = await dispatcher.createDm([org.driver.id]);
+  const request = await driver.sendMessage(directMessage.id, 'Can I start late on Friday?');
+  await dispatcher.sendMessage(directMessage.id, 'Yes, 9 works.', {parentId: request.id});
+  const question = await driver.sendMessage(channel.id, 'Where do I drop?');
+  for (const body of ['Checking', 'Door 12. Use the back gate, the front one is closed today.']) {
+    await dispatcher.sendMessage(channel.id, body, {parentId: question.id});
+  }
+  await dispatcher.sendMessage(channel.id, 'Two-hour line at the north gate');
+  const page = await openApp(org.driver);
+  await expect(page.getByRole('button', {name: /replied in dispatch, 2 unread/})).toBeVisible();
+  await captureScene(page, 'home-new-replies');
+
+  await openConversation(page, 'dispatch');
+  await expect(page.getByRole('button', {name: /^2 replies · 2 new/})).toBeVisible();
+  await captureScene(page, 'conversation-new-replies');
+});
+
+test('escalating in a private channel of one', async ({org, connectUser, openApp}) => {
+  const dispatcher = await connectUser(org.dispatcher);
+  const channel = await dispatcher.createChannel({
+    visibility: 'private',
+    memberIds: [org.driver.id],
+  });
+  await dispatcher.sendMessage(channel.id, 'Check the chassis');
+  await dispatcher.sendMessage(channel.id, 'Call the terminal');
+  const page = await openApp(org.dispatcher);
+  await openConversation(page, 'dispatch');
+  await chooseMessageOption(page, 'Call the terminal', 'Escalate');
+  await dispatcher.http.delete(`/conversations/${channel.id}/members/${org.driver.id}`);
+  await clickButton(page, 'Send escalation');
+  await expect(page.getByText(/No one else can see this conversation/)).toBeVisible();
+  await captureScene(page, 'escalation-refused');
+
+  await openMessageMenu(page, 'Check the chassis');
+  await expect(page.getByRole('button', {name: 'Escalate', exact: true})).toBeHidden();
+  await captureScene(page, 'message-menu-only-reader');
 });
 
 test('escalation', async ({org, connectUser, openApp}) => {

@@ -13,6 +13,7 @@ export function getDemoLogin(name: keyof typeof demoAccounts.logins): Credential
 
 /** Scenes share the demo data, so one scene must not clear the unread state of another. */
 async function discardReadMarks(page: Page): Promise<void> {
+  await page.route('**/read-position', route => route.fulfill({status: 204}));
   await page.routeWebSocket(/socket\.io/, pageSocket => {
     const serverSocket = pageSocket.connectToServer();
     pageSocket.onMessage(frame => {

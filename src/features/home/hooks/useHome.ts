@@ -1,4 +1,4 @@
-import {syncAlerts} from '@features/alerts';
+import {selectUnreadThreads, syncAlerts} from '@features/alerts';
 import {selectUnreadConversations, syncConversations} from '@features/conversations';
 import {
   selectAreLoadsFetched,
@@ -12,16 +12,10 @@ import {refreshWaitingApprovals, selectWaitingApprovals} from '@features/operato
 import {useAppDispatch, useAppSelector} from '@shared/hooks/useAppStore';
 
 import {getHeadline, type HeadlineCounts} from '../services/headlines';
-import {syncEscalations} from '../services/homeSync';
+import {syncHome} from '../services/homeSync';
 import {selectEscalations, selectHomeError} from '../state/homeSlice';
 
-const SYNC_THUNKS = [
-  syncLoads,
-  syncEscalations,
-  syncConversations,
-  syncAlerts,
-  refreshWaitingApprovals,
-];
+const SYNC_THUNKS = [syncLoads, syncHome, syncConversations, syncAlerts, refreshWaitingApprovals];
 
 export function useHome() {
   const dispatch = useAppDispatch();
@@ -31,6 +25,7 @@ export function useHome() {
   const escalations = useAppSelector(selectEscalations);
   const waitingApprovals = useAppSelector(selectWaitingApprovals);
   const unreadConversations = useAppSelector(selectUnreadConversations);
+  const unreadThreads = useAppSelector(selectUnreadThreads);
   const error = useAppSelector(state => selectLoadsError(state) ?? selectHomeError(state));
   const counts: HeadlineCounts = {
     ownLoadCount: ownLoads.filter(isOpen).length,
@@ -38,7 +33,7 @@ export function useHome() {
     approvalCount: waitingApprovals.length,
     escalationCount: escalations?.length ?? 0,
     needsAttentionCount: loadsByFilter.needsAttention.length,
-    unreadCount: unreadConversations.length,
+    unreadCount: unreadConversations.length + unreadThreads.length,
   };
 
   return {
@@ -53,6 +48,7 @@ export function useHome() {
     waitingApprovals,
     escalations: escalations ?? [],
     unreadConversations,
+    unreadThreads,
     refresh: () => Promise.all(SYNC_THUNKS.map(createThunk => dispatch(createThunk()))),
   };
 }

@@ -13,6 +13,7 @@ import {HomeFallback} from '../components/HomeFallback';
 import {HomeHeading} from '../components/HomeHeading';
 import {LoadCounts} from '../components/LoadCounts';
 import {UnreadList} from '../components/UnreadList';
+import {UnreadThreadList} from '../components/UnreadThreadList';
 import {WaitingApprovals} from '../components/WaitingApprovals';
 import {useHome} from '../hooks/useHome';
 
@@ -32,6 +33,7 @@ export function HomeScreen() {
       <CommandField />
       <WaitingApprovals actions={home.waitingApprovals} />
       <EscalationList escalations={home.escalations} now={now} />
+      <UnreadThreadList threads={home.unreadThreads} now={now} />
       <UnreadList conversations={home.unreadConversations} now={now} />
       {home.isCaughtUp && (
         <EmptyListNotice

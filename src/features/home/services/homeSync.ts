@@ -2,13 +2,16 @@ import {UNCACHED_QUERY} from '@core/api/baseApi';
 import {coalesceSync} from '@core/api/coalesceSync';
 import {api} from '@core/api/generated';
 import {getServerEventAction, isMessageEvent, syncRequested} from '@core/realtime/actions';
+import {selectUnreadReplyCount} from '@features/alerts';
 import type {AppThunk, RootState, StartListening} from '@store/types';
 
 import {selectEscalations} from '../state/homeSlice';
 
 const alertReceived = getServerEventAction('alert:new');
+const messageUpdated = getServerEventAction('message:update');
+const threadUpdated = getServerEventAction('thread:update');
 
-export function syncEscalations(): AppThunk<Promise<void>> {
+export function syncHome(): AppThunk<Promise<void>> {
   return coalesceSync('home', async dispatch => {
     await dispatch(api.endpoints.getHome.initiate(undefined, UNCACHED_QUERY));
   });
@@ -24,9 +27,19 @@ function changesEscalations(action: unknown, state: RootState): boolean {
   return alertReceived.match(action) && action.payload.kind === 'escalation';
 }
 
+function changesUnreadThreads(action: unknown, state: RootState): boolean {
+  if (messageUpdated.match(action)) {
+    return selectUnreadReplyCount(state, action.payload.parentId) > 0;
+  }
+  return threadUpdated.match(action);
+}
+
 export function registerHomeListeners(startListening: StartListening): void {
   startListening({
-    predicate: (action, state) => changesEscalations(action, state) || syncRequested.match(action),
-    effect: (_action, {dispatch}) => dispatch(syncEscalations()),
+    predicate: (action, state) =>
+      changesEscalations(action, state) ||
+      changesUnreadThreads(action, state) ||
+      syncRequested.match(action),
+    effect: (_action, {dispatch}) => dispatch(syncHome()),
   });
 }
