@@ -11,7 +11,7 @@ from outgate.alerts.escalations import acknowledge_escalation, resolve_escalatio
 from outgate.alerts.load_alerts import notify_load
 from outgate.alerts.message_alerts import notify_message
 from outgate.alerts.models import Alert, Escalation, LoadAlertReason
-from outgate.alerts.user_state import mark_matching_alerts_read
+from outgate.alerts.read_state import mark_matching_alerts_read
 from outgate.carrier_platform.records import CustomerReplyRecord
 from outgate.extensions import db
 from outgate.jobs.models import Job

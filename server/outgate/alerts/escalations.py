@@ -9,7 +9,7 @@ from outgate.alerts.delivery import publish_pushes
 from outgate.alerts.message_schemas import EscalationRequest
 from outgate.alerts.models import Alert, Escalation, EscalationState, PushKind
 from outgate.alerts.notices import build_message_notice
-from outgate.alerts.user_state import mark_matching_alerts_read
+from outgate.alerts.read_state import mark_matching_alerts_read
 from outgate.conversations.access import Reader
 from outgate.conversations.models import Conversation
 from outgate.conversations.service import get_or_create_load_channel

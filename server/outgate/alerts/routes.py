@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from outgate.accounts.authentication import current_user
-from outgate.alerts import customer_emails, escalations, listing, switches, threads, user_state
+from outgate.alerts import customer_emails, escalations, listing, read_state, switches, threads
 from outgate.alerts.schemas import (
     AlertListQuery,
     AlertPageSchema,
@@ -33,7 +33,7 @@ def list_alerts(query: AlertListQuery) -> AlertPageSchema:
 @blueprint.output(EmptySchema, status_code=204)
 def mark_alerts_read(body: AlertReadRequest) -> str:
     """Mark some of the current user's alerts read, by id or by source."""
-    user_state.mark_alerts_read(current_user, body)
+    read_state.mark_alerts_read(current_user, body)
     return NO_CONTENT
 
 
@@ -41,7 +41,7 @@ def mark_alerts_read(body: AlertReadRequest) -> str:
 @blueprint.output(EmptySchema, status_code=204)
 def mark_all_alerts_read() -> str:
     """Mark all of the current user's alerts read."""
-    user_state.mark_all_alerts_read(current_user)
+    read_state.mark_all_alerts_read(current_user)
     return NO_CONTENT
 
 

@@ -9,9 +9,9 @@ from sqlalchemy import func, or_
 from sqlalchemy.dialects.postgresql import insert
 
 from outgate.alerts.models import Alert, ThreadPosition
+from outgate.alerts.read_state import mark_matching_alerts_read
 from outgate.alerts.rules import Candidate
 from outgate.alerts.schemas import ThreadChangeSchema
-from outgate.alerts.user_state import mark_matching_alerts_read
 from outgate.conversations.access import Reader
 from outgate.conversations.models import Conversation, NotifyLevel
 from outgate.extensions import db

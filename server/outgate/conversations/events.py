@@ -1,4 +1,4 @@
-from outgate.alerts.user_state import mark_conversation_alerts_read
+from outgate.alerts.read_state import mark_conversation_alerts_read
 from outgate.conversations import user_state
 from outgate.conversations.schemas import ReadMarkRequest
 from outgate.realtime.connections import Connection
