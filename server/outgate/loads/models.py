@@ -62,7 +62,8 @@ class Load(Model):
             *MATCH_KEY_NAMES,
             postgresql_using="gin",
             postgresql_ops=dict.fromkeys(MATCH_KEY_NAMES, "gin_trgm_ops"),
-            postgresql_with={"fastupdate": "off"},
+            # In kB. A short pending list batches a sync's writes, and a lookup reads it quickly.
+            postgresql_with={"gin_pending_list_limit": 64},
         ),
     )
 

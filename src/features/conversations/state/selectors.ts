@@ -3,10 +3,10 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Conversation} from '@core/api/generated';
 import type {RootState} from '@store/types';
 
+import {selectActiveUsers} from './directorySlice';
 import {mergePendingRead} from './liveUpdates';
 import {sortByActivity} from './ordering';
 
-import {selectActiveUsers} from './directorySlice';
 export const selectUserId = (state: RootState) => state.conversations.userId;
 export const selectIsListLoaded = (state: RootState) => state.conversations.isListLoaded;
 export const selectListError = (state: RootState) => state.conversations.listError;
