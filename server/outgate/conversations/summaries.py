@@ -12,6 +12,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    case,
     func,
     select,
     tuple_,
@@ -171,16 +172,14 @@ def _count_unread(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 def _select_last_message() -> ScalarSelect[Any]:
-    file_name = select(func.min(FileRecord.name)).where(
-        Message.has_files, FileRecord.message_id == Message.id
-    )
+    file_name = select(func.min(FileRecord.name)).where(FileRecord.message_id == Message.id)
     preview = (
         select(
             Message.id,
             Message.author_id,
             Message.author_kind,
             func.left(Message.body, MAX_PREVIEW_LENGTH).label("body"),
-            file_name.scalar_subquery().label("file_name"),
+            case((Message.has_files, file_name.scalar_subquery())).label("file_name"),
             Message.sequence,
             Message.created_at,
         )

@@ -1,23 +1,27 @@
 """Lists the files of a load or a conversation, newest first."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, exists, select, tuple_
 from sqlalchemy.orm import aliased
 
-from outgate.conversations.access import Reader, get_readable_conversation, is_readable_by
+from outgate.conversations.access import (
+    Reader,
+    ReaderParameters,
+    bind_reader,
+    get_readable_conversation,
+    is_readable_by,
+)
 from outgate.conversations.models import Conversation, Visibility
+from outgate.database import list_row_dicts, select_schema_fields
 from outgate.extensions import db
 from outgate.files.models import FileRecord
-from outgate.files.schemas import (
-    FileListQuery,
-    FileRecordSchema,
-    PostedFilePageSchema,
-    PostedFileSchema,
-)
+from outgate.files.schemas import FileListQuery, PostedFilePageSchema, PostedFileSchema
 from outgate.messages.models import Message
 
-PostedFileStatement = Select[FileRecord, UUID, UUID | None, int, Visibility]
+PostedFileStatement = Select[*tuple[Any, ...]]
 
 
 def list_load_files(reader: Reader, load_id: str) -> list[PostedFileSchema]:
@@ -25,9 +29,10 @@ def list_load_files(reader: Reader, load_id: str) -> list[PostedFileSchema]:
     copy = aliased(FileRecord)
     is_shared = exists().where(copy.source_file_id == FileRecord.id, copy.load_id == load_id)
     return _fetch_posted_files(
-        _select_posted_files(reader)
+        reader,
+        _select_posted_files()
         .where(FileRecord.org_id == reader.org_id, FileRecord.load_id == load_id, ~is_shared)
-        .order_by(FileRecord.created_at.desc())
+        .order_by(FileRecord.created_at.desc()),
     )
 
 
@@ -45,7 +50,7 @@ def list_conversation_files(
         .correlate(None)
     )
     statement = (
-        _select_posted_files(reader)
+        _select_posted_files()
         .order_by(Message.sequence.desc(), FileRecord.id.desc())
         .limit(query.row_limit)
     )
@@ -54,35 +59,29 @@ def list_conversation_files(
         cursor_keys = (int(sequence), UUID(file_id))
         statement = statement.where(tuple_(Message.sequence, FileRecord.id) < cursor_keys)
         message_ids = message_ids.where(Message.sequence <= int(sequence))
-    files = _fetch_posted_files(statement.where(Message.id.in_(message_ids)))
+    files = _fetch_posted_files(reader, statement.where(Message.id.in_(message_ids)))
     return PostedFilePageSchema.from_items(
         files, query, lambda file: f"{file.sequence}_{file.id.hex}"
     )
 
 
-def _select_posted_files(reader: Reader) -> PostedFileStatement:
+@cache
+def _select_posted_files() -> PostedFileStatement:
     return (
-        select(
+        select_schema_fields(
+            PostedFileSchema,
             FileRecord,
-            Message.conversation_id,
-            Message.parent_id,
-            Message.sequence,
-            Conversation.visibility,
+            conversation_id=Message.conversation_id,
+            parent_id=Message.parent_id,
+            sequence=Message.sequence,
+            is_private=Conversation.visibility == Visibility.PRIVATE,
         )
         .join_from(FileRecord, Message)
         .join(Conversation, Conversation.id == Message.conversation_id)
-        .where(is_readable_by(reader))
+        .where(is_readable_by(ReaderParameters))
     )
 
 
-def _fetch_posted_files(statement: PostedFileStatement) -> list[PostedFileSchema]:
-    return [
-        PostedFileSchema(
-            **dict(FileRecordSchema.model_validate(file)),
-            conversation_id=conversation_id,
-            parent_id=parent_id,
-            sequence=sequence,
-            is_private=visibility == Visibility.PRIVATE,
-        )
-        for file, conversation_id, parent_id, sequence, visibility in db.session.execute(statement)
-    ]
+def _fetch_posted_files(reader: Reader, statement: PostedFileStatement) -> list[PostedFileSchema]:
+    rows = list_row_dicts(db.session.execute(statement, bind_reader(reader)))
+    return [PostedFileSchema.model_validate(row) for row in rows]
