@@ -62,8 +62,7 @@ def send_new_message(
         body=request.body,
         parent_id=parent_id,
         mention_ids=resolve_mention_ids(conversation, request.body, request.mention_ids),
-        # A file in a load's channel belongs to that load, even in a thread about another.
-        load_id=request.load_id or (conversation.load_id if request.file_ids else None),
+        load_id=request.load_id,
         files=lock_unattached_files(user, request.file_ids),
         email=email,
     )

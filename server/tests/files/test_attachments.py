@@ -59,9 +59,9 @@ def test_file_in_a_reply_follows_the_load_of_its_thread(send_file, channel, user
     assert send_file(channel, parentId=str(parent.id))["loadId"] == load.id
 
 
-def test_file_in_a_load_channel_ignores_the_load_of_its_thread(send_file, org, user, load):
-    load_channel = save_record(get_or_create_load_channel(load))
-    parent = create_message(load_channel, user, load_id=create_load(org).id)
+def test_load_of_a_thread_overrides_the_load_of_its_channel(send_file, org, user, load):
+    load_channel = save_record(get_or_create_load_channel(create_load(org)))
+    parent = create_message(load_channel, user, load_id=load.id)
 
     assert send_file(load_channel, parentId=str(parent.id))["loadId"] == load.id
 
