@@ -12,6 +12,7 @@ import outgate.carrier_platform.tasks
 import outgate.conversations.events
 import outgate.files.tasks
 import outgate.jobs.tasks
+import outgate.loads.tasks
 import outgate.messages.events
 import outgate.operators.tasks
 import outgate.realtime.events

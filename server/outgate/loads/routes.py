@@ -25,7 +25,7 @@ blueprint = APIBlueprint("loads", __name__)
 def list_loads(query: LoadListQuery) -> Response:
     """List the org's loads. With `text`, an exact reference or container number comes first."""
     # Read first, so that the items are at least as recent as `synced_at`.
-    synced_at = service.get_sync_time(current_user.org_id)
+    synced_at = service.get_synced_at(current_user.org_id)
     json_items = listing.list_loads_as_json(current_user, query)
     return build_page_response(json_items, query.limit, synced_at=synced_at)
 

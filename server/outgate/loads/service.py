@@ -23,7 +23,7 @@ def get_load(org_id: str, load_id: str) -> Load:
     return load
 
 
-def get_sync_time(org_id: str) -> datetime | None:
+def get_synced_at(org_id: str) -> datetime | None:
     return db.session.scalar(select(Org.synced_at).where(Org.id == org_id))
 
 

@@ -35,9 +35,10 @@ def select_load_summaries(org_id: str) -> SummaryStatement:
 def select_reader_load_summaries() -> SummaryStatement:
     """Also put the bound reader in `needs_user_ids` while a message waits for them."""
     reader = ReaderParameters
-    is_added = and_(predicates.is_waiting_for(reader), reader.id != all_(Load.needs_user_ids))
+    should_append = and_(predicates.is_waiting_for(reader), reader.id != all_(Load.needs_user_ids))
     needs_user_ids = case(
-        (is_added, func.array_append(Load.needs_user_ids, reader.id)), else_=Load.needs_user_ids
+        (should_append, func.array_append(Load.needs_user_ids, reader.id)),
+        else_=Load.needs_user_ids,
     )
     return _select_fields(needs_user_ids).where(Load.org_id == reader.org_id)
 

@@ -32,7 +32,7 @@ from outgate.carrier_platform.records import (
 )
 from outgate.database import Model
 from outgate.extensions import db
-from outgate.loads.assignments import add_assignees_to_channels
+from outgate.loads.assignments import schedule_assignee_joins
 from outgate.loads.changes import LoadChange
 from outgate.loads.models import Customer, Load, LoadStatus
 from outgate.loads.publish import publish_load_changes
@@ -87,9 +87,8 @@ def _propagate_load_changes(org_id: str, changes: list[LoadChange]) -> None:
     load_ids = [change.load.id for change in changes]
     index_loads(org_id, load_ids)
     publish_load_changes(org_id, load_ids)
+    schedule_assignee_joins(org_id, changes)
     schedule_load_alerts(org_id, changes)
-    # Last, because its conversation locks block sending until the commit.
-    add_assignees_to_channels(org_id, changes)
 
 
 def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, LoadState]:
