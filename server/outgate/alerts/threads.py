@@ -1,6 +1,6 @@
 """Records which of a thread's replies each user was sent, and which they have read."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
@@ -16,7 +16,7 @@ from outgate.conversations.access import Reader
 from outgate.conversations.models import Conversation, NotifyLevel
 from outgate.extensions import db
 from outgate.messages.access import get_readable_message
-from outgate.messages.models import AuthorKind, Message
+from outgate.messages.models import Message
 from outgate.realtime.publish import get_user_room, publish_event
 
 
@@ -32,22 +32,20 @@ def mark_thread_read(user: Reader, parent_id: UUID, sequence: int) -> None:
     parent = get_readable_message(user, parent_id)
     conversation = db.session.get_one(Conversation, parent.conversation_id)
     change = _PositionChange(last_read_sequence=min(sequence, conversation.revision))
-    _merge_positions(conversation.id, parent.id, {user.id: change})
+    _merge_positions(conversation.id, parent.id, [user.id], change)
 
 
 def record_reply(parent_id: UUID, reply: Message, recipients: Sequence[Candidate]) -> None:
-    """Make `reply` unread for the recipients who have not muted it, and read for its author."""
-    unread_change = _PositionChange(
+    """The author's position stays, because a queued reply can follow replies they never saw."""
+    user_ids = {user.id for user in recipients if user.level != NotifyLevel.MUTED}
+    if not user_ids:
+        return
+    change = _PositionChange(
         first_reply_sequence=reply.sequence,
         last_reply_sequence=reply.sequence,
         last_reply_at=reply.created_at,
     )
-    changes = {user.id: unread_change for user in recipients if user.level != NotifyLevel.MUTED}
-    if reply.author_kind == AuthorKind.USER:
-        changes[reply.author_id] = _PositionChange(last_read_sequence=reply.sequence)
-    if not changes:
-        return
-    positions = _merge_positions(reply.conversation_id, parent_id, changes)
+    positions = _merge_positions(reply.conversation_id, parent_id, user_ids, change)
     if reply.mention_ids:
         # A mentioned user can read the reply before its job runs.
         reader_ids = [
@@ -57,13 +55,13 @@ def record_reply(parent_id: UUID, reply: Message, recipients: Sequence[Candidate
 
 
 def _merge_positions(
-    conversation_id: UUID, parent_id: UUID, changes_by_user_id: dict[str, _PositionChange]
+    conversation_id: UUID, parent_id: UUID, user_ids: Iterable[str], change: _PositionChange
 ) -> Sequence[ThreadPosition]:
     """Store and publish changes. The result does not depend on the order of jobs and reads."""
     # Sorted, so that concurrent jobs lock the rows in the same order.
     rows = [
         {"user_id": user_id, "parent_id": parent_id, **asdict(change)}
-        for user_id, change in sorted(changes_by_user_id.items())
+        for user_id in sorted(user_ids)
     ]
     statement = insert(ThreadPosition).values(rows)
     old, new = ThreadPosition, statement.excluded

@@ -15,7 +15,7 @@ from outgate.extensions import db
 from outgate.messages.models import Message
 
 MAX_THREAD_COUNT = 10
-# Above MAX_THREAD_COUNT, because a position outlasts deleted replies and lost access.
+# Above MAX_THREAD_COUNT, because a position outlasts deleted replies.
 MAX_SCANNED_POSITION_COUNT = 50
 # The app displays any count above 99 as "99+".
 MAX_UNREAD_COUNT = 100
@@ -27,12 +27,18 @@ def list_unread_threads(reader: Reader) -> list[dict[str, Any]]:
 
 @cache
 def _select_unread_threads() -> Select[*tuple[Any, ...]]:
+    is_readable = (
+        select(is_readable_by(ReaderParameters))
+        .join_from(Message, Conversation)
+        .where(Message.id == ThreadPosition.parent_id)
+    )
     position = aliased(
         ThreadPosition,
         select(ThreadPosition)
         .where(
             ThreadPosition.user_id == ReaderParameters.id,
             ThreadPosition.last_reply_sequence > ThreadPosition.last_read_sequence,
+            is_readable.scalar_subquery(),
         )
         .order_by(ThreadPosition.last_reply_at.desc())
         .limit(MAX_SCANNED_POSITION_COUNT)
@@ -46,6 +52,7 @@ def _select_unread_threads() -> Select[*tuple[Any, ...]]:
             Message.parent_id == position.parent_id,
             Message.sequence > position.last_read_sequence,
             Message.sequence.between(position.first_reply_sequence, position.last_reply_sequence),
+            Message.author_id != ReaderParameters.id,
             ~Message.deleted,
         )
         .order_by(Message.sequence.desc())
@@ -63,7 +70,6 @@ def _select_unread_threads() -> Select[*tuple[Any, ...]]:
         select(latest_reply, Conversation.name.label("conversation_name"))
         .join_from(position, latest_reply, true())
         .join(Conversation, Conversation.id == latest_reply.c.conversation_id)
-        .where(is_readable_by(ReaderParameters))
         .order_by(position.last_reply_at.desc())
         .limit(MAX_THREAD_COUNT)
     )

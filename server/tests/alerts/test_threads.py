@@ -1,8 +1,9 @@
 import pytest
 
 from outgate.alerts.message_alerts import notify_message
+from outgate.conversations.members import remove_member
 from outgate.conversations.user_state import set_notify_level
-from outgate.home.unread_threads import MAX_THREAD_COUNT
+from outgate.home.unread_threads import MAX_SCANNED_POSITION_COUNT, MAX_THREAD_COUNT
 from outgate.messages.service import delete_message
 from outgate.transaction import commit_transaction
 from tests.support.alerts import deliver_message, fetch_json, get_unread_count, list_alerts
@@ -28,7 +29,7 @@ def mark_thread_read(client, user, parent, sequence):
     )
 
 
-def test_reply_waits_on_home_for_a_disconnected_participant(client, channel, parent, user, driver):
+def test_reply_is_listed_for_a_disconnected_participant(client, channel, parent, user, driver):
     reply = deliver_message(channel, user, "Door 12", parent.id)
 
     [thread] = fetch_json(client, driver, "/home")["unreadThreads"]
@@ -125,12 +126,19 @@ def test_replies_before_a_user_joined_the_thread_are_read(client, channel, paren
     assert list_unread_threads(client, user) == [("@Maria?", 1)]
 
 
-def test_replying_reads_the_thread(client, channel, parent, user, driver):
+def test_queued_reply_leaves_an_unseen_reply_unread(client, channel, parent, user, driver):
     deliver_message(channel, user, "Door 12", parent.id)
 
-    deliver_message(channel, driver, "Thanks", parent.id)
+    deliver_message(channel, driver, "Anyone?", parent.id)
 
-    assert list_unread_threads(client, driver) == []
+    assert list_unread_threads(client, driver) == [("Door 12", 1)]
+
+
+def test_own_reply_is_not_counted(client, channel, parent, user, driver):
+    for author, body in [(user, "a"), (driver, "b"), (user, "c")]:
+        deliver_message(channel, author, body, parent.id)
+
+    assert list_unread_threads(client, driver) == [("c", 2)]
 
 
 @pytest.mark.parametrize(("bodies", "expected"), [("a", []), ("ab", [("a", 1)])])
@@ -154,6 +162,18 @@ def test_thread_is_hidden_from_a_removed_member(client, user, driver):
     assert list_unread_threads(client, driver) == []
 
 
+def test_unreadable_threads_do_not_hide_an_older_one(client, channel, parent, user, driver):
+    deliver_message(channel, user, "Door 12", parent.id)
+    private_channel = create_channel(user, [driver], visibility="private")
+    for _ in range(MAX_SCANNED_POSITION_COUNT):
+        deliver_message(private_channel, user, "x", create_message(private_channel, driver).id)
+
+    remove_member(user, private_channel.id, driver.id)
+    commit_transaction()
+
+    assert list_unread_threads(client, driver) == [("Door 12", 1)]
+
+
 def test_home_lists_only_the_latest_threads(client, channel, user, driver):
     for index in range(MAX_THREAD_COUNT + 1):
         deliver_message(channel, user, str(index), deliver_message(channel, driver).id)
@@ -162,7 +182,7 @@ def test_home_lists_only_the_latest_threads(client, channel, user, driver):
     assert list_unread_threads(client, driver) == expected
 
 
-def test_devices_are_told_of_a_reply_and_of_its_first_read(
+def test_reply_and_its_first_read_publish_thread_updates(
     client, connect_socket, channel, parent, user, driver
 ):
     socket = connect_socket(driver)

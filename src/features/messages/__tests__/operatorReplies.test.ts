@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {buildOperator, buildPage} from '@dev/testing/builders';
+import {buildOperator, buildPage, buildUnreadThread} from '@dev/testing/builders';
 import {createFakeChannel} from '@dev/testing/createFakeChannel';
 import {buildOperatorAction, buildPostedAction} from '@dev/testing/operatorBuilders';
 import {pressButton} from '@dev/testing/pressControl';
@@ -83,6 +83,28 @@ describe('working indicator', () => {
 });
 
 describe('answer in a thread', () => {
+  test('the link counts unread replies', async () => {
+    const channel = createFakeChannel();
+    const {id: parentId} = channel.addMessage(REQUEST);
+    channel.addMessage({...REPLY, parentId});
+    const unreadThreads = [buildUnreadThread({parentId, unreadCount: 1})];
+    channel.transport.setHandler('GET /home', () => ({escalations: [], unreadThreads}));
+
+    await renderConversation(channel);
+
+    expect(await screen.findByText(/1 new/)).toBeOnTheScreen();
+  });
+
+  test('a reply to an escalation that mentions an operator is not an answer', async () => {
+    const channel = createFakeChannel();
+    const {id: parentId} = channel.addMessage({...REQUEST, escalation: {state: 'open'}});
+    channel.addMessage({parentId});
+
+    await renderConversation(channel);
+
+    expect(screen.getByText('1 reply')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Billing answered', []],
     ['Review and approve', [buildPostedAction({parentId: 'message-1'})]],

@@ -20,9 +20,9 @@ function describeLastReply(time: string): string {
 }
 
 function selectAnsweringOperator(state: RootState, message: Message) {
-  const {authorKind, editedAt, mentionIds, pendingOperatorIds} = message;
-  // Only a user's new message starts an operator. A mention that an edit added does not.
-  if (authorKind !== 'user' || editedAt !== null) {
+  const {authorKind, editedAt, escalation, mentionIds, pendingOperatorIds} = message;
+  // Only a user's new message starts an operator. A mention in an edit or an escalation does not.
+  if (authorKind !== 'user' || editedAt !== null || escalation) {
     return undefined;
   }
   return selectEnabledOperators(state).find(
@@ -38,7 +38,12 @@ export function ThreadLink({message}: ThreadLinkProps) {
   const handlePress = () => openThread(message);
 
   return operator ? (
-    <OperatorAnswerLink request={message} operatorName={operator.name} onPress={handlePress} />
+    <OperatorAnswerLink
+      request={message}
+      operatorName={operator.name}
+      unreadCount={unreadCount}
+      onPress={handlePress}
+    />
   ) : (
     <InlineAction
       label={unreadCount > 0 ? `${countText} · ${unreadCount} new` : countText}
