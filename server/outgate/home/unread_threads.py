@@ -10,6 +10,7 @@ from outgate.alerts.listing import MAX_PREVIEW_LENGTH
 from outgate.alerts.models import ThreadPosition
 from outgate.conversations.access import Reader, ReaderParameters, bind_reader, is_readable_by
 from outgate.conversations.models import Conversation
+from outgate.conversations.summaries import MAX_UNREAD_COUNT
 from outgate.database import list_row_dicts
 from outgate.extensions import db
 from outgate.messages.models import Message
@@ -17,8 +18,6 @@ from outgate.messages.models import Message
 MAX_THREAD_COUNT = 10
 # Above MAX_THREAD_COUNT, because a position outlasts deleted replies.
 MAX_SCANNED_POSITION_COUNT = 50
-# The app displays any count above 99 as "99+".
-MAX_UNREAD_COUNT = 100
 
 
 def list_unread_threads(reader: Reader) -> list[dict[str, Any]]:

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, select, update
 
-from outgate.database import get_utc_now
+from outgate.database import CURRENT_TIME
 from outgate.extensions import db
 from outgate.jobs.models import Job
 from outgate.jobs.service import MAX_JOB_ATTEMPTS
@@ -33,7 +33,7 @@ _COUNT_ATTEMPT = (
     .where(Job.id == _AVAILABLE_JOB_ID, Job.attempt_count < MAX_JOB_ATTEMPTS)
     .values(
         attempt_count=Job.attempt_count + 1,
-        next_enqueue_at=bindparam("now", callable_=get_utc_now) + _RETRY_DELAY,
+        next_enqueue_at=CURRENT_TIME + _RETRY_DELAY,
     )
     .returning(Job.task_name, Job.arguments, Job.request_id)
 )

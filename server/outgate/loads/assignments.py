@@ -15,9 +15,7 @@ from outgate.loads.changes import LoadChange
 def schedule_assignee_joins(org_id: str, changes: Iterable[LoadChange]) -> None:
     """Each channel has its own job, because a sync that locked several could deadlock."""
     user_ids_by_load_id = {
-        change.load.id: new_ids
-        for change in changes
-        if (new_ids := change.load.assignee_ids - change.previous_assignee_ids)
+        change.load.id: change.new_assignee_ids for change in changes if change.new_assignee_ids
     }
     if not user_ids_by_load_id:
         return

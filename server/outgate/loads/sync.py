@@ -30,11 +30,11 @@ from outgate.carrier_platform.records import (
     RecordReference,
     parse_records,
 )
-from outgate.database import Model
+from outgate.database import Model, list_row_dicts
 from outgate.extensions import db
 from outgate.loads.assignments import schedule_assignee_joins
 from outgate.loads.changes import LoadChange
-from outgate.loads.models import Customer, Load, LoadStatus
+from outgate.loads.models import Customer, Load
 from outgate.loads.publish import publish_load_changes
 from outgate.search.index import index_customer_loads, index_loads
 
@@ -44,8 +44,6 @@ RECORDS_ADAPTER = TypeAdapter(list[SerializeAsAny[RecordReference]])
 # Returned rows replace the stale instances that the session may hold.
 UPSERT_OPTIONS = {"populate_existing": True}
 
-LoadState = tuple[LoadStatus | None, bool | None, frozenset[str | None]]
-
 
 def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChange]:
     """Store a batch and return its changes. Older, repeated and invalid records are ignored."""
@@ -54,12 +52,12 @@ def store_loads(org_id: str, raw_records: Iterable[RawRecord]) -> list[LoadChang
         return []
     # The lock keeps the previous values current until the upsert has run.
     is_first_import = lock_org(org_id).synced_at is None
-    previous_states = _get_load_states(org_id, [record.id for record in records])
+    previous_values = _get_previous_values(org_id, [record.id for record in records])
 
-    changes = []
-    for load in _upsert_loads(org_id, records):
-        previous_state = previous_states.get(load.id, (None, None, frozenset()))
-        changes.append(LoadChange(load, *previous_state, is_first_import))
+    changes = [
+        LoadChange(load, is_first_import, **previous_values.get(load.id, {}))
+        for load in _upsert_loads(org_id, records)
+    ]
     _propagate_load_changes(org_id, changes)
     return changes
 
@@ -91,16 +89,16 @@ def _propagate_load_changes(org_id: str, changes: list[LoadChange]) -> None:
     schedule_load_alerts(org_id, changes)
 
 
-def _get_load_states(org_id: str, load_ids: list[str]) -> dict[str, LoadState]:
-    rows = db.session.execute(
-        select(Load.id, Load.status, Load.at_risk, Load.dispatcher_id, Load.driver_id).where(
-            Load.org_id == org_id, Load.id == any_(literal(load_ids, ARRAY(Text)))
-        )
-    )
-    return {
-        load_id: (status, at_risk, frozenset([dispatcher_id, driver_id]))
-        for load_id, status, at_risk, dispatcher_id, driver_id in rows
-    }
+def _get_previous_values(org_id: str, load_ids: list[str]) -> dict[str, dict[str, Any]]:
+    """Return the `previous_` fields of LoadChange, by the id of each stored load."""
+    statement = select(
+        Load.id,
+        Load.status.label("previous_status"),
+        Load.at_risk.label("previous_at_risk"),
+        Load.dispatcher_id.label("previous_dispatcher_id"),
+        Load.driver_id.label("previous_driver_id"),
+    ).where(Load.org_id == org_id, Load.id == any_(literal(load_ids, ARRAY(Text))))
+    return {row.pop("id"): row for row in list_row_dicts(db.session.execute(statement))}
 
 
 def _upsert_loads(org_id: str, records: list[LoadRecord]) -> Sequence[Load]:

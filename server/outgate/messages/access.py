@@ -15,10 +15,14 @@ from outgate.conversations.access import (
 from outgate.conversations.models import Conversation
 from outgate.errors import NotFoundError
 from outgate.extensions import db
-from outgate.messages.models import MESSAGE_COLLECTIONS, Message
+from outgate.messages.models import Message
 
 # For a lookup whose caller reads only columns, or calls `lock_message`, which loads everything.
-LAZY_COLLECTIONS = [lazyload(collection) for collection in MESSAGE_COLLECTIONS]
+LAZY_COLLECTIONS = [
+    lazyload(Message.files),
+    lazyload(Message.operator_actions),
+    lazyload(Message.reactions),
+]
 
 _SELECT_READABLE_MESSAGE = (
     select(Message)

@@ -97,6 +97,3 @@ class Message(Model):
     @property
     def file_ids(self) -> list[UUID]:
         return [file.id for file in self.files]
-
-
-MESSAGE_COLLECTIONS = (Message.files, Message.operator_actions, Message.reactions)

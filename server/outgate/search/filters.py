@@ -121,14 +121,10 @@ def _narrow_time_range(scope: Scope, date_filters: list[Filter]) -> None:
     """`before:` and `after:` exclude the day that they name."""
     zone = ZoneInfo(db.session.get_one(Org, scope.reader.org_id).time_zone)
     today = get_utc_now().astimezone(zone).date()
-    range_start = date.min
-    for item in sorted(date_filters, key=lambda item: item.name != FilterName.AFTER):
-        is_end = item.name == FilterName.BEFORE
-        day = parse_date(item.value, today, range_start if is_end else date.min)
-        if day is None:
-            raise _build_filter_error(item)
-        if item.name == FilterName.AFTER:
-            range_start = day
+    after_filters = [item for item in date_filters if item.name == FilterName.AFTER]
+    range_start = _parse_day(after_filters[0], today) if after_filters else date.min
+    for item in date_filters:
+        day = _parse_day(item, today, range_start if item.name == FilterName.BEFORE else date.min)
         day_start = datetime.combine(day, time.min, zone)
         day_end = day_start + timedelta(days=1)
         start_time, end_time = {
@@ -138,6 +134,13 @@ def _narrow_time_range(scope: Scope, date_filters: list[Filter]) -> None:
         }[item.name]
         scope.start_time = max(scope.start_time, start_time)
         scope.end_time = min(scope.end_time, end_time)
+
+
+def _parse_day(item: Filter, today: date, range_start: date = date.min) -> date:
+    day = parse_date(item.value, today, range_start)
+    if day is None:
+        raise _build_filter_error(item)
+    return day
 
 
 def _build_filter_error(item: Filter) -> InvalidRequestError:
