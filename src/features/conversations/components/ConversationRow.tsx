@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import type {Conversation} from '@core/api/generated';
 import {AppText} from '@shared/components/AppText';
 import {CountBadge} from '@shared/components/CountBadge';
 import {IconTile} from '@shared/components/IconTile';
 import {ListRow} from '@shared/components/ListRow';
-import {COMPACT_MAX_FONT_SCALE} from '@shared/constants/theme';
+import {ListRowTime} from '@shared/components/ListRowTime';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {formatCount} from '@shared/utils/numbers';
 import {formatListTime} from '@shared/utils/time';
@@ -67,14 +66,14 @@ function ConversationRowView({conversation, now}: ConversationRowProps) {
         )
       }
       trailing={
-        <View style={styles.status}>
-          <AppText variant="caption" tone="neutral" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {timeText}
-          </AppText>
-          {hasUnread && (
-            <CountBadge count={mentionCount || unreadCount} isMention={mentionCount > 0} />
-          )}
-        </View>
+        <ListRowTime
+          timeText={timeText}
+          badge={
+            hasUnread && (
+              <CountBadge count={mentionCount || unreadCount} isMention={mentionCount > 0} />
+            )
+          }
+        />
       }
       onPress={() => navigation.navigate('Conversation', {conversationId})}
     />
@@ -82,7 +81,3 @@ function ConversationRowView({conversation, now}: ConversationRowProps) {
 }
 
 export const ConversationRow = memo(ConversationRowView);
-
-const styles = StyleSheet.create({
-  status: {alignSelf: 'flex-start', alignItems: 'flex-end', gap: 2},
-});

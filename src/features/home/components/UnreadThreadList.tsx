@@ -1,15 +1,13 @@
 import MessageSquareReply from 'lucide-react-native/icons/message-square-reply';
-import {StyleSheet, View} from 'react-native';
 
 import type {UnreadThread} from '@core/api/generated';
 import {selectMemberName} from '@features/conversations';
-import {AppText} from '@shared/components/AppText';
 import {CountBadge} from '@shared/components/CountBadge';
 import {IconTile} from '@shared/components/IconTile';
 import {ListRow} from '@shared/components/ListRow';
 import {RowGroup} from '@shared/components/RowGroup';
 import {SectionLabel} from '@shared/components/SectionLabel';
-import {COMPACT_MAX_FONT_SCALE} from '@shared/constants/theme';
+import {ListRowTime} from '@shared/components/ListRowTime';
 import {useAppSelector} from '@shared/hooks/useAppStore';
 import {useOpenMessage} from '@shared/hooks/useOpenMessage';
 import {formatListTime} from '@shared/utils/time';
@@ -34,14 +32,7 @@ function UnreadThreadRow({thread, now}: UnreadThreadRowProps) {
       subtitle={preview}
       maxLines={2}
       leading={<IconTile icon={MessageSquareReply} />}
-      trailing={
-        <View style={styles.status}>
-          <AppText variant="caption" tone="neutral" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {timeText}
-          </AppText>
-          <CountBadge count={unreadCount} />
-        </View>
-      }
+      trailing={<ListRowTime timeText={timeText} badge={<CountBadge count={unreadCount} />} />}
       onPress={() => openMessage(thread)}
     />
   );
@@ -67,7 +58,3 @@ export function UnreadThreadList({threads, now}: UnreadThreadListProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {alignSelf: 'flex-start', alignItems: 'flex-end', gap: 2},
-});
