@@ -78,7 +78,7 @@ test('Home and Alerts are readable after an offline restart', async ({
   await expect(page.getByRole('button', {name: /^Aisha Bello escalated/})).toBeVisible();
 });
 
-test('a reply sent while the app is offline waits on Home until its thread is viewed', async ({
+test('a reply sent while the app is offline is listed on Home until its thread is viewed', async ({
   org,
   connectUser,
   openApp,

@@ -33,6 +33,10 @@ test('search results of each type', async ({openApp, connectUser}) => {
   await getSearchBox(page).fill('detention');
   await expect(getResult(page, 'Billing in DR-1012')).toBeVisible();
   await captureScene(page, 'search-actions');
+
+  await page.getByRole('button', {name: /Status/}).click();
+  await expect(page.getByText('Failed, rejected or withdrawn')).toBeVisible();
+  await captureScene(page, 'search-action-statuses');
 });
 
 test('search start, suggestions, filters and notices', async ({openApp, consoleMonitor}) => {

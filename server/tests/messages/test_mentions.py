@@ -55,7 +55,9 @@ def test_only_readers_are_mentioned(org, user, connect_socket):
 @pytest.mark.parametrize(
     ("body", "is_mentioned"), [("@Luis Gomez is late", False), ("@Luis", True)]
 )
-def test_first_name_shared_with_a_non_reader(org, user, connect_socket, body, is_mentioned):
+def test_first_name_mentions_a_reader_unless_a_non_reader_is_named(
+    org, user, connect_socket, body, is_mentioned
+):
     member = create_user(org, display_name="Luis Ortega")
     create_user(org, display_name="Luis Gomez")
     channel = create_channel(user, [member], visibility="private")
